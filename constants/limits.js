@@ -1,0 +1,9 @@
+export const LIMITS = {
+  /** In hundredths. One record's amount stays below this; totals may pass it. */
+  amount: 100_000_000,
+  nameLength: 60,
+  noteLength: 500,
+  descriptorLength: 300,
+  splitParts: 20,
+  savingsPercent: 80,
+};
