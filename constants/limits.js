@@ -7,3 +7,6 @@ export const LIMITS = {
   splitParts: 20,
   savingsPercent: 80,
 };
+
+/** The budget reads this many months, the current one included. They load first on a cold start. */
+export const HISTORY_MONTHS = 14;

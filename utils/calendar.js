@@ -17,7 +17,7 @@ export function daysApart(from, to) {
 
 /** 0 is Monday. */
 export function weekdayOf(day) {
-  return (dayNumber(day) + 3) % 7;
+  return ((dayNumber(day) % 7) + 10) % 7;
 }
 
 export function monthOf(day) {

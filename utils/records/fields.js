@@ -30,7 +30,7 @@ export const id = z.guid("This is not the id of a record.").toLowerCase();
 
 export const day = z.iso
   .date("Enter a date as YYYY-MM-DD.")
-  .refine((value) => value >= "1970" && value < "2200", "Enter a date from 1970 to 2199.");
+  .refine((value) => value >= "1900" && value < "2200", "Enter a date from 1900 to 2199.");
 
 export const firstOfMonth = day.refine(
   (value) => value.endsWith("-01"),

@@ -1,0 +1,62 @@
+import { createContext, useContext, useEffect, useState } from "react";
+import { Provider } from "react-redux";
+import { connect } from "../../api/connection.js";
+import { claimDevice, watchForeground } from "../../storage/device";
+import { clockTicked } from "../../storage/slices/device.js";
+
+const MINUTE_MS = 60_000;
+const DISPLACED = "The app is open in another tab. Everything you entered here is there too.";
+
+const ConnectionContext = createContext(null);
+
+/** `{ http, sync, signIn, signOut, … }`. `sync()` never rejects: it resolves to whether it worked. */
+export function useServer() {
+  return useContext(ConnectionContext);
+}
+
+/** Runs the clock and the sync loop while it is mounted. */
+export function ConnectionProvider({ connection, children }) {
+  useEffect(() => {
+    let timer;
+    function tick() {
+      clearTimeout(timer);
+      connection.store.dispatch(clockTicked(Date.now()));
+      timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
+    }
+    function follow(isInFront) {
+      tick();
+      connection.setAutomatic(isInFront);
+      if (!isInFront) connection.saveQueue();
+    }
+    follow(true);
+    const stopWatching = watchForeground(follow);
+    return () => {
+      stopWatching();
+      clearTimeout(timer);
+      connection.setAutomatic(false);
+    };
+  }, [connection]);
+
+  return (
+    <ConnectionContext value={connection}>
+      <Provider store={connection.store}>{children}</Provider>
+    </ConnectionContext>
+  );
+}
+
+/** Renders its children once the cache is read. If it cannot be, the error boundary says why. */
+export function StoreGate({ children }) {
+  const [{ connection, error }, setOpened] = useState({});
+
+  useEffect(() => {
+    const fail = (cause) => setOpened({ error: cause });
+    claimDevice(() => fail(Object.assign(new Error(DISPLACED), { displaced: true })))
+      .then(connect)
+      .then((opened) => setOpened((state) => ({ ...state, connection: opened })), fail);
+  }, []);
+
+  if (error) throw error;
+  return connection ? (
+    <ConnectionProvider connection={connection}>{children}</ConnectionProvider>
+  ) : null;
+}

@@ -1,0 +1,3 @@
+export * from "./reading";
+export * from "./StoreGate";
+export * from "./writing";

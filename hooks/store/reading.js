@@ -1,0 +1,67 @@
+import { useNavigation } from "expo-router";
+import { useCallback, useEffect, useSyncExternalStore } from "react";
+import { useSelector, useStore } from "react-redux";
+import {
+  selectBook,
+  selectProfile,
+  selectStage,
+  selectSyncStatus,
+  selectWallClock,
+} from "../../storage/selectors.js";
+import { showMoney } from "../../utils/money.js";
+import { useServer } from "./StoreGate";
+
+/** The member's records with queued edits on top. A hidden screen catches up when it is shown. */
+export function useBook() {
+  const store = useStore();
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (notify) => {
+      const stops = [
+        store.subscribe(() => navigation.isFocused() && notify()),
+        navigation.addListener("focus", notify),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    [store, navigation],
+  );
+  return useSyncExternalStore(subscribe, () => selectBook(store.getState()));
+}
+
+export function useProfile() {
+  return useSelector(selectProfile);
+}
+
+export function useToday() {
+  return useSelector((state) => selectWallClock(state).day);
+}
+
+/** `{ day, minutes }` in the member's time zone, renewed each minute. */
+export function useWallClock() {
+  return useSelector(selectWallClock);
+}
+
+export function useMoney() {
+  const currency = useSelector((state) => selectProfile(state).currency);
+  return useCallback((hundredths, options) => showMoney(hundredths, currency, options), [currency]);
+}
+
+export function useMember() {
+  return useSelector((state) => state.member);
+}
+
+export function useStage() {
+  return useSelector(selectStage);
+}
+
+/** Pass `pick` to render again only when that part changes. */
+export function useSyncStatus(pick = (status) => status) {
+  return useSelector((state) => pick(selectSyncStatus(state)));
+}
+
+/** Fetches any months too old to fit on the phone. Returns the first month held, while some are missing. */
+export function useWholeHistory() {
+  const { loadWholeHistory } = useServer();
+  useEffect(() => void loadWholeHistory(), [loadWholeHistory]);
+  return useSelector((state) => state.cache.missingBefore);
+}
