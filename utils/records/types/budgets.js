@@ -1,38 +1,60 @@
 import { z } from "zod";
 import { LIMITS } from "../../../constants/limits.js";
+import { FieldError } from "../../FieldError.js";
+import { recordsOf } from "../book.js";
 import { declareType } from "../declare.js";
-import { firstOfMonth, id, optional, total, wholeNumber, zeroOrMore } from "../fields.js";
+import * as field from "../fields.js";
+import { memberDay } from "./profiles.js";
 
-const savingsPercent = wholeNumber(0, LIMITS.savingsPercent);
+const savingsPercent = field.wholeNumber(0, LIMITS.savingsPercent);
 
-/** What the member chose, in force from `periodStart` until a later plan. */
+/**
+ * What the member chose in one month. A null field keeps the choice of an earlier month, so a phone
+ * that is behind never writes an old choice over a newer one.
+ */
 export const budgetPlans = declareType({
   type: "budget-plans",
   label: "budget",
   fields: {
-    periodStart: firstOfMonth,
-    incomeEstimate: zeroOrMore,
-    savingsPercent: savingsPercent.default(20),
-    /** The income basis that the member last acknowledged. Null stands for the estimate. */
-    seenBasis: optional(total),
+    periodStart: field.firstOfMonth,
+    incomeEstimate: field.optional(field.zeroOrMore),
+    savingsPercent: field.optional(savingsPercent),
+    /** The income basis that the member last acknowledged. At first it is the estimate. */
+    seenBasis: field.optional(field.total),
+    /** The day on which the member made their first plan. */
+    joinedOn: field.optional(field.day),
+    /** Their answer to counting the days before `joinedOn` as already spent. */
+    beforeJoining: field.optional(field.oneOf(["counted", "declined"])),
   },
   money: ["incomeEstimate", "seenBasis"],
   fixed: ["periodStart"],
   naturalKey: (plan) => plan.periodStart,
+  reads: () => ["budget-plans"],
+  complete: (input, { book, at }) =>
+    recordsOf(book, "budget-plans").length > 0
+      ? input
+      : { joinedOn: memberDay(book, at), ...input },
+  guard(plan, { book, before }) {
+    const others = recordsOf(book, "budget-plans").filter(({ id }) => id !== before?.id);
+    if ([plan, ...others].every((each) => (each?.incomeEstimate ?? null) === null)) {
+      throw new FieldError("incomeEstimate", "Enter your monthly income.");
+    }
+  },
 });
 
-/** The budget as it last stood in a month, kept so that later imports don't rewrite the past. */
+/** A closed month's budget. The server keeps it, so that later imports don't rewrite the past. */
 export const budgetMonths = declareType({
   type: "budget-months",
   label: "month's budget",
   fields: {
-    periodStart: firstOfMonth,
+    periodStart: field.firstOfMonth,
     savingsPercent,
-    incomeBasis: total,
-    spendable: total,
-    allocations: z.array(z.object({ categoryId: id, amount: total })).max(500),
+    incomeBasis: field.total,
+    savingsTarget: field.total,
+    spendable: field.total,
+    allocations: z.array(z.object({ categoryId: field.id, amount: field.total })),
   },
-  money: ["incomeBasis", "spendable", "allocations"],
-  fixed: ["periodStart"],
+  money: ["incomeBasis", "savingsTarget", "spendable", "allocations"],
+  actions: [],
   naturalKey: (month) => month.periodStart,
 });

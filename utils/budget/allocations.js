@@ -1,0 +1,48 @@
+import { BUILT_IN_CATEGORIES } from "../../constants/categories.js";
+import { addTo, ascending, sumOf } from "../collections.js";
+import { categoriesOf } from "../ledger/categories.js";
+import { monthTotals } from "../ledger/monthTotals.js";
+import { roundHalfAway } from "../money.js";
+
+const isSpending = ({ kind }) => kind === "expense";
+
+const EVEN_SHARES = BUILT_IN_CATEGORIES.filter(isSpending).map(({ id }) => ({
+  categoryId: id,
+  amount: 1,
+}));
+
+/** What each spending category took in these months, net of refunds and never below zero. */
+export function spendingShares(book, months) {
+  const spent = new Map();
+  for (const month of months) {
+    monthTotals(book, month).spentByCategory.forEach((amount, id) => addTo(spent, id, amount));
+  }
+  return categoriesOf(book)
+    .filter(isSpending)
+    .map(({ id }) => ({ categoryId: id, amount: Math.max(0, spent.get(id) ?? 0) }));
+}
+
+// Largest remainder. An amount times a share can pass 2^53, hence BigInt.
+function apportion(total, shares) {
+  const whole = BigInt(sumOf(shares, ({ amount }) => amount));
+  const parts = shares.map(({ categoryId, amount }) => {
+    const product = BigInt(total) * BigInt(amount);
+    return { categoryId, amount: Number(product / whole), remainder: Number(product % whole) };
+  });
+  const nextInLine = [...parts].sort(
+    (a, b) => b.remainder - a.remainder || ascending(a.categoryId, b.categoryId),
+  );
+  const leftOver = total - sumOf(parts, ({ amount }) => amount);
+  for (const part of nextInLine.slice(0, leftOver)) part.amount += 1;
+  return parts.map(({ categoryId, amount }) => ({ categoryId, amount }));
+}
+
+/** Divides a mean income, `{ total, count }`, into savings and one allocation for each share. */
+export function divideIncome({ total, count }, savingsPercent, shares) {
+  const incomeBasis = roundHalfAway(total / count);
+  const savingsTarget = roundHalfAway((total * savingsPercent) / (count * 100));
+  const spendable = incomeBasis - savingsTarget;
+  const hasHistory = shares.some(({ amount }) => amount > 0);
+  const allocations = apportion(spendable, hasHistory ? shares : EVEN_SHARES);
+  return { savingsPercent, incomeBasis, savingsTarget, spendable, allocations };
+}

@@ -1,0 +1,113 @@
+// Which days the member's history speaks for. On any other day, no rows means "unknown", not zero.
+import { HISTORY_MONTHS } from "../../constants/limits.js";
+import { dayIn, dayOfMonth, lengthOfMonth, monthOf, monthsEndingWith } from "../calendar.js";
+import { oncePerObject } from "../collections.js";
+import { countsAs } from "../ledger/counting.js";
+import { recordsIn, recordsOf } from "../records/book.js";
+
+export const EDGE_DAYS = 3;
+/** Statements without dates of their own leave quiet days between them. More is a missing one. */
+const QUIET_DAYS = 7;
+
+const sourcesIn = oncePerObject((rows) => {
+  const found = { paidAccounts: new Set(), firstManual: null, firstManualIncome: null };
+  // Rows come newest first, so the last one seen is the first.
+  for (const row of rows) {
+    const isIncome = countsAs(row) === "income" && row.amount > 0;
+    if (isIncome) found.paidAccounts.add(row.accountId);
+    if (row.source !== "manual") continue;
+    found.firstManual = row.date;
+    if (isIncome) found.firstManualIncome = row.date;
+  }
+  return found;
+});
+
+function spansOf({ covered, live, status }, today) {
+  const last = covered.at(-1);
+  if (!last || !live || status !== "active" || last.through >= today) return covered;
+  return [...covered.slice(0, -1), { from: last.from, through: today }];
+}
+
+/**
+ * Every source of history, as `{ account, paid, spans }`. `account` is null for manual entries, and
+ * `paid` says whether the source has received income.
+ */
+function sourcesOf(book, today) {
+  const months = monthsEndingWith(monthOf(today), HISTORY_MONTHS).map((month) =>
+    sourcesIn(recordsIn(book, "transactions", month)),
+  );
+  const first = (field) => months.map((month) => month[field]).find((day) => day && day <= today);
+  const accounts = recordsOf(book, "linked-accounts").map((account) => ({
+    account,
+    paid: months.some(({ paidAccounts }) => paidAccounts.has(account.id)),
+    spans: spansOf(account, today),
+  }));
+  const from = first("firstManual");
+  const manual = {
+    account: null,
+    paid: Boolean(first("firstManualIncome")),
+    spans: from ? [{ from, through: today }] : [],
+  };
+  return [...accounts, manual].filter(({ spans }) => spans.length > 0);
+}
+
+const isChecking = ({ account }) => account?.type === "checking";
+
+const SPEAKS_FOR = {
+  income: (source) => source.paid && (!source.account || isChecking(source)),
+  // A card or a few typed purchases show some spending. They cannot show that it was all of it.
+  allSpending: (source) => isChecking(source) || (!source.account && source.paid),
+  spending: ({ account }) => account?.type !== "savings",
+};
+
+/**
+ * One list of `{ from, through }` spans for each source that speaks for a subject: "income",
+ * "spending" or "allSpending".
+ */
+export function coverageOf(book, today, subject = "spending") {
+  return sourcesOf(book, today)
+    .filter(SPEAKS_FOR[subject])
+    .map(({ spans }) => spans);
+}
+
+export function coversDay(coverage, day) {
+  return coverage.some((spans) => spans.some(({ from, through }) => from <= day && day <= through));
+}
+
+function coveredDaysIn(coverage, month) {
+  const days = Array.from({ length: lengthOfMonth(month) }, (_, index) => dayIn(month, index + 1));
+  return days.filter((day) => coversDay(coverage, day));
+}
+
+function reachesBothEnds(days, month) {
+  const daysAfter = lengthOfMonth(month) - dayOfMonth(days.at(-1));
+  return dayOfMonth(days[0]) - 1 <= EDGE_DAYS && daysAfter <= EDGE_DAYS;
+}
+
+/**
+ * How far history covers a month, as `{ extent, from, through }`. The extent is "whole", "part",
+ * "none", or "holed" where an account reaches past both ends with days missing between statements.
+ */
+export function coverageIn(coverage, month) {
+  const days = coveredDaysIn(coverage, month);
+  if (days.length === 0) return { extent: "none", from: null, through: null };
+  const range = { from: days[0], through: days.at(-1) };
+  const unbroken = days.every(
+    (day, index) => index === 0 || dayOfMonth(day) - dayOfMonth(days[index - 1]) - 1 <= QUIET_DAYS,
+  );
+  if (unbroken && reachesBothEnds(days, month)) return { extent: "whole", ...range };
+  const bridged = coverage.map((spans) => [{ from: spans[0].from, through: spans.at(-1).through }]);
+  const isHoled = reachesBothEnds(coveredDaysIn(bridged, month), month);
+  return { extent: isHoled ? "holed" : "part", ...range };
+}
+
+/** The account in use whose data ends earliest, as `{ account, through }`, if before `day`. */
+export function accountBehind(book, today, day) {
+  let oldest = null;
+  for (const { account, spans } of sourcesOf(book, today)) {
+    if (!account || account.status === "removed" || account.type === "savings") continue;
+    const { through } = spans.at(-1);
+    if (through < (oldest?.through ?? day)) oldest = { account, through };
+  }
+  return oldest;
+}

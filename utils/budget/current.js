@@ -1,0 +1,94 @@
+import { billsInMonth, isBillPayment } from "../bills/index.js";
+import { dayOfMonth, lengthOfMonth, monthOf } from "../calendar.js";
+import { oncePerKey, oncePerObject, sumOf } from "../collections.js";
+import { monthTotals } from "../ledger/monthTotals.js";
+import { roundHalfAway } from "../money.js";
+import { divideIncome, spendingShares } from "./allocations.js";
+import { incomeMonths, meanIncome, windowBefore } from "./income.js";
+import { daysBeforeJoining, shareOfDays } from "./joining.js";
+import { planFor, planMonthOn } from "./plan.js";
+
+const NOTICED_DRIFT_PERCENT = 10;
+
+// All that does not depend on the percentage, so that moving the slider only divides again.
+const factsOf = oncePerObject((book) =>
+  oncePerKey((today) => {
+    const plan = planFor(book, planMonthOn(book, today));
+    if (!plan) return null;
+    const isBill = isBillPayment(book, today);
+    const { spent, expenseRows } = monthTotals(book, monthOf(today));
+    return {
+      plan,
+      spent,
+      isBill,
+      months: incomeMonths(book, today),
+      shares: spendingShares(book, windowBefore(today)),
+      bills: billsInMonth(book, today),
+      unknownDays: daysBeforeJoining(book, today, plan.joinedOn),
+      spentToday: sumOf(expenseRows, (row) =>
+        row.date === today && !isBill(row) ? -row.amount : 0,
+      ),
+    };
+  }),
+);
+
+/** The member's budget on a day, or null before their first plan. A percentage can be tried out. */
+export function budgetFor(book, today, { savingsPercent } = {}) {
+  const facts = factsOf(book)(today);
+  if (!facts) return null;
+  const { plan, months, bills, spent, spentToday, unknownDays } = facts;
+  const income = meanIncome(months, plan.incomeEstimate);
+  const division = divideIncome(income, savingsPercent ?? plan.savingsPercent, facts.shares);
+  const { incomeBasis, spendable } = division;
+  const seenBasis = plan.seenBasis ?? plan.incomeEstimate;
+
+  const monthLength = lengthOfMonth(monthOf(today));
+  const daysLeft = monthLength - dayOfMonth(today) + 1;
+  const perDay = (money) => Math.max(0, roundHalfAway(money / daysLeft));
+  const everydayMoney = Math.max(0, spendable - bills.paid - bills.stillDue);
+  const joiningShare = shareOfDays(book, unknownDays, everydayMoney, facts.isBill);
+  const spentBeforeJoining = plan.beforeJoining === "counted" ? joiningShare : 0;
+  const monthExpenses = spent + spentBeforeJoining + bills.stillDue;
+  const left = spendable - monthExpenses;
+
+  return {
+    periodStart: `${monthOf(today)}-01`,
+    incomeEstimate: plan.incomeEstimate,
+    ...division,
+    incomeMonths: months,
+    usesEstimate: months.every(({ counts }) => !counts),
+    seenBasis,
+    adjusted: Math.abs(incomeBasis - seenBasis) * 100 > seenBasis * NOTICED_DRIFT_PERCENT,
+    spent,
+    spentBeforeJoining,
+    billsStillDue: bills.stillDue,
+    monthExpenses,
+    left: Math.max(0, left),
+    overspend: Math.max(0, -left),
+    daysLeft,
+    remainingToday: perDay(left),
+    spentToday,
+    /** Remaining today as it stood before today's spending. */
+    morningFigure: perDay(left + spentToday),
+    /** What to hold against `proRata`: bills that are still due have not been spent yet. */
+    spentSoFar: spent + spentBeforeJoining,
+    proRata: bills.paid + roundHalfAway((everydayMoney * dayOfMonth(today)) / monthLength),
+    joiningOffer:
+      joiningShare > 0 && !plan.beforeJoining
+        ? { amount: joiningShare, days: unknownDays, remainingToday: perDay(left - joiningShare) }
+        : null,
+  };
+}
+
+/**
+ * The fields for `create("budget-plans", …)` that change this month's plan. They hold only the
+ * given choices: `savingsPercent`, `incomeEstimate`, `seenBasis` or `beforeJoining`.
+ */
+export function planChange(book, today, choices) {
+  const fields = { ...choices, periodStart: `${planMonthOn(book, today)}-01` };
+  const budget = budgetFor(book, today);
+  if (!budget || choices.incomeEstimate === undefined) return fields;
+  // The member's own edit is no news to them, and an estimate that is not in use moves nothing.
+  const seenBasis = budget.usesEstimate ? choices.incomeEstimate : budget.seenBasis;
+  return { seenBasis, ...fields };
+}
