@@ -1,0 +1,46 @@
+import { CATEGORY } from "../../constants/categories.js";
+import { monthOf, monthsEndingWith } from "../calendar.js";
+import { groupBy, oncePerObject } from "../collections.js";
+import { merchantKey } from "../ledger/merchantKey.js";
+import { monthTotals } from "../ledger/monthTotals.js";
+import { findRecord } from "../records/book.js";
+
+const idsOf = (...names) => new Set(names.map((name) => CATEGORY[name]));
+
+/** Where most payments are bills, and where most are purchases. The rest can be either. */
+export const BILL_CATEGORIES = idsOf("Housing", "Bills", "Subscriptions");
+export const PURCHASE_CATEGORIES = idsOf(
+  ...["Groceries", "Dining", "Transport", "Shopping", "Entertainment", "Travel"],
+);
+
+const byMerchant = oncePerObject((newestFirst) =>
+  groupBy(newestFirst.filter((row) => row.amount < 0).reverse(), (row) =>
+    merchantKey(row.merchant),
+  ),
+);
+
+/** The payments of the last `count` months by merchant key, each list oldest first. */
+export function paymentsByMerchant(book, today, count) {
+  const all = new Map();
+  for (const month of monthsEndingWith(monthOf(today), count)) {
+    byMerchant(monthTotals(book, month).expenseRows).forEach((rows, key) => {
+      if (all.has(key)) all.get(key).push(...rows);
+      else all.set(key, [...rows]);
+    });
+  }
+  return all;
+}
+
+/** How many times the larger amount is the smaller, whatever their signs. */
+export function ratioOf(one, other) {
+  return Math.abs(Math.abs(one) > Math.abs(other) ? one / other : other / one);
+}
+
+/** The last day on which a payment from the same account would have been seen. */
+export function seenThrough(book, payment, today) {
+  const account = payment.accountId && findRecord(book, "linked-accounts", payment.accountId);
+  if (!account || account.status === "removed") return today;
+  if (account.live && account.status === "active") return today;
+  const through = account.covered.at(-1)?.through ?? today;
+  return through < today ? through : today;
+}

@@ -1,0 +1,69 @@
+// Whether payments keep time. Rows are oldest first throughout.
+import { daysApart, shiftDay } from "../calendar.js";
+import { medianOf } from "../collections.js";
+import { CADENCES, cycleLength, cyclesAfter, cyclesApart } from "./cadences.js";
+
+const MOST_SKIPPED = 2;
+const LEAST_ON_TIME = 0.75;
+const LEAST_FILLED = 0.7;
+const STRETCH = 6;
+
+/** How many days `to` lies from whole cycles after `from`, with each skipped cycle as a penalty. */
+export function misstep(from, to, cadence) {
+  const cycles = cyclesApart(from.date, to.date, cadence);
+  if (cycles < 1 || cycles > MOST_SKIPPED + 1) return Infinity;
+  const off = Math.abs(daysApart(from.date, to.date) - cycles * cycleLength(cadence));
+  const allowed = 2 * CADENCES[cadence].drift + (CADENCES[cadence].months ? 1 : 0);
+  return off > allowed ? Infinity : off + (cycles - 1) * allowed;
+}
+
+/** Deals the rows into runs whose steps are whole cycles. */
+export function runsOf(rows, cadence) {
+  const runs = [];
+  for (const row of rows) {
+    let best = null;
+    let least = Infinity;
+    for (const run of runs) {
+      const off = misstep(run.at(-1), row, cadence);
+      if (off < least) [best, least] = [run, off];
+    }
+    if (best) best.push(row);
+    else runs.push([row]);
+  }
+  return runs;
+}
+
+function offsetsFrom(anchor, rows, cadence) {
+  return rows.map(({ date }) =>
+    daysApart(cyclesAfter(anchor, cadence, cyclesApart(anchor, date, cadence)), date),
+  );
+}
+
+// Steps of about a month also fit a haircut, but only a bill keeps returning to the same date.
+// Short stretches are judged apart, so that a slow slide over the years does no harm.
+export function keepsTime(run, cadence, drift = CADENCES[cadence].drift) {
+  const cycles = cyclesApart(run[0].date, run.at(-1).date, cadence) + 1;
+  if (run.length < LEAST_FILLED * cycles) return false;
+  let onTime = 0;
+  for (let end = run.length; end > 0; end -= STRETCH) {
+    const stretch = run.slice(Math.max(0, end - STRETCH), Math.max(end, STRETCH));
+    const offsets = offsetsFrom(stretch[0].date, stretch, cadence);
+    const usual = medianOf(offsets);
+    onTime += offsets.slice(0, end).filter((offset) => Math.abs(offset - usual) <= drift).length;
+  }
+  return onTime > LEAST_ON_TIME * run.length;
+}
+
+/** The date that the run's recent payments point to after its last. */
+export function nextDateOf(run, cadence) {
+  const recent = run.slice(-STRETCH);
+  const votes = recent.map(({ date }) =>
+    cyclesAfter(date, cadence, cyclesApart(date, run.at(-1).date, cadence) + 1),
+  );
+  const offsets = votes.map((vote) => daysApart(votes[0], vote));
+  // Weekends push payments one way, so a date that most agree on is better than the middle one.
+  const agreed = offsets.find(
+    (offset) => offsets.filter((other) => other === offset).length * 2 > offsets.length,
+  );
+  return shiftDay(votes[0], agreed ?? Math.floor(medianOf(offsets)));
+}

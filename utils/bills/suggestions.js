@@ -1,0 +1,63 @@
+// Joins what was detected with what the member answered.
+import { monthOf, shiftMonth } from "../calendar.js";
+import { groupBy } from "../collections.js";
+import { merchantKey } from "../ledger/merchantKey.js";
+import { ratioOf } from "./payments.js";
+import { oncePerBookAndDay } from "./remember.js";
+import { allRepeats, MONTHS_SEARCHED } from "./repeats.js";
+import { billStandings } from "./standing.js";
+
+const OLD_PRICE = 1.3;
+const RECENT_PAYMENTS = 3;
+
+// Each repeat with the member's answer: "set_aside", "dismissed", or null.
+const answeredRepeats = oncePerBookAndDay((book, today) => {
+  const answers = new Map(
+    billStandings(book, today).flatMap(({ bill, payments }) =>
+      payments.map((row) => [row.id, bill.status]),
+    ),
+  );
+  return allRepeats(book, today).map((repeat) => {
+    const recent = repeat.payments.slice(-RECENT_PAYMENTS).reverse();
+    return { repeat, answer: recent.map((row) => answers.get(row.id)).find(Boolean) ?? null };
+  });
+});
+
+/** The running repeats that the member has neither set aside nor dismissed. */
+export const suggestedBills = oncePerBookAndDay((book, today) =>
+  answeredRepeats(book, today)
+    .filter(({ repeat, answer }) => !answer && !repeat.stopped)
+    .map(({ repeat }) => repeat),
+);
+
+/** The fields of the bill that answers a suggestion. */
+export function billFrom({ merchant, amount, cadence, dueDate, categoryId }, status) {
+  return { merchant, amount, cadence, dueDate, categoryId, status };
+}
+
+/**
+ * `(row) => boolean`, for a row of any month: whether it paid a bill that is set aside, or one that
+ * was detected and not dismissed. With `setAsideOnly`, only the former.
+ */
+export function isBillPayment(book, today, { setAsideOnly = false } = {}) {
+  const series = [
+    ...billStandings(book, today).filter(({ bill }) => bill.status === "set_aside"),
+    ...answeredRepeats(book, today)
+      .filter(({ answer }) => answer === "set_aside" || !(answer || setAsideOnly))
+      .map(({ repeat }) => repeat),
+  ].filter(({ payments }) => payments.length > 0);
+  const ids = new Set(series.flatMap(({ payments }) => payments.map((row) => row.id)));
+
+  // Months older than the search are judged by merchant and price alone.
+  const searchedFrom = shiftMonth(monthOf(today), 1 - MONTHS_SEARCHED);
+  const earliest = groupBy(
+    series.map(({ payments }) => payments[0]),
+    (row) => merchantKey(row.merchant),
+  );
+  const isOldPayment = (row) =>
+    row.amount < 0 &&
+    (earliest.get(merchantKey(row.merchant)) ?? []).some(
+      (first) => ratioOf(first.amount, row.amount) <= OLD_PRICE,
+    );
+  return (row) => ids.has(row.id) || (row.date < searchedFrom && isOldPayment(row));
+}
