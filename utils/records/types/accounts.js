@@ -1,9 +1,20 @@
 import { z } from "zod";
+import { withoutPartner } from "../../ledger/pairing.js";
+import { putting, recordsOf } from "../book.js";
 import { declareType } from "../declare.js";
 import { day, flag, id, instant, name, oneOf, optional, total } from "../fields.js";
 
 const count = z.int().nonnegative();
 
+function freedPartners(book, accountId) {
+  const rows = recordsOf(book, "transactions");
+  const leaving = new Set(rows.filter((row) => row.accountId === accountId).map(({ id }) => id));
+  return rows
+    .filter((row) => leaving.has(row.pairId))
+    .map((row) => putting("transactions", withoutPartner(book, row)));
+}
+
+/** Removing an account is a `status` of "removed", which keeps its history. Deleting it does not. */
 export const linkedAccounts = declareType({
   type: "linked-accounts",
   label: "account",
@@ -18,6 +29,9 @@ export const linkedAccounts = declareType({
     covered: z.array(z.object({ from: day, through: day })).default([]),
     /** While a live feed is active, its history reaches today. */
     live: flag,
+    /** When the feed key stops working; null without a key. */
+    feedKeyExpiresAt: optional(instant),
+    lastFeedAt: optional(instant),
     sample: flag,
     balance: optional(total),
     balanceDate: optional(day),
@@ -29,12 +43,18 @@ export const linkedAccounts = declareType({
     "lastSyncAt",
     "covered",
     "live",
+    "feedKeyExpiresAt",
+    "lastFeedAt",
     "sample",
     "balance",
     "balanceDate",
   ],
   fixed: ["type"],
   removesWith: { transactions: "accountId", imports: "accountId" },
+  reads: ({ action }) => (action === "delete" ? ["linked-accounts"] : []),
+  complete: (input) =>
+    input.status === "removed" ? { ...input, live: false, feedKeyExpiresAt: null } : input,
+  followUps: (account, { book, before }) => (account ? [] : freedPartners(book, before.id)),
 });
 
 export const imports = declareType({
@@ -43,6 +63,7 @@ export const imports = declareType({
   fields: {
     accountId: id,
     at: instant,
+    format: z.string().default(""),
     from: optional(day),
     through: optional(day),
     added: count,

@@ -5,6 +5,8 @@ import { sumOf } from "../../collections.js";
 import { FieldError } from "../../FieldError.js";
 import { findCategory } from "../../ledger/categories.js";
 import { ruleOutcome } from "../../ledger/merchantRules.js";
+import { arePairable, pairedFields, unpairedFields, withoutPartner } from "../../ledger/pairing.js";
+import { findRecord, putting } from "../book.js";
 import { declareType } from "../declare.js";
 import * as field from "../fields.js";
 
@@ -54,6 +56,41 @@ function guardSplits({ amount, splits, type }, book) {
   }
 }
 
+function findRow(book, id) {
+  return typeof id === "string" ? findRecord(book, "transactions", id.toLowerCase()) : null;
+}
+
+// Setting `pairId` pairs the row. Clearing it, or `transfer`, unpairs it.
+function pairChoice(input, { book, before }) {
+  const row = { ...before, ...input };
+  const other = input.pairId !== before?.pairId && findRow(book, input.pairId);
+  if (other) return pairedFields(book, row, other);
+  if (!before?.pairId) return {};
+  if (!row.pairId || (before.transfer && !row.transfer)) return unpairedFields(book, row);
+  const partner = findRow(book, before.pairId);
+  return partner && !arePairable(row, partner) ? withoutPartner(book, row) : {};
+}
+
+function partnerWrites(row, { book, before }) {
+  const [was, is] = [findRow(book, before?.pairId), findRow(book, row?.pairId)];
+  if (was === is) {
+    const differs = is && row.transfer !== before.transfer;
+    return differs ? [{ ...is, transfer: row.transfer, transferUserSet: true }] : [];
+  }
+  const saidUnrelated = was && row?.transferUserSet && !is;
+  const displaced = findRow(book, is?.pairId);
+  return [
+    was && (saidUnrelated ? { ...was, ...unpairedFields(book, was) } : withoutPartner(book, was)),
+    is && { ...is, ...pairedFields(book, is, row), transferUserSet: true },
+    displaced && displaced.id !== row.id && withoutPartner(book, displaced),
+  ].filter(Boolean);
+}
+
+function touchesPair({ action, fields }) {
+  const pairFields = ["pairId", "transfer", ...(action === "edit" ? ["amount", "accountId"] : [])];
+  return action === "delete" || pairFields.some((name) => fields[name] !== undefined);
+}
+
 export const transactions = declareType({
   type: "transactions",
   label: "transaction",
@@ -91,17 +128,21 @@ export const transactions = declareType({
     ...["source", "pending", "descriptor", "externalId", "importId"],
   ],
   references: { accountId: "linked-accounts", categoryId: "categories", pairId: "transactions" },
-  reads: ({ action }) => (action === "create" ? ["merchant-rules"] : []),
+  reads: (change) => [
+    ...(change.action === "create" ? ["merchant-rules"] : []),
+    ...(touchesPair(change) ? ["linked-accounts", "transactions"] : []),
+  ],
   complete(input, context) {
     const implied = categoryAndType(input, context);
     const noLongerSpending =
       context.before && (implied.type ?? input.type ?? "expense") !== "expense";
-    return {
+    const chosen = {
       ...(noLongerSpending && { splits: [] }),
       ...input,
       ...implied,
       ...choiceMarks(input, context.before),
     };
+    return { ...chosen, ...pairChoice(chosen, context) };
   },
   guard(row, { book, before, input }) {
     if (before?.source === "feed") {
@@ -116,6 +157,12 @@ export const transactions = declareType({
     if (row.timeKnown && !row.postedAt)
       throw new FieldError("postedAt", "Give the time of the purchase.");
     if ("splits" in input || "amount" in input) guardSplits(row, book);
+    const partner = input.pairId && findRow(book, row.pairId);
+    if (partner && !arePairable(row, partner)) {
+      throw new FieldError("pairId", "Choose the opposite amount in another of your accounts.");
+    }
   },
+  followUps: (row, context) =>
+    partnerWrites(row, context).map((partner) => putting("transactions", partner)),
   present: (row) => (row.postedAt ? row : { ...row, postedAt: `${row.date}T12:00:00.000Z` }),
 });
