@@ -10,3 +10,8 @@ export function foldText(text) {
     .replace(/[\u0300-\u036f]/g, "")
     .toLowerCase();
 }
+
+/** "March", "March and April", "February, March and April" */
+export function listOf(words) {
+  return [words.slice(0, -1).join(", "), words.at(-1)].filter(Boolean).join(" and ");
+}

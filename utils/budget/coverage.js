@@ -5,7 +5,7 @@ import { oncePerObject } from "../collections.js";
 import { countsAs } from "../ledger/counting.js";
 import { recordsIn, recordsOf } from "../records/book.js";
 
-export const EDGE_DAYS = 3;
+const EDGE_DAYS = 3;
 /** Statements without dates of their own leave quiet days between them. More is a missing one. */
 const QUIET_DAYS = 7;
 
@@ -110,4 +110,14 @@ export function accountBehind(book, today, day) {
     if (through < (oldest?.through ?? day)) oldest = { account, through };
   }
   return oldest;
+}
+
+/** The days of this month before the member joined that no history covers. */
+export function daysBeforeJoining(book, today, joinedOn) {
+  const month = monthOf(today);
+  if (!joinedOn?.startsWith(month)) return [];
+  const coverage = coverageOf(book, today, "allSpending");
+  const days = Array.from({ length: dayOfMonth(joinedOn) - 1 }, (_, at) => dayIn(month, at + 1));
+  const unknown = days.filter((day) => !coversDay(coverage, day));
+  return unknown.length < days.length && unknown.length <= EDGE_DAYS ? [] : unknown;
 }

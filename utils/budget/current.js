@@ -1,40 +1,41 @@
-import { billsInMonth, isBillPayment } from "../bills/index.js";
+import { billsInMonth } from "../bills/index.js";
+import { oncePerBookAndDay } from "../bills/remember.js";
 import { dayOfMonth, lengthOfMonth, monthOf } from "../calendar.js";
-import { oncePerKey, oncePerObject, sumOf } from "../collections.js";
+import { sumOf } from "../collections.js";
 import { monthTotals } from "../ledger/monthTotals.js";
 import { roundHalfAway } from "../money.js";
 import { divideIncome, spendingShares } from "./allocations.js";
+import { daysBeforeJoining } from "./coverage.js";
 import { incomeMonths, meanIncome, windowBefore } from "./income.js";
-import { daysBeforeJoining, shareOfDays } from "./joining.js";
 import { planFor, planMonthOn } from "./plan.js";
 
 const NOTICED_DRIFT_PERCENT = 10;
 
 // All that does not depend on the percentage, so that moving the slider only divides again.
-const factsOf = oncePerObject((book) =>
-  oncePerKey((today) => {
-    const plan = planFor(book, planMonthOn(book, today));
-    if (!plan) return null;
-    const isBill = isBillPayment(book, today);
-    const { spent, expenseRows } = monthTotals(book, monthOf(today));
-    return {
-      plan,
-      spent,
-      isBill,
-      months: incomeMonths(book, today),
-      shares: spendingShares(book, windowBefore(today)),
-      bills: billsInMonth(book, today),
-      unknownDays: daysBeforeJoining(book, today, plan.joinedOn),
-      spentToday: sumOf(expenseRows, (row) =>
-        row.date === today && !isBill(row) ? -row.amount : 0,
-      ),
-    };
-  }),
-);
+const factsOf = oncePerBookAndDay((book, today) => {
+  const plan = planFor(book, planMonthOn(book, today));
+  if (!plan) return null;
+  const bills = billsInMonth(book, today);
+  const { spent, expenseRows } = monthTotals(book, monthOf(today));
+  const billRows = new Set(bills.payments.map(({ row }) => row));
+  const everydaySpentOn = (days) =>
+    sumOf(expenseRows, (row) => (days.includes(row.date) && !billRows.has(row) ? -row.amount : 0));
+  const unknownDays = daysBeforeJoining(book, today, plan.joinedOn);
+  return {
+    plan,
+    spent,
+    bills,
+    unknownDays,
+    months: incomeMonths(book, today),
+    shares: spendingShares(book, windowBefore(today)),
+    spentOnUnknownDays: Math.max(0, everydaySpentOn(unknownDays)),
+    spentToday: everydaySpentOn([today]),
+  };
+});
 
 /** The member's budget on a day, or null before their first plan. A percentage can be tried out. */
 export function budgetFor(book, today, { savingsPercent } = {}) {
-  const facts = factsOf(book)(today);
+  const facts = factsOf(book, today);
   if (!facts) return null;
   const { plan, months, bills, spent, spentToday, unknownDays } = facts;
   const income = meanIncome(months, plan.incomeEstimate);
@@ -46,7 +47,8 @@ export function budgetFor(book, today, { savingsPercent } = {}) {
   const daysLeft = monthLength - dayOfMonth(today) + 1;
   const perDay = (money) => Math.max(0, roundHalfAway(money / daysLeft));
   const everydayMoney = Math.max(0, spendable - bills.paid - bills.stillDue);
-  const joiningShare = shareOfDays(book, unknownDays, everydayMoney, facts.isBill);
+  const shareOf = (days) => roundHalfAway((everydayMoney * days) / monthLength);
+  const joiningShare = Math.max(0, shareOf(unknownDays.length) - facts.spentOnUnknownDays);
   const spentBeforeJoining = plan.beforeJoining === "counted" ? joiningShare : 0;
   const monthExpenses = spent + spentBeforeJoining + bills.stillDue;
   const left = spendable - monthExpenses;
@@ -72,7 +74,7 @@ export function budgetFor(book, today, { savingsPercent } = {}) {
     morningFigure: perDay(left + spentToday),
     /** What to hold against `proRata`: bills that are still due have not been spent yet. */
     spentSoFar: spent + spentBeforeJoining,
-    proRata: bills.paid + roundHalfAway((everydayMoney * dayOfMonth(today)) / monthLength),
+    proRata: bills.paid + shareOf(dayOfMonth(today)),
     joiningOffer:
       joiningShare > 0 && !plan.beforeJoining
         ? { amount: joiningShare, days: unknownDays, remainingToday: perDay(left - joiningShare) }

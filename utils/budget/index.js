@@ -1,5 +1,8 @@
-export { coverageIn, coverageOf, coversDay } from "./coverage.js";
+export { categoryProgress } from "./categoryProgress.js";
+export { accountBehind, coverageIn, coverageOf, coversDay } from "./coverage.js";
 export { budgetFor, planChange } from "./current.js";
+export { adjustmentStory, basisSource, extraPaydayNote, monthVerdict } from "./explanations.js";
 export { windowBefore } from "./income.js";
 export { budgetOfMonth, keepingMonth, monthsToKeep } from "./pastMonths.js";
 export { DEFAULT_SAVINGS_PERCENT, firstPlanMonth, planFor } from "./plan.js";
+export { realityCheck } from "./realityCheck.js";

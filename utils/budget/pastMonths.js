@@ -1,4 +1,5 @@
 import { lastDayOf, monthOf, shiftMonth } from "../calendar.js";
+import { groupBy, sumOf } from "../collections.js";
 import { findRecord, putting } from "../records/book.js";
 import { naturalId } from "../records/declare.js";
 import { divideIncome, spendingShares } from "./allocations.js";
@@ -31,10 +32,14 @@ export function budgetOfMonth(book, month, today) {
   if (!plan) return null;
   const kept = keptBudget(book, month);
   if (!kept) return budgetAtClose(book, month, plan);
-  if (kept.savingsPercent === plan.savingsPercent) return kept;
+  const shares = [...groupBy(kept.allocations, ({ categoryId }) => categoryId)].map(
+    // A removed category's allocation has joined that of the one that took its rows.
+    ([categoryId, parts]) => ({ categoryId, amount: sumOf(parts, ({ amount }) => amount) }),
+  );
+  if (kept.savingsPercent === plan.savingsPercent) return { ...kept, allocations: shares };
   // The percentage was chosen within the month, on a phone that synced only after it had closed.
   const income = { total: kept.incomeBasis, count: 1 };
-  return { ...kept, ...divideIncome(income, plan.savingsPercent, kept.allocations) };
+  return { ...kept, ...divideIncome(income, plan.savingsPercent, shares) };
 }
 
 /** The closed months whose budget has not been kept yet, oldest first. */

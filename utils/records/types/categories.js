@@ -6,20 +6,18 @@ import { putting, recordsOf } from "../book.js";
 import { declareType } from "../declare.js";
 import { name, oneOf } from "../fields.js";
 
-const CATEGORISED_TYPES = ["transactions", "merchant-rules", "bills"];
+const CATEGORISED_TYPES = ["transactions", "merchant-rules", "bills", "budget-months"];
+const CATEGORISED_LISTS = ["splits", "allocations"];
 
 function movedRecords(book, from, to) {
   const isIn = (item) => item.categoryId === from;
   const move = (item) => (isIn(item) ? { ...item, categoryId: to } : item);
   return CATEGORISED_TYPES.flatMap((type) =>
-    recordsOf(book, type)
-      .filter((record) => isIn(record) || record.splits?.some(isIn))
-      .map((record) =>
-        putting(type, {
-          ...move(record),
-          ...(record.splits && { splits: record.splits.map(move) }),
-        }),
-      ),
+    recordsOf(book, type).flatMap((record) => {
+      const list = CATEGORISED_LISTS.find((field) => record[field]?.some(isIn));
+      if (!list && !isIn(record)) return [];
+      return [putting(type, { ...move(record), ...(list && { [list]: record[list].map(move) }) })];
+    }),
   );
 }
 
