@@ -1,0 +1,66 @@
+import fs from "node:fs/promises";
+import os from "node:os";
+import { buildApp } from "./app.js";
+import { HOUR } from "./auth/durations.js";
+import { sweepExpired } from "./auth/sweep.js";
+import { runCommand } from "./command.js";
+import { openDatabase } from "./database/index.js";
+import { SetupError } from "./errors.js";
+import { openKeyring } from "./sealing/keyring.js";
+import { readSettings } from "./settings.js";
+
+const SHUTDOWN_GRACE_MS = 20_000;
+
+async function certificateIn({ certFile, keyFile }) {
+  return { cert: await fs.readFile(certFile), key: await fs.readFile(keyFile) };
+}
+
+async function listen(app, { host, port }) {
+  try {
+    await app.listen({ host, port });
+  } catch (error) {
+    if (error.code !== "EADDRINUSE") throw error;
+    throw new SetupError(`Port ${port} is in use. Stop what is using it, or set PORT.`);
+  }
+}
+
+function announce(app, { reach, smtpUrl }) {
+  console.log(`Habit Based Budgeting is at ${app.listeningOrigin.replace("0.0.0.0", "127.0.0.1")}`);
+  if (!smtpUrl) console.log("No SMTP_URL is set, so sign-in codes will appear here.");
+  if (reach !== "network") return;
+  const addresses = Object.values(os.networkInterfaces()).flat();
+  for (const { address } of addresses.filter((each) => each.family === "IPv4" && !each.internal)) {
+    console.log(
+      `A phone on this network reaches it at http://${address}:${app.server.address().port}`,
+    );
+  }
+  console.log("This is for development: the connection is not encrypted.");
+}
+
+/** Requests under way are finished first. A second signal stops the server at once. */
+function stopOnSignal(app, database) {
+  const signals = ["SIGINT", "SIGTERM"];
+  async function stop() {
+    for (const signal of signals) process.off(signal, stop);
+    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+    await app.close();
+    await database.close();
+    process.exit(0);
+  }
+  for (const signal of signals) process.on(signal, stop);
+}
+
+await runCommand(async () => {
+  const localNetwork = process.argv.includes("--local-network");
+  const settings = readSettings(process.env, { localNetwork });
+  const https = settings.tls && (await certificateIn(settings.tls));
+  const database = await openDatabase(settings);
+  const keyring = await openKeyring(database, settings.keyFile);
+  const app = await buildApp({ settings, database, keyring, https });
+  const sweep = () => sweepExpired(app).catch((err) => app.log.error({ err }, "Sweeping failed"));
+  await sweep();
+  setInterval(sweep, HOUR).unref();
+  await listen(app, settings);
+  stopOnSignal(app, database);
+  announce(app, settings);
+});

@@ -1,0 +1,199 @@
+// One member's records inside one transaction: the only way in which records are read or written.
+//
+//   app.writeLedger(userId, async (ledger) => { … })   holds the member's lock; all or nothing
+//   app.readLedger(userId, async (ledger) => { … })    takes no lock; if the work turns out to
+//                                                      write, it is run again from the start
+//
+// Inside, query other tables through `ledger.db` (read it anew each time), never `app.database`.
+import { FieldError } from "../../utils/FieldError.js";
+import { applyWrites, EMPTY_BOOK, recordsOf } from "../../utils/records/book.js";
+import { needsOf, writesFor } from "../../utils/records/changes.js";
+import { RECORD_TYPES } from "../../utils/records/index.js";
+import { later, timesAfter, winningPart } from "./lastWins.js";
+import { keyOf, selectByLookup, selectNeeded, shelfNumber, upsertEntries } from "./rows.js";
+
+const ROWS_PER_STATEMENT = 1000;
+const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
+export function isId(text) {
+  return UUID.test(text);
+}
+
+export class Ledger {
+  /** What is known of each record that was asked for or written. Null when it never existed. */
+  #entries = new Map();
+  #wholeTypes = new Set();
+  #unsaved = new Map();
+  #unshelved = [];
+  #book = EMPTY_BOOK;
+
+  constructor(member, now) {
+    this.member = member;
+    this.userId = member.userId;
+    /** The transaction's time, as an ISO instant. */
+    this.now = now;
+  }
+
+  /** Kysely, inside the transaction and the member's row-level scope. */
+  get db() {
+    return this.member.db;
+  }
+
+  /** Everything loaded so far, with this transaction's writes on top. */
+  get book() {
+    this.#book = applyWrites(this.#book, this.#unshelved.splice(0));
+    return this.#book;
+  }
+
+  /** A UUID that is the same for the same text and member, and gives the text away to no one. */
+  keyedId(text) {
+    return this.member.keys.keyedId(text);
+  }
+
+  /**
+   * Adds to the book in one query, and returns it. Types and records are never fetched twice.
+   *
+   *   load({
+   *     types: ["profiles"],                                             every record of a type
+   *     months: [{ type: "transactions", from: "2026-01", through }],    either end may be left out
+   *     records: [{ type, id }],
+   *   })
+   */
+  async load(needs) {
+    await this.#fetch(needs);
+    return this.book;
+  }
+
+  /** The server-only value kept with a record that has been loaded. */
+  sideOf(type, id) {
+    return this.#entries.get(keyOf({ type, id }))?.side;
+  }
+
+  /** A Map from each value to the newest record whose declaration's `lookup(record)` gives it. */
+  async newestByLookup(type, values) {
+    await this.save();
+    const found = await selectByLookup(this.member, type, [...new Set(values)]);
+    const oldestFirst = recordsOf(applyWrites(EMPTY_BOOK, found), type).toReversed();
+    return new Map(oldestFirst.map((record) => [RECORD_TYPES[type].lookup(record), record]));
+  }
+
+  /**
+   * Carries out a member's changes in order. Each gives `{ record }` (null once deleted) or
+   * `{ error }`; a refused one writes nothing. A change without `updatedAt` is made now.
+   */
+  async apply(changes) {
+    this.member.checkWritable();
+    const needs = changes.flatMap(
+      (change) => attempt(() => needsOf(change, this.book)).value ?? [],
+    );
+    await this.#fetch({
+      types: needs.flatMap(({ types }) => types),
+      records: needs.flatMap(({ records }) => records),
+    });
+    const outcomes = [];
+    for (const change of changes) outcomes.push(await this.#applyChange(change));
+    return outcomes;
+  }
+
+  /** `apply` for one change: returns its record, or throws its FieldError. */
+  async applyOne(change) {
+    const [{ record, error }] = await this.apply([change]);
+    if (error) throw error;
+    return record;
+  }
+
+  /**
+   * Stores the server's own writes, `{ type, id, record, side }`, unchecked and stamped now.
+   *
+   * `side` is any JSON. It is sealed with the record, never syncs, and stays until it is replaced
+   * or the record is deleted. Leave `record` out to set only `side`. For values that belong to no
+   * record, use a type of your own that is not declared, and load them by id.
+   */
+  async commit(writes) {
+    if (writes.length === 0) return;
+    this.member.checkWritable();
+    await this.#fetch({ records: writes.filter(({ type }) => !this.#wholeTypes.has(type)) });
+    for (const write of writes) this.#put(write, this.now);
+  }
+
+  /** Sends what has been written to the database. The transaction does so itself as it ends. */
+  async save() {
+    const entries = [...this.#unsaved.values()];
+    this.#unsaved.clear();
+    for (let start = 0; start < entries.length; start += ROWS_PER_STATEMENT) {
+      await upsertEntries(this.member, entries.slice(start, start + ROWS_PER_STATEMENT));
+    }
+  }
+
+  async #fetch({ types = [], months = [], records = [] }) {
+    const isNew = (type) => !this.#wholeTypes.has(type);
+    const unknown = records.filter((each) => !this.#entries.has(keyOf(each)) && isId(each.id));
+    const needed = {
+      types: [...new Set(types)].filter(isNew),
+      spans: months
+        .filter(({ type }) => isNew(type))
+        .map(({ type, from = "0000-01", through = "9998-12" }) => ({
+          type,
+          from: shelfNumber(from),
+          through: shelfNumber(through),
+        })),
+      records: unknown,
+    };
+    if (Object.values(needed).every((list) => list.length === 0)) return;
+    for (const entry of await selectNeeded(this.member, needed)) {
+      if (this.#entries.has(keyOf(entry))) continue;
+      this.#entries.set(keyOf(entry), entry);
+      if (entry.record) this.#unshelved.push(entry);
+    }
+    for (const type of needed.types) this.#wholeTypes.add(type);
+    for (const key of unknown.map(keyOf)) if (!this.#entries.has(key)) this.#entries.set(key, null);
+  }
+
+  async #applyChange(asked) {
+    const entry = this.#entries.get(keyOf(asked));
+    const change = winningPart(asked, entry, this.now);
+    if (!change) return { record: entry.record };
+    // What a change needs can depend on those before it, and on its own record.
+    const { value: needs = {} } = attempt(() => needsOf(change, this.book));
+    await this.#fetch(needs);
+    const { value: writes, error } = attempt(() => writesFor(this.book, change));
+    if (error) return { error: this.#asRefusal(error) };
+    if (writes.length === 0) return { record: null };
+    const [own, ...others] = writes;
+    this.#put(own, change.updatedAt, timesAfter(change, entry, own.record));
+    await this.#fetch({ records: others.filter(({ type }) => !this.#wholeTypes.has(type)) });
+    for (const write of others) this.#put(write, change.updatedAt);
+    return { record: this.#entries.get(keyOf(change)).record };
+  }
+
+  // A change that trips a rule would otherwise block its phone's queue for good.
+  #asRefusal(error) {
+    if (error instanceof FieldError) return error;
+    this.member.report(error);
+    return new FieldError("id", "This change could not be understood.");
+  }
+
+  #put({ type, id, record, side }, at, timing) {
+    const key = keyOf({ type, id });
+    const before = this.#entries.get(key);
+    const entry = { ...(record !== null && before), ...timing, type, id };
+    if (side !== undefined) entry.side = side;
+    if (record) {
+      // A record's time never goes back, so an edit stamped after it beats every field's time.
+      entry.record = { ...record, updatedAt: later(at, before?.record?.updatedAt) };
+      entry.deletedAt = undefined;
+    }
+    entry.record ??= null;
+    this.#entries.set(key, entry);
+    this.#unsaved.set(key, entry);
+    if (record !== undefined && type in RECORD_TYPES) this.#unshelved.push(entry);
+  }
+}
+
+function attempt(work) {
+  try {
+    return { value: work() };
+  } catch (error) {
+    return { error };
+  }
+}

@@ -1,0 +1,62 @@
+import { z } from "zod";
+import { asWrite, pageOf, positionBefore, positionIn, writeCursor } from "./paging.js";
+import { placeOf, pull } from "./pull.js";
+import { deviceRecord, push } from "./push.js";
+
+const CHANGES_PER_REQUEST = 200;
+const BODY_LIMIT = 4 * 2 ** 20;
+
+const SYNC_REQUEST = z
+  .object({
+    deviceId: z.string().min(1).max(100).nullish(),
+    cursor: z.string().nullish(),
+    changes: z
+      .array(z.unknown())
+      .max(CHANGES_PER_REQUEST, `Send at most ${CHANGES_PER_REQUEST} changes at a time.`)
+      .default([]),
+  })
+  .refine(({ deviceId, changes }) => deviceId || changes.length === 0, {
+    path: ["deviceId"],
+    error: "Changes need the id of the device that numbered them.",
+  });
+
+const HISTORY_QUERY = z.object({
+  before: z
+    .string("Give a month as YYYY-MM.")
+    .regex(/^\d{4}-(0[1-9]|1[0-2])$/, "Give a month as YYYY-MM."),
+  cursor: z.string().optional(),
+});
+
+export async function syncRoutes(app) {
+  app.post(
+    "/sync",
+    {
+      bodyLimit: BODY_LIMIT,
+      schema: { summary: "Push edits and pull changes", body: SYNC_REQUEST },
+    },
+    ({ userId, body: { deviceId, cursor, changes } }) => {
+      const pushing = changes.length > 0;
+      return app[pushing ? "writeLedger" : "readLedger"](userId, async (ledger) => {
+        const from = placeOf(ledger, cursor, app.keyring.epoch);
+        await ledger.load({
+          types: app.pullHooks.flatMap(({ reads = [] }) => reads),
+          records: pushing ? [deviceRecord(ledger, deviceId)] : [],
+        });
+        const refused = await push(ledger, deviceId, changes);
+        for (const { run } of app.pullHooks) await run(ledger);
+        return { ...(await pull(ledger, from)), refused };
+      });
+    },
+  );
+
+  app.get(
+    "/sync/history",
+    { schema: { summary: "Transactions before a month", querystring: HISTORY_QUERY } },
+    ({ userId, query }) =>
+      app.readLedger(userId, async (ledger) => {
+        const after = positionIn(query.cursor) ?? positionBefore(query.before);
+        const { entries, next } = await pageOf(ledger, { type: "transactions", after });
+        return { writes: entries.map(asWrite), next: next && writeCursor(next) };
+      }),
+  );
+}
