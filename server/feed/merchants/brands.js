@@ -1,0 +1,109 @@
+import { lazily, phraseAt, phraseTree, readList } from "./lists.js";
+import { startsWithPlace } from "./places.js";
+import { completerOf, nameKey } from "./spelling.js";
+import { sureTradeOf } from "./trades.js";
+import { keyOfWords } from "./words.js";
+
+const MOST_BRAND_WORDS = 6;
+const SHORTEST_CUT_NAME = 13;
+const SHORTEST_GLUED_BRAND = 6;
+
+// An entry is "Name = spelling = spelling", where "?" marks a spelling that is an ordinary word.
+function addBrands(table, list, isListed) {
+  for (const [category, entries] of readList(list)) {
+    for (const entry of entries) {
+      const spellings = entry.split(" = ");
+      const name = spellings[0].replace("?", "");
+      // The generated table has its keys ready, which keeps loading short.
+      for (const spelling of isListed ? spellings : spellings.slice(1)) {
+        const isOrdinary = spelling.endsWith("?");
+        const key = isListed ? nameKey(spelling) : spelling.replace("?", "");
+        table.set(key, { name, category, isOrdinary, isListed });
+      }
+    }
+  }
+}
+
+const brands = lazily(() => {
+  const table = new Map();
+  addBrands(table, "generated/brands", false);
+  addBrands(table, "brands", true);
+  return { table, complete: completerOf(table.keys()) };
+});
+
+const branchWords = lazily(() => phraseTree(readList("branchWords")));
+
+/** The brands that the words from `start` spell, longest first, as `{ brand, end }`. */
+function brandsAt(words, start) {
+  const { table } = brands();
+  const found = [];
+  const first = words[start].key === "the" ? start + 1 : start;
+  let key = "";
+  for (let index = first; index < Math.min(words.length, first + MOST_BRAND_WORDS); index += 1) {
+    const word = words[index];
+    if (word.key === "" || word.key === "and") continue;
+    key += word.key;
+    const brand = (word.domain && table.get(key + word.domain)) || table.get(key);
+    if (brand) found.unshift({ brand, end: index + 1 });
+  }
+  return found;
+}
+
+/** Whether a brand of several words starts here, as "Card Factory" does with a bank's word. */
+export function startsLongBrand(words, start) {
+  return brandsAt(words, start).some(({ brand, end }) => end > start + 1 && !brand.isOrdinary);
+}
+
+function isBranch(rest) {
+  let index = 0;
+  while (index < rest.length) {
+    const end = rest[index].isNumber ? index + 1 : phraseAt(branchWords(), rest, index)?.end;
+    if (!end) return startsWithPlace(rest.slice(index)) && !sureTradeOf(rest.slice(index));
+    index = end;
+  }
+  return true;
+}
+
+// "Shell Service Station" is Shell, while "Shell Beach Cafe" is somebody else.
+function fits(brand, rest, isPlain) {
+  if (rest.length === 0) return true;
+  if (brand.isListed && !brand.isOrdinary) {
+    return isBranch(rest) || (sureTradeOf(rest) ?? brand.category) === brand.category || !isPlain;
+  }
+  if (isPlain && !brand.isListed) return false;
+  return isBranch(rest) || (!brand.isOrdinary && !sureTradeOf(rest));
+}
+
+function cutShortBrand(name) {
+  const { table, complete } = brands();
+  const key = keyOfWords(name, name[0].key === "the" ? 1 : 0);
+  return key.length >= SHORTEST_CUT_NAME ? table.get(complete(key)) : undefined;
+}
+
+function gluedBrand([{ key }]) {
+  for (let length = key.length - 2; length >= SHORTEST_GLUED_BRAND; length -= 1) {
+    const brand = brands().table.get(key.slice(0, length));
+    if (brand?.isListed && !brand.isOrdinary) return brand;
+  }
+  return undefined;
+}
+
+/** A well-known brand anywhere among some words. */
+export function brandAmong(words) {
+  for (let start = 0; start < words.length; start += 1) {
+    if (words[start].isReference) continue;
+    const found = brandsAt(words, start).find(({ brand }) => brand.isListed && !brand.isOrdinary);
+    if (found && keyOfWords(words, start, found.end).length > 3) return found.brand;
+  }
+  return undefined;
+}
+
+/**
+ * The brand that `words` begin with, where `name` is the part of them that reads as a name.
+ * Text that `isPlain` was written by a person, so nothing is guessed about it.
+ */
+export function brandOf(words, name, isPlain) {
+  const whole = brandsAt(words, 0).find(({ brand, end }) => fits(brand, name.slice(end), isPlain));
+  if (whole || isPlain) return whole?.brand;
+  return cutShortBrand(name) ?? (sureTradeOf(name) ? undefined : gluedBrand(name));
+}
