@@ -1,0 +1,105 @@
+import { FieldError } from "../../../utils/FieldError.js";
+import { currencyNamed, isCurrencyMark, isWrittenWhole } from "./currencies.js";
+import { quoted } from "./refusals.js";
+
+const LONGEST_AMOUNT = 40;
+const SIGNS = { "-": -1, "+": 1, "": 0 };
+const PLAIN = /^([-+]?)(\d+(?:[.,]\d{1,2})?)$/;
+const DECORATED = /^(\D*?)([.,]?\d(?:[\d.,'’\s]*\d)?)(?:[.,]-{1,2}|[.,])?(\D*)$/;
+const WELL_GROUPED = [
+  /^\d*(?:[.,]\d+)?$/,
+  /^\d{1,3}(?:,\d{2,3})*,\d{3}(?:\.\d+)?$/,
+  /^\d{1,3}(?:\.\d{3})+(?:,\d+)?$/,
+  /^\d{1,3}(?:['’\s]\d{3})+(?:[.,]\d+)?$/,
+];
+const SIDE_BY_WORD = new Map([
+  ...["DR", "DB", "D", "S", "DEBIT", "AF"].map((word) => [word, -1]),
+  ...["CR", "C", "H", "CREDIT", "BIJ"].map((word) => [word, 1]),
+]);
+
+/**
+ * Takes an amount apart without yet deciding what its dots and commas mean. `sign` is what a plus,
+ * minus or brackets say and `side` what a "DR" or "CR" says, each 0 when absent. Null if no amount.
+ */
+export function splitAmount(text) {
+  if (text === "" || text.length > LONGEST_AMOUNT) return null;
+  const plain = PLAIN.exec(text);
+  if (plain) return { digits: plain[2], sign: SIGNS[plain[1]], side: 0 };
+
+  const [, before, digits, after] = DECORATED.exec(text.replace(/(\p{L})\./gu, "$1 ")) ?? [];
+  if (!digits || !WELL_GROUPED.some((grouping) => grouping.test(digits))) return null;
+  const around = `${before} ${after}`;
+  const amount = { digits: digits.replace(/['’\s]/g, ""), sign: 0, side: 0 };
+  if (/[-−–—]|\(.*\)/.test(around)) amount.sign = -1;
+  else if (around.includes("+")) amount.sign = 1;
+  for (const word of around.match(/[^-−–—+()'*\s\u200e\u200f]+/g) ?? []) {
+    const side = after.includes(word) || word.length > 1 ? SIDE_BY_WORD.get(word.toUpperCase()) : 0;
+    if (side) amount.side = side;
+    else if (isCurrencyMark(word)) amount.currency ??= currencyNamed(word);
+    else return null;
+  }
+  return amount;
+}
+
+// "." or "," where the digits prove their decimal mark, "" with no mark, and null for "1.234".
+function provenMark(digits) {
+  const last = Math.max(digits.lastIndexOf("."), digits.lastIndexOf(","));
+  if (last < 0) return "";
+  const mark = digits[last];
+  if (digits.indexOf(mark) < last) return mark === "." ? "," : ".";
+  return digits.length - last === 4 && last >= 1 && last <= 3 && digits[0] !== "0" ? null : mark;
+}
+
+/** The decimal mark that most of the amounts prove, or null. */
+export function provenDecimalMark(amounts) {
+  let lead = 0;
+  for (const amount of amounts) {
+    const mark = amount && provenMark(amount.digits);
+    if (mark) lead += mark === "." ? 1 : -1;
+  }
+  if (lead === 0) return null;
+  return lead > 0 ? "." : ",";
+}
+
+/** A column's decimal mark. `nearby` are the file's other amounts. Asks when nothing settles it. */
+export function decimalMarkOf(amounts, { currency, answers }, nearby = []) {
+  const proven = provenDecimalMark(amounts) ?? provenDecimalMark(nearby);
+  const open = !proven && amounts.find((amount) => amount && provenMark(amount.digits) === null);
+  if (!open) return proven ?? ".";
+  if (open.digits.includes(",")) return ".";
+  const someAreWhole = amounts.some((amount) => amount && /^[1-9]\d*$/.test(amount.digits));
+  if (someAreWhole || !open.digits.endsWith("0") || isWrittenWhole(currency)) return ",";
+  if (answers.decimalMark) return answers.decimalMark === "comma" ? "," : ".";
+  const [small, large] = [Number(open.digits).toFixed(2), open.digits.replace(".", "")];
+  throw new FieldError("decimalMark", `Does ${quoted(open.digits)} mean ${small} or ${large}?`, [
+    "point",
+    "comma",
+  ]);
+}
+
+/** The amount's size in hundredths. `decimalMark` decides only what the digits leave open. */
+export function sizeOfAmount({ digits }, decimalMark) {
+  const mark = provenMark(digits) ?? decimalMark;
+  const at = mark ? digits.lastIndexOf(mark) : -1;
+  const whole = Number((at < 0 ? digits : digits.slice(0, at)).replace(/[.,]/g, ""));
+  const fraction = at < 0 ? "000" : digits.slice(at + 1).padEnd(3, "0");
+  return whole * 100 + Number(fraction.slice(0, 2)) + Number(fraction[2] >= "5");
+}
+
+export function valueOfAmount(amount, decimalMark) {
+  return (amount.side || amount.sign || 1) * sizeOfAmount(amount, decimalMark) + 0;
+}
+
+/** An amount from a format that has no thousands marks, so that "8.850" is 8.85. Null if none. */
+export function readUngroupedAmount(text) {
+  const amount = splitAmount(text);
+  return amount && valueOfAmount(amount, amount.digits.includes(",") ? "," : ".");
+}
+
+/** A lone amount as a phone writes it ("12,50 €", "$1,200"): `{ amount, currency }`, or null. */
+export function readLocalAmount(text) {
+  const amount = splitAmount(text.trim());
+  if (!amount) return null;
+  const decimalMark = amount.digits.includes(",") ? "." : ",";
+  return { amount: valueOfAmount(amount, decimalMark), currency: amount.currency ?? null };
+}

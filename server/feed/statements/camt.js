@@ -1,0 +1,117 @@
+import { daysApart } from "../../../utils/calendar.js";
+import { sumOf } from "../../../utils/collections.js";
+import { readUngroupedAmount } from "./amounts.js";
+import { currencyNamed } from "./currencies.js";
+import { dayInOrder, splitDate } from "./dateSpellings.js";
+import { nodesNamed, readMarkup, textOf } from "./markup.js";
+import { faultIn, unreadable } from "./refusals.js";
+
+const LONGEST_POSTING_DAYS = 10;
+
+function allAt(node, path) {
+  let nodes = node ? [node] : [];
+  for (const name of path.toUpperCase().split("/")) {
+    nodes = nodes.flatMap(({ children }) => children.filter((child) => child.name === name));
+  }
+  return nodes;
+}
+
+/** The text at the first of the paths that has any. */
+function textAt(node, ...paths) {
+  for (const path of paths) {
+    const text = allAt(node, path).map(textOf).find(Boolean);
+    if (text) return text;
+  }
+  return "";
+}
+
+function stampAt(node, ...paths) {
+  const date = splitDate(textAt(node, ...paths).replace(/^(.{10})(?:Z|[-+]\d\d:\d\d)$/, "$1"));
+  return date?.order && dayInOrder(date) ? { date: dayInOrder(date), time: date.time } : null;
+}
+
+// The indicator gives the direction of the entry itself, also where the entry is a reversal.
+function signedAmount(node) {
+  const amount = readUngroupedAmount(textAt(node, "Amt"));
+  const side = { DBIT: -1, CRDT: 1 }[textAt(node, "CdtDbtInd").toUpperCase()];
+  return amount === null || !side ? null : side * Math.abs(amount) + 0;
+}
+
+function purchaseStamp(entry, details) {
+  const booked = stampAt(entry, "BookgDt/Dt", "BookgDt/DtTm", "ValDt/Dt", "ValDt/DtTm");
+  const made = stampAt(details, "RltdDts/TxDtTm", "RltdDts/AccptncDtTm");
+  if (!booked || !made) return booked ?? made;
+  const wait = daysApart(made.date, booked.date);
+  return wait >= 0 && wait <= LONGEST_POSTING_DAYS ? made : booked;
+}
+
+function readEntry(entry) {
+  const { line } = entry;
+  const batch = allAt(entry, "NtryDtls/TxDtls");
+  const [details] = batch;
+  const stamp = purchaseStamp(entry, details);
+  const amount = signedAmount(entry);
+  const status = textAt(entry, "Sts/Cd", "Sts");
+  if (status === "INFO") return { line, reason: "The bank lists it for information only." };
+  if (!stamp) return { line, reason: faultIn("date", textAt(entry, "BookgDt/Dt")) };
+  if (amount === null) return { line, reason: faultIn("amount", textAt(entry, "Amt")) };
+
+  const isReversal = textAt(entry, "RvslInd") === "true";
+  const party = `RltdPties/${amount < 0 !== isReversal ? "Cdtr" : "Dbtr"}`;
+  const names = new Set(batch.map((part) => textAt(part, `${party}/Nm`, `${party}/Pty/Nm`)));
+  const name = names.size === 1 ? [...names][0] : "";
+  const purpose = allAt(details, "RmtInf/Ustrd").map(textOf).join(" ");
+  const remark = textAt(entry, "AddtlNtryInf") || textAt(details, "AddtlTxInf");
+  const [descriptor, memo] = [name, purpose, remark].filter(Boolean);
+  const reference = textAt(entry, "AcctSvcrRef") || textAt(details, "Refs/AcctSvcrRef");
+  return {
+    line,
+    ...stamp,
+    externalId: /^(?:NOTPROVIDED|NONREF)$/i.test(reference) ? null : reference,
+    amount,
+    descriptor,
+    memo,
+    pending: status === "PDNG" || status === "FUTR",
+    bankType: textAt(entry, "BkTxCd/Domn/Fmly/SubFmlyCd"),
+    currency: currencyNamed(allAt(entry, "Amt")[0].attributes.Ccy ?? ""),
+  };
+}
+
+function balanceCoded(statement, codes) {
+  const node = allAt(statement, "Bal").find((balance) =>
+    codes.includes(textAt(balance, "Tp/CdOrPrtry/Cd", "Tp/Cd")),
+  );
+  const amount = node ? signedAmount(node) : null;
+  if (amount === null) return null;
+  return { amount, line: node.line, date: stampAt(node, "Dt/Dt", "Dt/DtTm")?.date };
+}
+
+function readAccount(statement) {
+  const entries = allAt(statement, "Ntry").map(readEntry);
+  const opening = balanceCoded(statement, ["OPBD", "PRCD"]);
+  const closing = balanceCoded(statement, ["CLBD"]);
+  const moved = sumOf(entries, (entry) => (entry.pending ? 0 : (entry.amount ?? 0)));
+  const addsUp = opening && closing && opening.amount + moved === closing.amount;
+  return {
+    number: textAt(statement, "Acct/Id/IBAN", "Acct/Id/Othr/Id"),
+    name: textAt(statement, "Acct/Nm"),
+    currency: currencyNamed(textAt(statement, "Acct/Ccy")),
+    from: opening?.date ?? stampAt(statement, "FrToDt/FrDtTm")?.date,
+    through: closing?.date ?? stampAt(statement, "FrToDt/ToDtTm")?.date,
+    closingBalance: closing?.amount,
+    balanceDate: closing?.date,
+    balancesChecked: Boolean(addsUp),
+    balanceGapLine: addsUp === false ? closing.line : null,
+    entries,
+  };
+}
+
+/** CAMT.053 statements, and the .052 reports and .054 notices that share their entries. */
+export function readCamt(text) {
+  const statements = nodesNamed(readMarkup(text, "NTRY"), ["STMT", "RPT", "NTFCTN"]);
+  if (statements.length === 0) throw unreadable("This CAMT file holds no statement.");
+  if (!/<\/(?:\w+:)?(?:Document|BkToCstmr\w+)\s*>/i.test(text.slice(-2000))) {
+    throw unreadable("This CAMT file is cut off before its end. Download it again.");
+  }
+  return statements.map(readAccount);
+}

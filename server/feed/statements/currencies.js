@@ -1,0 +1,47 @@
+const CODES = new Set(Intl.supportedValuesOf("currency"));
+
+// Only signs that one currency has to itself.
+const CODE_BY_SIGN = {
+  "€": "EUR",
+  "£": "GBP",
+  "₹": "INR",
+  "₽": "RUB",
+  "₺": "TRY",
+  "₪": "ILS",
+  "₴": "UAH",
+  "₩": "KRW",
+  "฿": "THB",
+  "₱": "PHP",
+  R$: "BRL",
+  US$: "USD",
+  ZŁ: "PLN",
+  KČ: "CZK",
+  FT: "HUF",
+  EURO: "EUR",
+  EUROS: "EUR",
+};
+
+const SHARED_SIGNS = /^(?:[A-Z]{0,3}\p{Sc}|KR|S?FR|RS|RM|RP|R|LEI|ЛВ|РУБ|ГРН|TL|円|元)\.?$/u;
+
+/** The ISO code that a code or sign stands for, or null. */
+export function currencyNamed(text) {
+  const name = text.toUpperCase();
+  if (CODES.has(name)) return name;
+  return Object.hasOwn(CODE_BY_SIGN, name) ? CODE_BY_SIGN[name] : null;
+}
+
+export function isCurrencyMark(text) {
+  return currencyNamed(text) !== null || SHARED_SIGNS.test(text.toUpperCase());
+}
+
+/** The currency in a heading such as "Amount (EUR)" or "Betrag in €". */
+export function currencyInHeading(heading) {
+  const marks = heading.match(/(?<!\p{L})[A-Z]{3}(?!\p{L})|(?<=\()[a-z]{3}(?=\))|[€£]/gu) ?? [];
+  return marks.map(currencyNamed).find(Boolean) ?? null;
+}
+
+/** True for pesos, yen and others that are seldom or never written with a fraction. */
+export function isWrittenWhole(currency) {
+  const format = new Intl.NumberFormat("en", { style: "currency", currency });
+  return format.resolvedOptions().maximumFractionDigits === 0 || /HUF|COP|IDR/.test(currency);
+}

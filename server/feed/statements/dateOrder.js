@@ -1,0 +1,65 @@
+import { daysApart } from "../../../utils/calendar.js";
+import { FieldError } from "../../../utils/FieldError.js";
+import { dayInOrder, splitDate } from "./dateSpellings.js";
+import { quoted, unreadable } from "./refusals.js";
+
+const DATE_IN_TEXT = /\b\d{1,2}[-./]\d{1,2}[-./]\d{4}\b/g;
+
+function readingsOf(dates, order) {
+  const days = dates.map((date) => dayInOrder(date, order));
+  const sorted = days.filter(Boolean).sort();
+  const span = sorted.length > 0 ? daysApart(sorted[0], sorted.at(-1)) : 0;
+  return { order, days, count: sorted.length, span, last: sorted.at(-1) };
+}
+
+// "24/01/15" and "24/01/16" are neighbours with the year first, and a year apart otherwise.
+function isYearFirst(yearFirst, other, today) {
+  if (yearFirst.count !== other.count) return yearFirst.count > other.count;
+  if (yearFirst.count === 0 || yearFirst.last > today) return false;
+  return yearFirst.span * 10 < other.span || daysApart(today, other.last) > 366;
+}
+
+function provenOrder(dates) {
+  const dayFirst = dates.some((date) => dayInOrder(date, "dmy") && !dayInOrder(date, "mdy"));
+  const monthFirst = dates.some((date) => dayInOrder(date, "mdy") && !dayInOrder(date, "dmy"));
+  if (dayFirst === monthFirst) return null;
+  return dayFirst ? "dmy" : "mdy";
+}
+
+/**
+ * The order in which a column's dates are written. `cells` are `{ text, line }`, and `nearby` gives
+ * other text of the file whose dates may settle it. Asks when nothing does.
+ */
+export function dateOrderOf(cells, { today, answers }, nearby = () => []) {
+  const open = cells
+    .map((cell) => ({ ...cell, ...splitDate(cell.text) }))
+    .filter((date) => date.parts && !date.order);
+  if (open.length === 0) return "ymd";
+  const [dmy, mdy, ymd] = ["dmy", "mdy", "ymd"].map((order) => readingsOf(open, order));
+  if (isYearFirst(ymd, dmy.count >= mdy.count ? dmy : mdy, today)) return "ymd";
+
+  const dayFirst = open.find((_, index) => dmy.days[index] && !mdy.days[index]);
+  const monthFirst = open.find((_, index) => mdy.days[index] && !dmy.days[index]);
+  if (dayFirst && monthFirst) {
+    throw unreadable(
+      `Line ${dayFirst.line} puts the day first (${quoted(dayFirst.text)}) and line ` +
+        `${monthFirst.line} the month (${quoted(monthFirst.text)}). Download the file again.`,
+    );
+  }
+  if (dayFirst || monthFirst) return dayFirst ? "dmy" : "mdy";
+
+  const example = open.find((_, index) => dmy.days[index] !== mdy.days[index]);
+  if (!example) return "dmy";
+  const others = nearby()
+    .flatMap((text) => text.match(DATE_IN_TEXT) ?? [])
+    .map(splitDate)
+    .filter((date) => date?.separator === example.separator);
+  // Dates with dots put the day first wherever they are in use.
+  const usual = example.separator === "." ? "dmy" : null;
+  const order = provenOrder(others) ?? answers.dateOrder ?? usual;
+  if (order) return order;
+  const question = `Which day is ${quoted(example.text)} on line ${example.line}?`;
+  throw Object.assign(new FieldError("dateOrder", question, ["dmy", "mdy"]), {
+    details: { readings: { dmy: dayInOrder(example, "dmy"), mdy: dayInOrder(example, "mdy") } },
+  });
+}

@@ -1,0 +1,110 @@
+import { daysApart } from "../../../utils/calendar.js";
+import { readUngroupedAmount } from "./amounts.js";
+import { currencyNamed } from "./currencies.js";
+import { dayInOrder, splitDate } from "./dateSpellings.js";
+import { nodesNamed, readMarkup, textOf } from "./markup.js";
+import { faultIn, unreadable } from "./refusals.js";
+
+const STATEMENTS = ["STMTRS", "CCSTMTRS", "INVSTMTRS"];
+const ROWS = ["STMTTRN", "STMTTRNP"];
+const CDATA_OR_BARE_ANGLE = /<!\[CDATA\[.{0,300}?\]\]>|<(?![?!]|\/?[A-Za-z][\w.:]*\s*\/?>|OFX\s)/g;
+const STAMP = /^(\d{8})(\d{4}(?:\d\d)?)?[^[]*(?:\[([-+]?\d+(?:\.\d+)?))?/;
+const ALWAYS_OUT = /^(?:DEBIT|POS|ATM|CHECK|FEE|SRVCHG|DIRECTDEBIT)$/;
+const LONGEST_POSTING_DAYS = 45;
+
+// Older OFX leaves its tags open, so a record's fields nest in each other. The first of a name wins.
+function fieldsOf(node, fields = Object.create(null)) {
+  for (const child of node?.children ?? []) {
+    if (ROWS.includes(child.name)) continue;
+    fields[child.name] ||= textOf(child);
+    fieldsOf(child, fields);
+  }
+  return fields;
+}
+
+function readStamp(text = "") {
+  const [, day, clock = "", hoursEast] = STAMP.exec(text) ?? [];
+  const date = splitDate(day ? day + (clock && clock.padEnd(6, "0")) : text);
+  if (!date?.order || !dayInOrder(date)) return null;
+  const offset = Math.abs(hoursEast) <= 14 ? hoursEast * 60 : date.time?.offset;
+  return { date: dayInOrder(date), time: date.time && { ...date.time, offset } };
+}
+
+function purchaseStamp(fields) {
+  const posted = readStamp(fields.DTPOSTED);
+  const made = readStamp(fields.DTUSER || fields.DTTRAN);
+  if (!posted || !made) return posted ?? made;
+  const wait = daysApart(made.date, posted.date);
+  return wait >= 0 && wait <= LONGEST_POSTING_DAYS ? made : posted;
+}
+
+function readRow(node, currency) {
+  const fields = fieldsOf(node);
+  const { line } = node;
+  const stamp = purchaseStamp(fields);
+  const amount = readUngroupedAmount(fields.TRNAMT ?? "");
+  if (!stamp) return { line, reason: faultIn("date", fields.DTPOSTED) };
+  if (amount === null) return { line, reason: faultIn("amount", fields.TRNAMT) };
+  const { NAME: name = "", MEMO: memo = "" } = fields;
+  // NAME is cut at 32 characters, and many banks give the whole of it in MEMO.
+  const memoIsName = memo.startsWith(name) && (name === "" || name.length >= 30);
+  // Under CURRENCY the amount is in that currency; under ORIGCURRENCY it is already converted.
+  const isForeign = "CURRENCY" in fields && currency && fields.CURSYM !== currency;
+  const rate = isForeign ? Number(fields.CURRATE?.replace(",", ".")) || 1 : 1;
+  return {
+    line,
+    ...stamp,
+    externalId: fields.FITID,
+    amount: Math.sign(amount) * Math.round(Math.abs(amount) * rate),
+    descriptor: memoIsName ? memo : name,
+    memo: memoIsName ? "" : memo,
+    pending: node.name === "STMTTRNP" || /^HOLD$/i.test(fields.TRNTYPE),
+    merchantCode: Number(fields.SIC) > 0 ? fields.SIC : null,
+    bankType: fields.TRNTYPE?.toUpperCase(),
+    currency: currency ?? ("CURRENCY" in fields ? currencyNamed(fields.CURSYM ?? "") : null),
+  };
+}
+
+// Some banks leave every amount unsigned, or sign a card's from their own side. The types tell.
+function withOutflowsNegative(rows) {
+  const outflows = rows.filter((row) => ALWAYS_OUT.test(row.bankType) && row.amount);
+  if (outflows.length === 0 || outflows.some((row) => row.amount < 0)) return rows;
+  if (rows.every((row) => !(row.amount < 0))) {
+    const isOut = (row) => ALWAYS_OUT.test(row.bankType) || row.bankType === "PAYMENT";
+    return rows.map((row) => (isOut(row) ? { ...row, amount: -row.amount } : row));
+  }
+  const inflows = rows.filter((row) => row.bankType === "CREDIT");
+  const isMirrored = inflows.length > 0 && inflows.every((row) => row.amount < 0);
+  return isMirrored ? rows.map((row) => ({ ...row, amount: -row.amount })) : rows;
+}
+
+function readAccount(node) {
+  const fields = fieldsOf(node);
+  const ledger = fieldsOf(nodesNamed(node, ["LEDGERBAL"])[0]);
+  const balanceDate = readStamp(ledger.DTASOF)?.date;
+  const currency = currencyNamed(fields.CURDEF ?? "");
+  return {
+    number: fields.ACCTID,
+    name: node.name === "CCSTMTRS" ? "Credit card" : fields.ACCTTYPE?.toLowerCase(),
+    currency,
+    from: readStamp(fields.DTSTART)?.date,
+    through: readStamp(fields.DTEND)?.date,
+    closingBalance: balanceDate && readUngroupedAmount(ledger.BALAMT ?? ""),
+    balanceDate,
+    entries: withOutflowsNegative(nodesNamed(node, ROWS).map((row) => readRow(row, currency))),
+  };
+}
+
+export function readOfx(text) {
+  const escaped = text.replace(CDATA_OR_BARE_ANGLE, (match) => (match === "<" ? "&lt;" : match));
+  const root = readMarkup(escaped, "STMTTRN");
+  const statements = nodesNamed(root, STATEMENTS);
+  if (statements.length === 0) {
+    const said = fieldsOf(root).MESSAGE?.slice(0, 200);
+    throw unreadable(`This OFX file holds no statement.${said ? ` The bank says: ${said}` : ""}`);
+  }
+  if (!/<\/(?:OFX|(?:CC|INV)?STMTRS|\w+MSGSRSV1)>/i.test(text.slice(-2000))) {
+    throw unreadable("This OFX file is cut off before its end. Download it again.");
+  }
+  return statements.map(readAccount);
+}

@@ -1,0 +1,35 @@
+import { FieldError } from "../../../utils/FieldError.js";
+
+const MEGABYTE = 1024 * 1024;
+
+export const STATEMENT_LIMITS = {
+  bytes: 20 * MEGABYTE,
+  rows: 200_000,
+  columns: 200,
+  unzippedBytes: 100 * MEGABYTE,
+  nesting: 200,
+};
+
+export function unreadable(message) {
+  return new FieldError("file", message);
+}
+
+export function inMegabytes(bytes) {
+  return `${bytes / MEGABYTE} MB`;
+}
+
+export function guardRowCount(count) {
+  if (count <= STATEMENT_LIMITS.rows) return;
+  const limit = STATEMENT_LIMITS.rows.toLocaleString("en");
+  throw unreadable(`This file has over ${limit} rows. Download a shorter period.`);
+}
+
+/** A value from the file, short enough for a message. */
+export function quoted(text) {
+  return `"${text.length > 40 ? `${text.slice(0, 40)}…` : text}"`;
+}
+
+/** Why a row's date or amount could not be taken. */
+export function faultIn(what, text) {
+  return text ? `${quoted(text)} cannot be read as its ${what}.` : `It has no ${what}.`;
+}

@@ -1,0 +1,130 @@
+// Headings suggest what each column is, and its contents have the last word.
+import { sumOf } from "../../../../utils/collections.js";
+import { splitAmount } from "../amounts.js";
+import { currencyNamed } from "../currencies.js";
+import { isDate, readTimeOfDay } from "../dateSpellings.js";
+import { STATEMENT_LIMITS, unreadable } from "../refusals.js";
+import { chooseMoneyColumns } from "./moneyColumns.js";
+import { askForColumns, withPointedColumns } from "./pointedColumns.js";
+import { looksLikeTransaction } from "./sections.js";
+import { DATE_ROLES, directionOf, plainWords, roleOfHeading } from "./vocabulary.js";
+
+const SAMPLE_ROWS = 120;
+const MOST_ACCOUNTS = 20;
+const TEXT_ROLES = ["party", "recipient", "payer", "description", "details", "memo"];
+
+function sampleOf(body) {
+  const step = Math.max(1, body.length / SAMPLE_ROWS);
+  const spread = Array.from({ length: body.length / step }, (_, at) => body[Math.floor(at * step)]);
+  const transactions = spread.filter(({ cells }) => looksLikeTransaction(cells));
+  return transactions.length > 0 ? transactions : spread;
+}
+
+function describeColumns(headings, sample) {
+  const width = Math.max(headings.length, ...sample.map(({ cells }) => cells.length));
+  if (width > STATEMENT_LIMITS.columns) {
+    throw unreadable(`This table has over ${STATEMENT_LIMITS.columns} columns.`);
+  }
+  return Array.from({ length: width }, (_, index) => {
+    const heading = headings[index] ?? "";
+    const cells = sample.map((row) => row.cells[index] ?? "");
+    const values = cells.filter((cell) => cell !== "");
+    const share = (test) => values.filter(test).length / (values.length || 1);
+    return { index, heading, role: roleOfHeading(heading), cells, values, share };
+  });
+}
+
+function dateColumnsOf(columns) {
+  const hasDates = ({ role, share, values }) =>
+    role
+      ? values.some(isDate)
+      : share(isDate) > 0.6 && values.length * 2 >= columns[0].cells.length;
+  return DATE_ROLES.flatMap((role) =>
+    columns.filter((each) => each.role === role && hasDates(each)),
+  );
+}
+
+function directionColumnOf(columns) {
+  return columns.find(({ role, values, cells, share }) => {
+    if (role === "direction") return share(directionOf) > 0.5;
+    if (["status", "category", "party", "description"].includes(role)) return false;
+    const sides = new Set(values.map(directionOf));
+    const isTelling = role === "type" || (sides.has(1) && sides.has(-1)) || values[0]?.length > 3;
+    return isTelling && values.length === cells.length && share(directionOf) >= 0.6;
+  });
+}
+
+function textColumnsOf(columns) {
+  const named = TEXT_ROLES.flatMap((role) => columns.filter((column) => column.role === role));
+  // Beside "Description 1" and "Description 2", a plain "Description" is the account's own name.
+  const numbered = named.filter(({ heading }) => /\D ?[1-9]$/.test(heading));
+  const stem = numbered.length > 1 && plainWords(numbered[0].heading.slice(0, -1));
+  const texts = named.filter(({ heading }) => plainWords(heading) !== stem);
+  if (texts.some(({ role }) => role !== "memo")) return texts;
+  const letters = ({ values }) =>
+    sumOf(new Set(values), (text) => text.replace(/\P{L}/gu, "").length);
+  const unnamed = columns.filter((column) => !column.role && letters(column) > 0);
+  return [...texts, ...unnamed].sort((a, b) => letters(b) - letters(a));
+}
+
+// "Account number" is as often the other party's. The member's own stands before the text.
+function accountColumnOf(columns, texts) {
+  const firstText = Math.min(...texts.map(({ index }) => index));
+  return columns.find(({ role, index, values, cells }) => {
+    const count = new Set(values).size;
+    if (count === 0 || count > MOST_ACCOUNTS) return false;
+    if (role === "account") return true;
+    const repeats = count === 1 || count * 2 <= values.length;
+    return (
+      role === "accountNumber" && index < firstText && values.length === cells.length && repeats
+    );
+  });
+}
+
+/** Which columns hold what. Asks the member to point them out when that cannot be told. */
+export function layoutOf({ headings, body }, options) {
+  const sample = sampleOf(body);
+  const columns = describeColumns(headings, sample);
+  const withRole = (role) => columns.find((column) => column.role === role);
+  const dates = dateColumnsOf(columns);
+  const rest = columns.filter((column) => !dates.includes(column));
+  const time = rest.find(
+    ({ role, share }) =>
+      role === "time" ||
+      (!role && share((text) => text.includes(":") && readTimeOfDay(text)) > 0.9),
+  );
+  const direction = directionColumnOf(rest);
+  const money = chooseMoneyColumns(rest.filter((column) => column !== time));
+  const moneyAt = (money.amount ?? money.debit)?.index;
+  const currencies = rest.filter(
+    ({ role, share, index }) =>
+      (role === "currency" || (!role && Math.abs(index - moneyAt) === 1)) &&
+      share(currencyNamed) > 0.9,
+  );
+  const taken = [time, direction, ...currencies, ...Object.values(money)];
+  const isFree = (column) =>
+    !taken.includes(column) && (column.role || column.share(splitAmount) < 0.9);
+  const texts = textColumnsOf(rest.filter(isFree));
+  const layout = withPointedColumns(
+    {
+      ...money,
+      dates,
+      time,
+      direction,
+      texts,
+      currency: currencies.find(({ index }) => Math.abs(index - moneyAt) === 1) ?? currencies[0],
+      account: accountColumnOf(rest, texts),
+      id: withRole("id"),
+      statuses: columns.filter(({ role }) => role === "status"),
+      type: withRole("type"),
+      category: withRole("category"),
+      merchantCode: withRole("merchantCode"),
+      width: headings.length,
+    },
+    columns,
+    options.answers,
+  );
+  const isComplete = layout.dates.length > 0 && (layout.amount || (layout.debit && layout.credit));
+  if (!isComplete || options.answers.chooseColumns) throw askForColumns(columns, sample, layout);
+  return layout;
+}

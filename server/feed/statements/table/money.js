@@ -1,0 +1,125 @@
+// Gives each row its signed amount, from whatever the table offers as evidence.
+import { oncePerKey, sumOf } from "../../../../utils/collections.js";
+import { decimalMarkOf, sizeOfAmount, splitAmount, valueOfAmount } from "../amounts.js";
+import { followBalances } from "./balances.js";
+import { directionOf } from "./vocabulary.js";
+
+const MONEY_COLUMNS = ["amount", "debit", "credit", "balance", "fee"];
+
+function readColumns(rows, layout, options) {
+  const names = MONEY_COLUMNS.filter((name) => layout[name]);
+  const split = names.map((name) =>
+    rows.map(({ cells }) => splitAmount(cells[layout[name].index] ?? "")),
+  );
+  const all = split.flat();
+  return Object.fromEntries(
+    names.map((name, at) => {
+      const mark = decimalMarkOf(split[at], options, all);
+      const values = split[at].map((amount) => amount && valueOfAmount(amount, mark));
+      return [name, { written: split[at], mark, values }];
+    }),
+  );
+}
+
+// Some banks write a whole column with minus signs. Against the column's habit, one is a reversal.
+function fromTwoColumns({ debit, credit }) {
+  const habitOf = ({ values }) => Math.sign(sumOf(values, (value) => Math.sign(value))) || 1;
+  const [out, into] = [habitOf(debit), habitOf(credit)];
+  return debit.values.map((paid, index) => {
+    const received = credit.values[index];
+    return paid === null && received === null ? null : received * into - paid * out;
+  });
+}
+
+function fromOneColumn({ written, values, mark }, directions) {
+  const has = (field, value) => written.some((amount) => amount?.[field] === value);
+  const sizes = (signOf) =>
+    written.map((amount, index) => amount && signOf(amount, index) * sizeOfAmount(amount, mark));
+  const isUnsigned = !has("sign", -1);
+  if (has("side", 1) || has("side", -1)) {
+    const unmarked = has("side", 1) && isUnsigned ? -1 : 1;
+    return { amounts: sizes(({ side, sign }) => side || sign || unmarked), isProven: true };
+  }
+  if (directions && isUnsigned) {
+    return { amounts: sizes((_, index) => directions[index] || NaN), isProven: true };
+  }
+  const agreement = directions
+    ? sumOf(values.map((value, at) => Math.sign(value) * directions[at]))
+    : 0;
+  if (agreement !== 0) {
+    return {
+      amounts: values.map((value) => value && value * Math.sign(agreement)),
+      isProven: true,
+    };
+  }
+  if (isUnsigned && has("sign", 1) && has("sign", 0)) {
+    return { amounts: sizes(({ sign }) => sign || -1), isProven: true };
+  }
+  return { amounts: values, isProven: false, isUnsigned };
+}
+
+// Where nothing else gives a direction, the step from one balance to the next does.
+function signsFromBalances(rows, amounts, balances) {
+  const back = rows[0]?.date > rows.at(-1)?.date ? 1 : -1;
+  const steps = amounts.map((_, at) => (balances[at] ?? NaN) - (balances[at + back] ?? NaN));
+  const fits = (amount, at) => Math.abs(steps[at]) === Math.abs(amount);
+  return amounts.map((amount, at) => (amount && fits(amount, at) ? steps[at] : amount && NaN));
+}
+
+/**
+ * `amounts` has null for a row without one and NaN where its direction is unknown. `signsAreOpen`
+ * says that nothing in the table proves which sign a purchase has.
+ */
+export function readMoney(rows, layout, options) {
+  const columns = readColumns(rows, layout, options);
+  const sideOf = oncePerKey(directionOf);
+  const directions =
+    layout.direction && rows.map(({ cells }) => sideOf(cells[layout.direction.index] ?? ""));
+  const read = layout.amount
+    ? fromOneColumn(columns.amount, directions)
+    : { amounts: fromTwoColumns(columns), isProven: !layout.sidesAreGuessed };
+  const written = (columns.amount ?? columns.debit).written;
+  const currencies = written.map((amount, at) => (amount ?? columns.credit?.written[at])?.currency);
+  const result = { amounts: read.amounts, currencies, signsAreOpen: !read.isProven };
+  if (!columns.balance) return { ...result, signsAreGuessed: layout.sidesAreGuessed };
+
+  const balances = columns.balance.values;
+  const follow = (amounts) => ({
+    amounts,
+    ...followBalances(
+      rows.flatMap(({ line, date, pending, isVoid }, at) =>
+        pending || isVoid ? [] : { line, date, amount: amounts[at] || 0, balance: balances[at] },
+      ),
+    ),
+  });
+  const isCard = options.accountType === "credit";
+  const readings = [read.amounts];
+  if (columns.fee) {
+    readings.push(
+      read.amounts.map((value, at) =>
+        value === null ? null : value - Math.abs(columns.fee.values[at]),
+      ),
+    );
+  }
+  if (!isCard && (read.isUnsigned || read.amounts.includes(NaN))) {
+    const stepped = signsFromBalances(rows, read.amounts, balances);
+    const keepsOwn = (value, at) =>
+      read.isProven && Number.isNaN(value) ? read.amounts[at] : value;
+    if (stepped.some((value) => value > 0)) readings.push(stepped.map(keepsOwn));
+  }
+  const chain = readings.map(follow).reduce((a, b) => (b.held > a.held ? b : a));
+  const holds = chain.share > 0.5;
+  // A card's balance may be what is owed or what is left, so it proves nothing about signs.
+  const turn = holds && !isCard && !read.isProven ? chain.sign : 1;
+  const owedSign = holds ? chain.sign : null;
+  return {
+    ...result,
+    amounts: chain.amounts.map((amount) => amount && amount * turn),
+    signsAreOpen: result.signsAreOpen && (isCard || !holds),
+    balancesChecked: chain.checked > 0 && !chain.gap,
+    balanceGapLine: chain.gap?.line,
+    closingBalance: isCard ? owedSign && owedSign * chain.last.balance : chain.last?.balance,
+    balanceDate: chain.last?.date,
+    balanceFollowsRows: isCard,
+  };
+}

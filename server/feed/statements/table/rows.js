@@ -1,0 +1,125 @@
+// Sorts a table's body into transactions, lines that belong to one, and the rest.
+import { oncePerKey } from "../../../../utils/collections.js";
+import { splitAmount } from "../amounts.js";
+import { dateOrderOf } from "../dateOrder.js";
+import { dayInOrder, readTimeOfDay, splitDate } from "../dateSpellings.js";
+import { faultIn, unreadable } from "../refusals.js";
+import { isBlankAmount } from "./moneyColumns.js";
+import { BALANCE_LINE, NOT_CARRIED_OUT, PENDING, TOTAL_LINE, plainWords } from "./vocabulary.js";
+
+const MAY_BE_BALANCE = /bal|forward|s ?a ?l ?d ?o|solde|kontostand/i;
+
+export function cellOf(row, column) {
+  return (column && row.cells[column.index]) || "";
+}
+
+function dateReader(body, column, options, nearby) {
+  const lineByText = new Map();
+  for (const row of body) {
+    const [day] = cellOf(row, column).split(/[ T](?=\d\d?:)/, 1);
+    if (!lineByText.has(day)) lineByText.set(day, row.line);
+  }
+  const cells = [...lineByText].map(([text, line]) => ({ text, line }));
+  const order = dateOrderOf(cells, options, nearby);
+  return oncePerKey((text) => {
+    const spelled = splitDate(text);
+    const date = spelled && dayInOrder(spelled, order);
+    return date && { date, time: spelled.time };
+  });
+}
+
+// An unquoted separator in a cell pushes the cells after it along.
+function realigned(row, layout, moneyColumns) {
+  const width = layout.width;
+  if (width === 0 || row.cells.length <= width) return row;
+  const extra = row.cells.findLastIndex(Boolean) + 1 - width;
+  if (extra <= 0) return row;
+  const fits = ({ cells }) =>
+    moneyColumns.every(({ index }) => isBlankAmount(cells[index]) || splitAmount(cells[index]));
+  const textAt = layout.texts[0]?.index;
+  if (!fits(row) && textAt !== undefined) {
+    const text = row.cells.slice(textAt, textAt + extra + 1).join(", ");
+    const mended = { ...row, cells: row.cells.toSpliced(textAt, extra + 1, text) };
+    if (fits(mended)) return mended;
+  }
+  const isCut = ({ index }) =>
+    /^\D{0,4}[\d.]+$/.test(row.cells[index]) &&
+    /^\d{1,3}(?:\.\d+)?\D{0,4}$/.test(row.cells[index + 1]);
+  if (!moneyColumns.some(isCut)) return row;
+  throw unreadable(
+    `Line ${row.line} has more cells than there are headings, so its amount is unclear. ` +
+      "An amount with a comma needs quotes around it.",
+  );
+}
+
+/** Rows with their `date`, `time` and `pending`, or with the `reason` that they cannot be taken. */
+export function datedRows(body, titleTexts, layout, options) {
+  const moneyColumns = [layout.amount, layout.debit, layout.credit].filter(Boolean);
+  const aligned = body.map((row) => realigned(row, layout, moneyColumns));
+  const nearby = () => [
+    ...titleTexts,
+    ...layout.dates.flatMap((column) => aligned.map((row) => cellOf(row, column))),
+  ];
+  const readers = [];
+  const wordsOf = oncePerKey(plainWords);
+  const timeOf = oncePerKey(readTimeOfDay);
+
+  function stampOf(row) {
+    for (const [at, column] of layout.dates.entries()) {
+      const text = cellOf(row, column);
+      if (!/\d/.test(text)) continue;
+      readers[at] ??= dateReader(aligned, column, options, nearby);
+      return readers[at](text);
+    }
+    return null;
+  }
+
+  const rows = [];
+  for (const row of aligned) {
+    const { line, cells } = row;
+    const stamp = stampOf(row);
+    const hasMoney = moneyColumns.some((column) => !isBlankAmount(cellOf(row, column)));
+    const dateText = cellOf(row, layout.dates[0]);
+    const states = layout.statuses.map((column) => {
+      const words = wordsOf(cellOf(row, column));
+      return /^(?:true|yes)$/.test(words) ? wordsOf(column.heading) : words;
+    });
+    if (!/\d/.test(dateText)) states.push(wordsOf(dateText));
+    const pending = row.pending || states.some((state) => PENDING.test(state));
+    const isBalance = cells.some(
+      (cell) => MAY_BE_BALANCE.test(cell) && BALANCE_LINE.test(plainWords(cell)),
+    );
+
+    if (stamp || (pending && hasMoney)) {
+      const time = stamp?.time ?? timeOf(cellOf(row, layout.time));
+      const isVoid = states.some((state) => NOT_CARRIED_OUT.test(state));
+      const date = stamp?.date ?? options.today;
+      rows.push({ line, cells, date, time, pending, isVoid, isBalance });
+    } else if (isBalance || (hasMoney && cells.some((cell) => TOTAL_LINE.test(plainWords(cell))))) {
+      continue;
+    } else if (
+      moneyColumns.some((column) => splitAmount(cellOf(row, column))) ||
+      splitDate(dateText)
+    ) {
+      rows.push({ line, cells, reason: faultIn("date", dateText), isUndated: dateText === "" });
+    } else if (dateText === "" && !hasMoney && rows.length > 0) {
+      const more = layout.texts.map((column) => cellOf(row, column)).filter(Boolean);
+      rows.at(-1).continued = [rows.at(-1).continued, ...more].join(" ").slice(0, 300);
+    } else if (cells.length > 2 && cells.slice(1).some(splitAmount) && cells.some(splitDate)) {
+      rows.push({ line, cells, reason: "Its cells do not line up with the headings." });
+    }
+  }
+  return withDatesCarriedDown(rows, layout);
+}
+
+// Some statements write a day's date on its first row only.
+function withDatesCarriedDown(rows, layout) {
+  const hasText = (row) => layout.texts.some((column) => cellOf(row, column));
+  const undated = rows.filter((row) => row.isUndated && hasText(row));
+  if (undated.length < 2 || undated.length * 5 < rows.length) return rows;
+  let date = null;
+  return rows.map((row) => {
+    date = row.date ?? date;
+    return row.isUndated && date && hasText(row) ? { ...row, date, reason: null } : row;
+  });
+}
