@@ -9,6 +9,7 @@ import { meRoutes } from "./auth/meRoutes.js";
 import { sessionRoutes } from "./auth/sessionRoutes.js";
 import { requireSession } from "./auth/sessions.js";
 import { signInRoutes } from "./auth/signInRoutes.js";
+import { budgetRoutes } from "./budget/routes.js";
 import { answerError, loggedError } from "./http/answerErrors.js";
 import { healthRoutes } from "./http/healthRoutes.js";
 import { protect } from "./http/protections.js";
@@ -28,6 +29,7 @@ const ROUTES = [
   deletionRoutes,
   recordRoutes,
   syncRoutes,
+  budgetRoutes,
 ];
 
 const WEB_BUILD = fileURLToPath(new URL("../dist", import.meta.url));
@@ -60,6 +62,7 @@ function acceptOnlyJson(app) {
  * - `settings` (`settings.local` unless the server is public), `database`, `keyring`, and `now()` in
  *   milliseconds.
  * - `readLedger` and `writeLedger`: see records/ledger.js.
+ * - `openHooks`: push `(ledger) => {}` to run whenever a ledger is opened, before the request's work.
  * - `pullHooks`: push `{ reads, run(ledger) }` to run after a sync's edits and before its pull, with
  *   the types in `reads` loaded. It runs on every sync, so it must write only when something is due.
  *
@@ -85,7 +88,16 @@ export async function buildApp({
     logger: { level: "error", stream: logStream, serializers: { err: loggedError } },
   });
   const report = (err) => app.log.error({ err }, "A rule failed");
-  const services = { settings, database, keyring, now, newCode, sendMail, pullHooks: [] };
+  const services = {
+    settings,
+    database,
+    keyring,
+    now,
+    newCode,
+    sendMail,
+    openHooks: [],
+    pullHooks: [],
+  };
   const ledgers = ledgersOn({ ...services, report });
   for (const [name, service] of Object.entries({ ...services, ...ledgers }))
     app.decorate(name, service);

@@ -6,7 +6,7 @@ import { Ledger } from "./ledger.js";
 // PostgreSQL's own code for a write in a read-only transaction.
 const NEEDS_WRITING = "25006";
 
-export function ledgersOn({ database, keyring, now, report }) {
+export function ledgersOn({ database, keyring, now, report, openHooks = [] }) {
   async function enter(db, userId, writing) {
     const { rows } = await sql`select * from enter_member(${userId}, ${writing})`.execute(db);
     if (rows.length === 0) throw signedOut();
@@ -29,6 +29,7 @@ export function ledgersOn({ database, keyring, now, report }) {
       : database.db.transaction().setIsolationLevel("repeatable read").setAccessMode("read only");
     return transaction.execute(async (db) => {
       const ledger = new Ledger(await enter(db, userId, writing), new Date(now()).toISOString());
+      for (const hook of openHooks) await hook(ledger);
       const result = await work(ledger);
       await ledger.save();
       return result;

@@ -53,7 +53,7 @@ export function monthsToKeep(book, today) {
   return months;
 }
 
-export function keepingMonth(book, month, updatedAt) {
+export function keepingMonth(book, month) {
   const budget = budgetAtClose(book, month, planFor(book, month));
-  return putting("budget-months", { id: keptId(month), updatedAt, ...budget });
+  return putting("budget-months", { id: keptId(month), ...budget });
 }

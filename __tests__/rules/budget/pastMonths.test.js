@@ -11,7 +11,7 @@ import {
 import { applyWrites, EMPTY_BOOK } from "../../../utils/records/book.js";
 
 function withMonthsKept(book) {
-  const keep = (month) => keepingMonth(book, month, `${TODAY}T00:00:00.000Z`);
+  const keep = (month) => keepingMonth(book, month);
   return applyWrites(book, monthsToKeep(book, TODAY).map(keep));
 }
 
