@@ -5,7 +5,7 @@ import { oncePerObject } from "../collections.js";
 import { countsAs } from "../ledger/counting.js";
 import { recordsIn, recordsOf } from "../records/book.js";
 
-const EDGE_DAYS = 3;
+export const EDGE_DAYS = 3;
 /** Statements without dates of their own leave quiet days between them. More is a missing one. */
 const QUIET_DAYS = 7;
 
@@ -67,6 +67,13 @@ const SPEAKS_FOR = {
 export function coverageOf(book, today, subject = "spending") {
   return sourcesOf(book, today)
     .filter(SPEAKS_FOR[subject])
+    .map(({ spans }) => spans);
+}
+
+/** The same for one account alone. */
+export function accountCoverage(book, today, accountId) {
+  return sourcesOf(book, today)
+    .filter(({ account }) => account?.id === accountId)
     .map(({ spans }) => spans);
 }
 

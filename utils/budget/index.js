@@ -1,5 +1,12 @@
 export { categoryProgress } from "./categoryProgress.js";
-export { accountBehind, coverageIn, coverageOf, coversDay } from "./coverage.js";
+export {
+  accountBehind,
+  accountCoverage,
+  coverageIn,
+  coverageOf,
+  coversDay,
+  EDGE_DAYS,
+} from "./coverage.js";
 export { budgetFor, planChange } from "./current.js";
 export { adjustmentStory, basisSource, extraPaydayNote, monthVerdict } from "./explanations.js";
 export { windowBefore } from "./income.js";

@@ -1,0 +1,78 @@
+import { CATEGORY } from "../../constants/categories.js";
+import { budgetFor } from "../budget/index.js";
+import { detectRepeats } from "../bills/index.js";
+import { monthOf, weekdayOf } from "../calendar.js";
+import { groupBy, sumOf } from "../collections.js";
+import { merchantKey } from "../ledger/merchantKey.js";
+import { ruleOutcome } from "../ledger/merchantRules.js";
+import { roundHalfAway } from "../money.js";
+import { meanOf } from "./evidence.js";
+import { spendingRows, totalOf, visitsOf } from "./spending.js";
+import { spendingTrend } from "./trend.js";
+
+const YEAR = { months: 12, days: 365 };
+const LEAST_MONTHS_FOR_PACE = 2;
+const LEAST_DAYS_FOR_WEEKDAY = 4;
+
+function commonest(items, keyOf) {
+  const groups = [...groupBy(items, keyOf)].sort((a, b) => b[1].length - a[1].length);
+  return groups.map(([key, { length }]) => ({ key, count: length }));
+}
+
+// One weekday in seven leads by chance, so the leader must be well past its share, and alone.
+function usualWeekday(rows) {
+  const days = [...new Set(rows.filter((row) => row.amount < 0).map((row) => row.date))];
+  if (days.length < LEAST_DAYS_FOR_WEEKDAY) return null;
+  const [first, second] = commonest(days, weekdayOf);
+  const byChance = days.length / 7 + 2.5 * Math.sqrt((days.length * 6) / 49);
+  return first.count > byChance && first.count >= 1.25 * (second?.count ?? 0) ? first.key : null;
+}
+
+// Neither one sofa nor a fortnight's history is multiplied up to a year.
+function yearlyCostOf(repeats, months, rows) {
+  const paid = new Set(repeats.flatMap(({ payments }) => payments));
+  const others = rows.filter((row) => !paid.has(row));
+  const repeating = sumOf(repeats, ({ yearlyCost }) => yearlyCost);
+  const amounts = months
+    .filter(({ state }) => state === "whole")
+    .map(({ month }) => totalOf(others.filter((row) => monthOf(row.date) === month)));
+  const active = amounts.filter((amount) => amount > 0).length;
+  if (active >= Math.max(LEAST_MONTHS_FOR_PACE, amounts.length / 2)) {
+    return { basis: "pace", amount: repeating + roundHalfAway(meanOf(amounts) * YEAR.months) };
+  }
+  return { basis: repeats.length > 0 ? "price" : "spent", amount: repeating + totalOf(others) };
+}
+
+/** How many days of saving at the member's target an amount is, or null without a target. */
+export function daysOfSaving(book, today, amount) {
+  const target = budgetFor(book, today)?.savingsTarget;
+  return target > 0 && amount > 0 ? (amount * YEAR.days) / (target * YEAR.months) : null;
+}
+
+/** Twelve months at one merchant. `yearly.basis` says how its amount was reached. */
+export function merchantProfile(book, merchant, today) {
+  const { months } = spendingTrend(book, today, { count: YEAR.months, merchant });
+  const byMonth = months.map(({ month }) => spendingRows(book, month, today, { merchant }));
+  const rows = [...byMonth].reverse().flat();
+  const repeats = detectRepeats(book, today).filter(
+    (repeat) => merchantKey(repeat.merchant) === merchantKey(merchant),
+  );
+  const visits = visitsOf(rows);
+  const yearly = yearlyCostOf(repeats, months, rows);
+  const paid = totalOf(rows.filter((row) => row.amount < 0));
+  return {
+    name: rows[0]?.merchant ?? merchant,
+    categoryId:
+      ruleOutcome(book, merchant).categoryId ??
+      commonest(rows, (row) => row.categoryId)[0]?.key ??
+      CATEGORY.Other,
+    months: months.map((month, index) => ({ ...month, visits: visitsOf(byMonth[index]) })),
+    rows,
+    spent: totalOf(rows),
+    visits,
+    average: visits > 0 ? roundHalfAway(paid / visits) : null,
+    weekday: usualWeekday(rows),
+    yearly,
+    savingDays: daysOfSaving(book, today, yearly.amount),
+  };
+}

@@ -1,0 +1,47 @@
+import { CATEGORY } from "../../constants/categories.js";
+import { billStandings, detectRepeats } from "../bills/index.js";
+import { sumOf } from "../collections.js";
+import { roundHalfAway } from "../money.js";
+
+const HOUSEHOLD = new Set([CATEGORY.Housing, CATEGORY.Bills]);
+
+/**
+ * The latest change of a price that had been steady, as `{ from, to, date }`, if it was a rise. A
+ * bill that varies every time has no price to rise.
+ */
+export function priceRiseOf({ payments }) {
+  const to = -payments.at(-1).amount;
+  let at = payments.length - 1;
+  while (at > 0 && payments[at - 1].amount === -to) at -= 1;
+  if (at < 2 || payments[at - 1].amount !== payments[at - 2].amount) return null;
+  const from = -payments[at - 1].amount;
+  return to > from ? { from, to, date: payments[at].date } : null;
+}
+
+/** The running repeats, less those that the member said are not bills. */
+export function runningRepeats(book, today) {
+  const dismissed = new Set(
+    billStandings(book, today)
+      .filter(({ bill }) => bill.status === "dismissed")
+      .flatMap(({ payments }) => payments),
+  );
+  return detectRepeats(book, today).filter(({ payments }) => !dismissed.has(payments.at(-1)));
+}
+
+function groupOf(lines) {
+  const sum = (field) => sumOf(lines, (line) => line[field]);
+  return { lines, monthlyCost: sum("monthlyCost"), yearlyCost: sum("yearlyCost") };
+}
+
+/** `{ subscriptions, household }`, each `{ lines, monthlyCost, yearlyCost }`, dearest first. */
+export function repeatingCosts(book, today) {
+  const lines = runningRepeats(book, today).map((repeat) => ({
+    ...repeat,
+    monthlyCost: roundHalfAway(repeat.yearlyCost / 12),
+    rise: priceRiseOf(repeat),
+  }));
+  return {
+    subscriptions: groupOf(lines.filter(({ categoryId }) => !HOUSEHOLD.has(categoryId))),
+    household: groupOf(lines.filter(({ categoryId }) => HOUSEHOLD.has(categoryId))),
+  };
+}

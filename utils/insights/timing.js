@@ -1,0 +1,113 @@
+// When everyday spending happens. Each pattern is `{ buckets, peak }`, where a bucket holds its rows
+// and their total, and `peak` is the bucket that stands out from the rest, if any does.
+import { daysApart, monthsEndingWith, shiftMonth, wallClock, weekdayOf } from "../calendar.js";
+import { groupBy, medianOf, oncePerKey, oncePerObject, sumOf } from "../collections.js";
+import { clockTime, WEEKDAY_NAMES } from "../dateLabels.js";
+import { monthTotals } from "../ledger/monthTotals.js";
+import { roundHalfAway } from "../money.js";
+import { profileOf } from "../records/types/profiles.js";
+import { daysStillNeeded, meanOf, standsApart } from "./evidence.js";
+import { coveredDays, latestMonth } from "./history.js";
+import { spendingRows, totalOf, visitsOf } from "./spending.js";
+
+const MONTHS_READ = 6;
+// The highest of several buckets is high by chance more often than one of two.
+const ERRORS_FOR_A_PEAK = 2.5;
+const LEAST_SHARE_OF_PAY = 0.25;
+const HOURS_A_BUCKET = 3;
+const AFTER_PAYDAY = [
+  { label: "0–2", name: "Payday and the 2 days after", most: 2 },
+  { label: "3–6", name: "3 to 6 days after payday", most: 6 },
+  { label: "7–13", name: "7 to 13 days after payday", most: 13 },
+  { label: "14–20", name: "14 to 20 days after payday", most: 20 },
+  { label: "21+", name: "21 or more days after payday", most: 34 },
+];
+
+const clocks = oncePerKey((zone) => oncePerObject((row) => wallClock(row.postedAt, zone)));
+
+function withPeak(buckets, restOf) {
+  const top = buckets.reduce((a, b) => (b.average > a.average ? b : a), buckets[0]);
+  const rest = top ? restOf(top) : [];
+  const standsOut = top?.spent > 0 && standsApart(top.daily, rest, ERRORS_FOR_A_PEAK);
+  return {
+    buckets,
+    peak: standsOut ? { ...top, elsewhere: roundHalfAway(meanOf(rest)) } : null,
+  };
+}
+
+function bucketOf(naming, rowsByDay) {
+  const rows = rowsByDay.flat();
+  const daily = rowsByDay.map((each) => totalOf(each));
+  const average = roundHalfAway(meanOf(daily));
+  return { ...naming, rows, daily, spent: sumOf(daily), visits: visitsOf(rows), average };
+}
+
+function acrossDays(namings, days, rowsOn, indexOf) {
+  const grouped = groupBy(days, indexOf);
+  const buckets = namings.flatMap(({ label, name }, key) =>
+    grouped.has(key) ? bucketOf({ key, label, name }, grouped.get(key).map(rowsOn)) : [],
+  );
+  return withPeak(buckets, (top) => buckets.flatMap((each) => (each === top ? [] : each.daily)));
+}
+
+// Interest and small gifts are income too, but nobody waits for them.
+function paydaysIn(book, months) {
+  const incomes = months.map((month) => monthTotals(book, month).incomeRows);
+  const largest = incomes
+    .filter((rows) => rows.length > 0)
+    .map((rows) => Math.max(...rows.map((row) => row.amount)));
+  const least = Math.max(1, medianOf(largest) * LEAST_SHARE_OF_PAY);
+  return incomes.flatMap((rows) =>
+    rows.filter((row) => row.amount >= least).map((row) => row.date),
+  );
+}
+
+function byPayday(paydays, days, rowsOn) {
+  const indexOf = (day) => {
+    const payday = paydays.find((date) => date <= day);
+    return payday ? AFTER_PAYDAY.findIndex(({ most }) => daysApart(payday, day) <= most) : -1;
+  };
+  const pattern = acrossDays(AFTER_PAYDAY, days, rowsOn, indexOf);
+  const daysNeeded = daysStillNeeded(sumOf(pattern.buckets, ({ daily }) => daily.length));
+  return { ...pattern, daysNeeded, known: paydays.length > 0 };
+}
+
+function byHour(days, rowsOn, zone) {
+  const timedOn = (day) => rowsOn(day).filter((row) => row.timeKnown);
+  const firstTimed = days.filter((day) => timedOn(day).length > 0).at(-1);
+  const timed = days.filter((day) => day >= firstTimed).map(timedOn);
+  const minutes = HOURS_A_BUCKET * 60;
+  const buckets = Array.from({ length: 24 / HOURS_A_BUCKET }, (_, key) => {
+    const [from, until] = [key, key + 1].map((each) => clockTime(each * minutes));
+    const within = (row) => Math.floor(clocks(zone)(row).minutes / minutes) === key;
+    const naming = { key, label: from.slice(0, 2), name: `${from} to ${until}` };
+    return bucketOf(
+      naming,
+      timed.map((rows) => rows.filter(within)),
+    );
+  });
+  // Nearly any hour beats the night, so the peak has to beat the runner-up.
+  const runnerUp = (top) =>
+    buckets.filter((each) => each !== top).sort((a, b) => b.spent - a.spent)[0].daily;
+  const daysNeeded = daysStillNeeded(timed.length);
+  return { ...withPeak(buckets, runnerUp), daysNeeded, known: timed.length > 0 };
+}
+
+/** `{ from, through, visits, weekday, payday, hour }` over the last six months with data. */
+export function spendingTimes(book, today) {
+  const months = monthsEndingWith(latestMonth(book, today), MONTHS_READ).reverse();
+  const days = months.flatMap((month) => coveredDays(book, month, today).reverse());
+  const rows = months.flatMap((month) => spendingRows(book, month, today, { everyday: true }));
+  const rowsByDay = groupBy(rows, (row) => row.date);
+  const rowsOn = (day) => rowsByDay.get(day) ?? [];
+  const weekdays = WEEKDAY_NAMES.map((name) => ({ label: name.slice(0, 3), name: `${name}s` }));
+  const daysNeeded = daysStillNeeded(days.length);
+  return {
+    from: days.at(-1) ?? null,
+    through: days[0] ?? null,
+    visits: visitsOf(days.flatMap(rowsOn)),
+    weekday: { ...acrossDays(weekdays, days, rowsOn, weekdayOf), daysNeeded, known: true },
+    payday: byPayday(paydaysIn(book, [...months, shiftMonth(months.at(-1), -1)]), days, rowsOn),
+    hour: byHour(days, rowsOn, profileOf(book).timezone),
+  };
+}

@@ -1,0 +1,66 @@
+import { budgetFor, budgetOfMonth, coverageIn, coverageOf } from "../budget/index.js";
+import { monthOf, monthsEndingWith } from "../calendar.js";
+import { sumOf } from "../collections.js";
+import { monthTotals } from "../ledger/monthTotals.js";
+import { roundHalfAway } from "../money.js";
+import { meanOf } from "./evidence.js";
+import { latestMonth, monthExtent, monthsThrough } from "./history.js";
+import { spentIn } from "./spending.js";
+
+/** The months of a chart. It ends with this month, unless the data stopped before the last one. */
+export function chartMonths(book, today, count) {
+  const isGap = (month) => monthExtent(book, month, today).state === "gap";
+  const stopped = monthsEndingWith(monthOf(today), 2).every(isGap);
+  const last = stopped ? latestMonth(book, today) : monthOf(today);
+  return count === "all" ? monthsThrough(book, last) : monthsEndingWith(last, count);
+}
+
+/**
+ * What the budget allowed: the spendable amount, or a category's allocation. Months from before the
+ * member's first budget are held against today's.
+ */
+export function allowanceIn(book, month, today, { categoryId, accountId, merchant } = {}) {
+  if (accountId || merchant) return null;
+  const budget = budgetOfMonth(book, month, today) ?? budgetFor(book, today);
+  if (!budget) return null;
+  if (!categoryId) return budget.spendable;
+  return budget.allocations.find((each) => each.categoryId === categoryId)?.amount ?? null;
+}
+
+/**
+ * `{ months, average }`. Each month is `{ month, state, from, through, spent, allowance }`, and a gap
+ * has null for both amounts. The average is of whole months only, or null without one.
+ */
+export function spendingTrend(book, today, { count = 6, ...scope } = {}) {
+  const months = chartMonths(book, today, count).map((month) => {
+    const extent = monthExtent(book, month, today, scope.accountId);
+    if (extent.state === "gap") return { month, ...extent, spent: null, allowance: null };
+    const spent = spentIn(book, month, today, scope);
+    return { month, ...extent, spent, allowance: allowanceIn(book, month, today, scope) };
+  });
+  const whole = months.filter(({ state }) => state === "whole").map(({ spent }) => spent);
+  return { months, average: whole.length > 0 ? roundHalfAway(meanOf(whole)) : null };
+}
+
+function flowOf(income, spent) {
+  return { income, spent, kept: income - spent, rate: income > 0 ? 1 - spent / income : null };
+}
+
+/**
+ * Income beside spending over all accounts, by month and for the whole months together. `rate` is
+ * the share of income that was not spent. Half a month of pay, or a card's cash back, says nothing
+ * of it, so only months whose income is wholly known have one.
+ */
+export function incomeAndSpending(book, today, count = 6) {
+  const coverage = coverageOf(book, today, "income");
+  const months = chartMonths(book, today, count).map((month) => {
+    const { state } = monthExtent(book, month, today);
+    const { income, incomeRows, spent } = monthTotals(book, month);
+    const typedIn = incomeRows.some(({ source }) => source === "manual");
+    const known = state === "whole" && (typedIn || coverageIn(coverage, month).extent === "whole");
+    return { month, state, known, ...flowOf(income, spent), ...(!known && { rate: null }) };
+  });
+  const whole = months.filter(({ known }) => known);
+  const sum = (field) => sumOf(whole, (month) => month[field]);
+  return { months, together: { count: whole.length, ...flowOf(sum("income"), sum("spent")) } };
+}
