@@ -1,4 +1,6 @@
 export { CADENCES } from "./cadences.js";
+export { BILL_CATEGORIES } from "./payments.js";
 export { detectRepeats } from "./repeats.js";
-export { billsInMonth, billStandings } from "./standing.js";
-export { billFrom, isBillPayment, suggestedBills } from "./suggestions.js";
+export { billsInMonth, shiftedPayments } from "./month.js";
+export { billStandings } from "./standing.js";
+export { billFrom, isBillPayment, suggestedBills, suggestedDue } from "./suggestions.js";

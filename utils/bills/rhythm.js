@@ -1,10 +1,9 @@
 // Whether payments keep time. Rows are oldest first throughout.
 import { daysApart, shiftDay } from "../calendar.js";
-import { medianOf } from "../collections.js";
+import { groupBy, medianOf } from "../collections.js";
 import { CADENCES, cycleLength, cyclesAfter, cyclesApart } from "./cadences.js";
 
 const MOST_SKIPPED = 2;
-const LEAST_ON_TIME = 0.75;
 const LEAST_FILLED = 0.7;
 const STRETCH = 6;
 
@@ -13,7 +12,7 @@ export function misstep(from, to, cadence) {
   const cycles = cyclesApart(from.date, to.date, cadence);
   if (cycles < 1 || cycles > MOST_SKIPPED + 1) return Infinity;
   const off = Math.abs(daysApart(from.date, to.date) - cycles * cycleLength(cadence));
-  const allowed = 2 * CADENCES[cadence].drift + (CADENCES[cadence].months ? 1 : 0);
+  const allowed = Math.min(CADENCES[cadence].grace, 3.5 * CADENCES[cadence].drift);
   return off > allowed ? Infinity : off + (cycles - 1) * allowed;
 }
 
@@ -41,7 +40,7 @@ function offsetsFrom(anchor, rows, cadence) {
 
 // Steps of about a month also fit a haircut, but only a bill keeps returning to the same date.
 // Short stretches are judged apart, so that a slow slide over the years does no harm.
-export function keepsTime(run, cadence, drift = CADENCES[cadence].drift) {
+export function keepsTime(run, cadence, { drift, leastOnTime }) {
   const cycles = cyclesApart(run[0].date, run.at(-1).date, cadence) + 1;
   if (run.length < LEAST_FILLED * cycles) return false;
   let onTime = 0;
@@ -51,7 +50,7 @@ export function keepsTime(run, cadence, drift = CADENCES[cadence].drift) {
     const usual = medianOf(offsets);
     onTime += offsets.slice(0, end).filter((offset) => Math.abs(offset - usual) <= drift).length;
   }
-  return onTime > LEAST_ON_TIME * run.length;
+  return onTime >= leastOnTime * run.length;
 }
 
 /** The date that the run's recent payments point to after its last. */
@@ -61,9 +60,9 @@ export function nextDateOf(run, cadence) {
     cyclesAfter(date, cadence, cyclesApart(date, run.at(-1).date, cadence) + 1),
   );
   const offsets = votes.map((vote) => daysApart(votes[0], vote));
-  // Weekends push payments one way, so a date that most agree on is better than the middle one.
-  const agreed = offsets.find(
-    (offset) => offsets.filter((other) => other === offset).length * 2 > offsets.length,
+  // Weekends push payments one way, so the commonest date is better than the middle one.
+  const [commonest] = [...groupBy(offsets, (offset) => offset).values()].sort(
+    (a, b) => b.length - a.length || a[0] - b[0],
   );
-  return shiftDay(votes[0], agreed ?? Math.floor(medianOf(offsets)));
+  return shiftDay(votes[0], commonest.length > 1 ? commonest[0] : Math.floor(medianOf(offsets)));
 }

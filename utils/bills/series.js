@@ -44,8 +44,13 @@ function isBill(run, cadence, needed) {
   if (run.length < needed[cadence][kind] || usualStep(run) > LARGEST_USUAL_STEP) return false;
   // The same order at the same café keeps time and price, and is still a choice each time.
   if (run.at(-1).categoryId === CATEGORY.Dining) return false;
-  const { drift } = CADENCES[cadence];
-  return keepsTime(run, cadence, kind > 0 && run.length < 4 ? drift / 2 : drift);
+  const { drift, months } = CADENCES[cadence];
+  // Rent and utilities are often paid by hand, some days either side.
+  if (kind === 0 && months && run.length > 2) {
+    return keepsTime(run, cadence, { drift: drift + 1, leastOnTime: 0.65 });
+  }
+  const scant = kind > 0 && run.length < 4;
+  return keepsTime(run, cadence, { drift: scant ? drift / 2 : drift, leastOnTime: 0.8 });
 }
 
 function spanOf(rows) {
@@ -82,7 +87,8 @@ function atNearPrices(rows) {
 
 // Follows a run through its price changes, forwards (1) or backwards (-1).
 function extend({ cadence, payments }, free, direction) {
-  const quiet = kindOf(payments[0]) === 0;
+  const { categoryId } = payments[0];
+  const sellsNothingElse = kindOf(payments[0]) === 0 && categoryId !== CATEGORY.Subscriptions;
   for (;;) {
     const edge = payments.at(direction > 0 ? -1 : 0);
     const offOf = (row) =>
@@ -90,10 +96,10 @@ function extend({ cadence, payments }, free, direction) {
     const near = [...free].filter(
       (row) => Math.abs(daysApart(edge.date, row.date)) < 3.5 * cycleLength(cadence),
     );
-    // Among other purchases, a new price is believed only when it comes again.
+    // Among other purchases, a new price is believed only on the very day or when it comes again.
     const believed = (row) =>
-      quiet ||
-      near.length <= 2 ||
+      sellsNothingElse ||
+      (near.length <= 2 && offOf(row) <= CADENCES[cadence].drift) ||
       row.amount === edge.amount ||
       near.some((other) => other !== row && other.amount === row.amount);
     const costOf = (row) => offOf(row) + 10 * ratioOf(row.amount, edge.amount);
@@ -140,8 +146,14 @@ export function seriesAmong(rows) {
   take([...groupBy(rows, (row) => row.amount).values()], NEEDED_AT_ONE_PRICE);
   take([[...free]], NEEDED_AT_ANY_PRICE);
   if (kindOf(rows.at(-1)) < 2) take(atNearPrices(free), NEEDED_AT_ANY_PRICE);
-  // Two equal amounts a year apart mean little at a shop that is visited every week.
-  return series.filter(
-    ({ payments }) => payments.length > 2 || kindOf(payments[0]) === 0 || free.size <= 2,
+  // Two like amounts a cycle apart mean little at a merchant that is paid at other times too.
+  const isPair = ({ payments }) => payments.length === 2;
+  const samePrice = ({ payments }) => payments[0].amount === payments[1].amount;
+  // A price that is also paid off the beat is a menu price, such as a round sum of fuel.
+  const isMenuPrice = ({ payments }) =>
+    [...free].filter((row) => payments.some(({ amount }) => amount === row.amount)).length >
+    payments.length * (1 - LEAST_EXPLAINED);
+  return series.filter((each) =>
+    isPair(each) ? rows.length === 2 || (free.size === 0 && samePrice(each)) : !isMenuPrice(each),
   );
 }

@@ -1,6 +1,6 @@
 // Where each of the member's bills stands: what paid it, what is owed, and whether it has stopped.
 import { daysApart, lastDayOf, monthOf, shiftDay, shiftMonth } from "../calendar.js";
-import { sumOf } from "../collections.js";
+import { ascending } from "../collections.js";
 import { ruleOutcome } from "../ledger/merchantRules.js";
 import { recordsOf } from "../records/book.js";
 import { CADENCES, cycleLength, cyclesAfter, datesBetween } from "./cadences.js";
@@ -39,53 +39,38 @@ function standingOf({ bill, dates, paidBy }, book, today) {
   const lapsed = last
     ? missed.length >= lapsesAfter
     : daysApart(missed[0] ?? today, today) > UNSEEN_LAPSE_DAYS;
-  // Last month's is carried over only while it could still be on its way.
-  const carriedFrom = last && seenThrough(book, last, today) >= shiftDay(firstOfMonth, -1);
-  const awaited = open.filter(
-    (date) =>
-      date >= overdueBefore &&
-      (date >= firstOfMonth || (carriedFrom && daysApart(date, today) <= grace)),
-  );
+  const awaited = open.filter((date) => date >= overdueBefore && date >= firstOfMonth);
+  const afterSchedule = cyclesAfter(dates.at(-1), bill.cadence, 1);
   return {
     bill,
     payments,
+    paidDates,
     lapsed,
     // The bill's own amount holds until a payment since its due date gives a newer price.
     amount: lastPaid >= bill.dueDate ? -last.amount : bill.amount,
     owedDates: lapsed ? [] : awaited.filter((date) => date <= lastDayOf(monthOf(today))),
-    nextDate:
-      awaited[0] ??
-      (bill.dueDate > today ? bill.dueDate : cyclesAfter(dates.at(-1), bill.cadence, 1)),
+    nextDate: awaited[0] ?? (bill.dueDate > afterSchedule ? bill.dueDate : afterSchedule),
   };
 }
 
-/** For every bill, dismissed ones too: `{ bill, payments, lapsed, amount, owedDates, nextDate }`. */
+// Two offline phones may each answer for the same suggestion; the later answer holds.
+function distinctBills(book) {
+  const keyOf = ({ id, detected, merchant, cadence, dueDate, amount }) =>
+    detected ? [merchant, cadence, dueDate, amount].join() : id;
+  const oldestFirst = [...recordsOf(book, "bills")].sort((a, b) =>
+    ascending(a.updatedAt, b.updatedAt),
+  );
+  return [...new Map(oldestFirst.map((bill) => [keyOf(bill), bill])).values()];
+}
+
+/**
+ * For every bill, dismissed ones too: `{ bill, payments, paidDates, lapsed, amount, owedDates,
+ * nextDate }`. Each of `payments` is the row that paid the same place in `paidDates`.
+ */
 export const billStandings = oncePerBookAndDay((book, today) => {
-  const schedules = recordsOf(book, "bills").map((bill) => scheduleOf(bill, book, monthOf(today)));
+  const schedules = distinctBills(book).map((bill) => scheduleOf(bill, book, monthOf(today)));
   if (schedules.length === 0) return [];
   return matchPayments(schedules, paymentsByMerchant(book, today, MONTHS_MATCHED)).map((schedule) =>
     standingOf(schedule, book, today),
   );
-});
-
-/**
- * The bills set aside, in today's month. `due` is `[{ bill, date, amount }]`, soonest first, and
- * adds up to `stillDue`. `payments` is `[{ bill, row }]` and adds up to `paid`, which is already
- * part of the month's spending.
- */
-export const billsInMonth = oncePerBookAndDay((book, today) => {
-  const setAside = billStandings(book, today).filter(({ bill }) => bill.status === "set_aside");
-  const due = setAside
-    .flatMap(({ bill, owedDates, amount }) => owedDates.map((date) => ({ bill, date, amount })))
-    .sort((a, b) => daysApart(b.date, a.date));
-  const payments = setAside
-    .flatMap(({ bill, payments: rows }) => rows.map((row) => ({ bill, row })))
-    .filter(({ row }) => monthOf(row.date) === monthOf(today))
-    .sort((a, b) => daysApart(a.row.date, b.row.date));
-  return {
-    due,
-    payments,
-    stillDue: sumOf(due, ({ amount }) => amount),
-    paid: sumOf(payments, ({ row }) => -row.amount),
-  };
 });

@@ -1,7 +1,8 @@
 // Joins what was detected with what the member answered.
-import { monthOf, shiftMonth } from "../calendar.js";
+import { lastDayOf, monthOf, shiftMonth } from "../calendar.js";
 import { groupBy } from "../collections.js";
 import { merchantKey } from "../ledger/merchantKey.js";
+import { datesBetween } from "./cadences.js";
 import { ratioOf } from "./payments.js";
 import { oncePerBookAndDay } from "./remember.js";
 import { allRepeats, MONTHS_SEARCHED } from "./repeats.js";
@@ -30,9 +31,20 @@ export const suggestedBills = oncePerBookAndDay((book, today) =>
     .map(({ repeat }) => repeat),
 );
 
+/** What the suggestions still take this month, as `billsInMonth` lists it for bills set aside. */
+export function suggestedDue(book, today) {
+  return suggestedBills(book, today)
+    .flatMap((bill) =>
+      datesBetween(bill.dueDate, bill.cadence, bill.dueDate, lastDayOf(monthOf(today))).map(
+        (date) => ({ bill, date, amount: bill.amount }),
+      ),
+    )
+    .sort((a, b) => b.amount - a.amount);
+}
+
 /** The fields of the bill that answers a suggestion. */
 export function billFrom({ merchant, amount, cadence, dueDate, categoryId }, status) {
-  return { merchant, amount, cadence, dueDate, categoryId, status };
+  return { merchant, amount, cadence, dueDate, categoryId, status, detected: true };
 }
 
 /**

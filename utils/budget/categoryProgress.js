@@ -17,7 +17,10 @@ export function categoryProgress(book, today, allocations) {
   const allocatedTo = new Map(allocations.map(({ categoryId, amount }) => [categoryId, amount]));
   const progressOf = (category) => {
     const allocated = allocatedTo.get(category.id) ?? 0;
-    const spent = spentByCategory.get(category.id) ?? 0;
+    const shifted = sumOf(bills.shifts, ({ row, amount }) =>
+      row.categoryId === category.id ? amount : 0,
+    );
+    const spent = (spentByCategory.get(category.id) ?? 0) + shifted;
     const paid = sumOf(bills.payments, ({ row }) => spentBy(row, category.id));
     const due = sumOf(bills.due, (each) =>
       each.bill.categoryId === category.id ? each.amount : 0,

@@ -17,7 +17,7 @@ const factsOf = oncePerBookAndDay((book, today) => {
   if (!plan) return null;
   const bills = billsInMonth(book, today);
   const { spent, expenseRows } = monthTotals(book, monthOf(today));
-  const billRows = new Set(bills.payments.map(({ row }) => row));
+  const billRows = new Set([...bills.payments, ...bills.shifts].map(({ row }) => row));
   const everydaySpentOn = (days) =>
     sumOf(expenseRows, (row) => (days.includes(row.date) && !billRows.has(row) ? -row.amount : 0));
   const unknownDays = daysBeforeJoining(book, today, plan.joinedOn);
@@ -50,7 +50,8 @@ export function budgetFor(book, today, { savingsPercent } = {}) {
   const shareOf = (days) => roundHalfAway((everydayMoney * days) / monthLength);
   const joiningShare = Math.max(0, shareOf(unknownDays.length) - facts.spentOnUnknownDays);
   const spentBeforeJoining = plan.beforeJoining === "counted" ? joiningShare : 0;
-  const monthExpenses = spent + spentBeforeJoining + bills.stillDue;
+  const spentSoFar = spent + bills.shifted + spentBeforeJoining;
+  const monthExpenses = spentSoFar + bills.stillDue;
   const left = spendable - monthExpenses;
 
   return {
@@ -63,6 +64,8 @@ export function budgetFor(book, today, { savingsPercent } = {}) {
     adjusted: Math.abs(incomeBasis - seenBasis) * 100 > seenBasis * NOTICED_DRIFT_PERCENT,
     spent,
     spentBeforeJoining,
+    /** Bills paid in another month than they were due in: those of this one, less the others. */
+    billsShifted: bills.shifted,
     billsStillDue: bills.stillDue,
     monthExpenses,
     left: Math.max(0, left),
@@ -73,7 +76,7 @@ export function budgetFor(book, today, { savingsPercent } = {}) {
     /** Remaining today as it stood before today's spending. */
     morningFigure: perDay(left + spentToday),
     /** What to hold against `proRata`: bills that are still due have not been spent yet. */
-    spentSoFar: spent + spentBeforeJoining,
+    spentSoFar,
     proRata: bills.paid + shareOf(dayOfMonth(today)),
     joiningOffer:
       joiningShare > 0 && !plan.beforeJoining

@@ -28,7 +28,8 @@ test("every figure is a whole number of hundredths, and only spending can be neg
   holds((writes) => {
     const book = bookOf(writes);
     const budget = budgetFor(book, TODAY);
-    const { incomeMonths, spent, monthExpenses, spentToday, spentSoFar, ...unsigned } = budget;
+    const { incomeMonths, spent, monthExpenses, spentToday, spentSoFar, ...rest } = budget;
+    const { billsShifted, ...unsigned } = rest;
     const derived = [
       categoryProgress(book, TODAY, budget.allocations),
       realityCheck(book, TODAY, budget),

@@ -3,7 +3,7 @@ import { CADENCES } from "../../bills/cadences.js";
 import { FieldError } from "../../FieldError.js";
 import { findCategory } from "../../ledger/categories.js";
 import { declareType } from "../declare.js";
-import { day, id, name, oneOf, optional, positiveAmount } from "../fields.js";
+import { day, flag, id, name, oneOf, optional, positiveAmount } from "../fields.js";
 
 /** A repeating payment that the member typed in, or answered for when it was detected. */
 export const bills = declareType({
@@ -17,6 +17,8 @@ export const bills = declareType({
     dueDate: day,
     categoryId: id.default(CATEGORY.Bills),
     status: oneOf(["set_aside", "dismissed"]).default("set_aside"),
+    /** Whether it came from a suggestion, which two phones may both answer. */
+    detected: flag,
     /** The bank's name for it, when the member gives one. Otherwise it is worked out. */
     payee: optional(name),
     /** Nothing is owed for the dates up to this one. */

@@ -25,6 +25,8 @@ export const budgetPlans = declareType({
     joinedOn: field.optional(field.day),
     /** Their answer to counting the days before `joinedOn` as already spent. */
     beforeJoining: field.optional(field.oneOf(["counted", "declined"])),
+    /** The day on which they last put a month's review away. */
+    reviewedOn: field.optional(field.day),
   },
   money: ["incomeEstimate", "seenBasis"],
   fixed: ["periodStart"],

@@ -1,0 +1,142 @@
+import { CATEGORY } from "../../constants/categories.js";
+import { planChange } from "../../utils/budget/index.js";
+import { dayIn, lengthOfMonth } from "../../utils/calendar.js";
+import {
+  closedMonths,
+  forecastFor,
+  monthAwaitingReview,
+  reviewOf,
+  usualMonthFor,
+} from "../../utils/outlook/index.js";
+import { nextPercent } from "../../utils/outlook/review.js";
+import { bookOf, changed, row, written } from "../../test/books.js";
+
+const plan = (periodStart = "2026-01-01") =>
+  written("budget-plans", { periodStart, incomeEstimate: 4000_00, savingsPercent: 20 });
+const daily = (month, amount, category, through = lengthOfMonth(month)) =>
+  Array.from({ length: through }, (_, at) =>
+    row(dayIn(month, at + 1), -amount, category, { category }),
+  );
+
+// 4,000 in; 1,500 of rent on the 28th and 50 a day out.
+const HISTORY = ["2026-01", "2026-02", "2026-03"].flatMap((month) => [
+  row(`${month}-01`, 4000_00, "Payroll"),
+  row(`${month}-28`, -1500_00, "Oakwood", { category: "Housing" }),
+  ...daily(month, 30_00, "Groceries"),
+  ...daily(month, 20_00, "Dining"),
+]);
+const april = (dining, through = 10) => [
+  ...daily("2026-04", 30_00, "Groceries", through),
+  ...daily("2026-04", dining, "Dining", through),
+];
+
+describe("the forecast", () => {
+  test("is what was spent, the bills still due and the usual day for each day left", () => {
+    expect(forecastFor(bookOf(plan(), HISTORY, april(20_00)), "2026-04-10")).toMatchObject({
+      spent: 500_00,
+      billsDue: 1500_00,
+      everyday: 1000_00,
+      total: 3000_00,
+      runOut: null,
+    });
+  });
+
+  test("names the day that the money runs out, and the category behind it", () => {
+    // 10 days at 120 and a weight of 25 at 50 make 70 a day; the 500 left lasts 7 days.
+    const { total, gap, runOut } = forecastFor(bookOf(plan(), HISTORY, april(90_00)), "2026-04-10");
+    expect([total, gap]).toEqual([4100_00, 900_00]);
+    expect(runOut).toEqual({
+      date: "2026-04-18",
+      cause: { categoryId: CATEGORY.Dining, amount: 900_00 },
+    });
+  });
+
+  test("does not expect one large purchase every ten days", () => {
+    const sofa = row("2026-04-04", -900_00, "Sofas", { category: "Shopping" });
+    const { everyday } = forecastFor(bookOf(plan(), HISTORY, april(20_00), sofa), "2026-04-10");
+    expect(everyday).toBeLessThan(1100_00);
+  });
+
+  test("does not multiply a new member's first rent, or warn from two days", () => {
+    const rent = row("2026-04-01", -1500_00, "Oakwood", { category: "Housing" });
+    const book = bookOf(plan("2026-04-01"), rent, april(20_00));
+    expect(forecastFor(book, "2026-04-10").total).toBeLessThan(3200_00);
+    const splurge = bookOf(plan("2026-04-01"), rent, april(120_00, 2));
+    expect(forecastFor(splurge, "2026-04-02").runOut).toBeNull();
+  });
+
+  test("needs a budget", () => {
+    expect(usualMonthFor(bookOf(HISTORY), "2026-04-10")).toBeNull();
+  });
+});
+
+test("the usual month lays this one over the last three", () => {
+  const usual = usualMonthFor(bookOf(plan(), HISTORY, april(40_00)), "2026-04-10");
+  expect(usual.earlier.map(({ total }) => total)).toEqual([3050_00, 2900_00, 3050_00]);
+  expect([usual.current.at(-1), usual.usualByNow, usual.usualTotal]).toEqual([
+    700_00, 500_00, 3000_00,
+  ]);
+  expect(usual.projected.at(-1)).toEqual({ day: 30, total: usual.forecast.total });
+});
+
+describe("the month review", () => {
+  const extras = [
+    row("2026-03-14", -600_00, "Skyhop", { category: "Travel" }),
+    row("2026-03-30", -200_00, "To savings", { type: "saving" }),
+  ];
+  const book = bookOf(plan(), HISTORY, extras);
+
+  test("holds what was left and what was moved against the target", () => {
+    const review = reviewOf(book, "2026-03", "2026-04-02");
+    expect(review).toMatchObject({
+      income: 4000_00,
+      spent: 3650_00,
+      leftOver: 350_00,
+      moved: 200_00,
+    });
+    expect(review.budget.savingsTarget).toBe(800_00);
+    expect(review.differences).toHaveLength(3);
+    expect(review.differences[0]).toMatchObject({ categoryId: CATEGORY.Travel, over: 600_00 });
+    expect(review.suggestion).toMatchObject({ achieved: 20, percent: 20, monthCount: 3 });
+    expect(reviewOf(book, "2026-02", "2026-04-02").suggestion).toBeNull();
+  });
+
+  test.each([
+    [20, 8, 10],
+    [20, 19, 20],
+    [20, -15, 2],
+    [20, 26, 23],
+    [20, 60, 25],
+    [79, 95, 80],
+    [0, -5, 0],
+  ])("choosing %i percent and achieving %i suggests %i", (chosen, achieved, suggested) =>
+    expect(nextPercent(chosen, achieved)).toBe(suggested),
+  );
+
+  test("passes no judgement on a month that was only partly recorded", () => {
+    const joined = bookOf(plan("2026-03-01"), row("2026-03-20", -40_00));
+    expect(reviewOf(joined, "2026-03", "2026-04-02")).toMatchObject({
+      isWhole: false,
+      differences: [],
+      suggestion: null,
+    });
+  });
+
+  test("is offered until it is put away, and again at the next month's turn", () => {
+    expect(monthAwaitingReview(book, "2026-04-02")).toBe("2026-03");
+    const fields = planChange(book, "2026-04-02", { reviewedOn: "2026-04-02" });
+    const after = changed(bookOf(plan(), HISTORY, april(20_00)), "create", "budget-plans", fields);
+    expect(monthAwaitingReview(after, "2026-04-20")).toBeNull();
+    expect(monthAwaitingReview(after, "2026-05-01")).toBe("2026-04");
+  });
+
+  test("months can be browsed back to before the first plan", () => {
+    const late = bookOf(plan("2026-03-01"), HISTORY);
+    expect(closedMonths(late, "2026-04-02")).toEqual(["2026-03", "2026-02", "2026-01"]);
+    expect(reviewOf(late, "2026-01", "2026-04-02")).toMatchObject({
+      budget: null,
+      leftOver: 950_00,
+    });
+    expect(closedMonths(bookOf(), "2026-04-02")).toEqual([]);
+  });
+});

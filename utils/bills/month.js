@@ -1,0 +1,51 @@
+// A bill that is set aside belongs to the month in which it is due, whenever it is paid. Otherwise
+// rent paid on the 30th for the 1st would sink one month and hand the next one money it never had.
+import { monthOf } from "../calendar.js";
+import { ascending, sumOf } from "../collections.js";
+import { oncePerBookAndDay } from "./remember.js";
+import { billStandings } from "./standing.js";
+
+function setAside(book, today) {
+  return billStandings(book, today).filter(({ bill }) => bill.status === "set_aside");
+}
+
+const settlements = oncePerBookAndDay((book, today) =>
+  setAside(book, today).flatMap(({ bill, payments, paidDates }) =>
+    payments.map((row, index) => ({ bill, date: paidDates[index], row })),
+  ),
+);
+
+/**
+ * The payments that cross a month's edge, as `[{ row, amount }]`. Adding the amounts to the month's
+ * spending brings in those due in it and paid in another, and takes out the reverse.
+ */
+export function shiftedPayments(book, month, today) {
+  return settlements(book, today)
+    .filter(({ date, row }) => (monthOf(date) === month) !== (monthOf(row.date) === month))
+    .map(({ date, row }) => ({ row, amount: monthOf(date) === month ? -row.amount : row.amount }));
+}
+
+/**
+ * The bills set aside, in today's month. `due` is `[{ bill, date, amount }]`, soonest first, and
+ * adds up to `stillDue`. `payments` is `[{ bill, date, row }]` and adds up to `paid`. The month's
+ * expenses are its spending, plus `shifted` (see `shiftedPayments`), plus `stillDue`.
+ */
+export const billsInMonth = oncePerBookAndDay((book, today) => {
+  const month = monthOf(today);
+  const soonestFirst = (a, b) => ascending(a.date, b.date);
+  const due = setAside(book, today)
+    .flatMap(({ bill, owedDates, amount }) => owedDates.map((date) => ({ bill, date, amount })))
+    .sort(soonestFirst);
+  const payments = settlements(book, today)
+    .filter(({ date }) => monthOf(date) === month)
+    .sort(soonestFirst);
+  const shifts = shiftedPayments(book, month, today);
+  return {
+    due,
+    payments,
+    shifts,
+    stillDue: sumOf(due, ({ amount }) => amount),
+    paid: sumOf(payments, ({ row }) => -row.amount),
+    shifted: sumOf(shifts, ({ amount }) => amount),
+  };
+});

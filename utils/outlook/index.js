@@ -1,0 +1,3 @@
+export { forecastFor } from "./forecast.js";
+export { closedMonths, monthAwaitingReview, reviewOf } from "./review.js";
+export { usualMonthFor } from "./usualMonth.js";
