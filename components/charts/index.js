@@ -1,0 +1,3 @@
+export { BarChart } from "./BarChart";
+export { Legend } from "./ChartFrame";
+export { LineChart } from "./LineChart";

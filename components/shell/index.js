@@ -1,0 +1,3 @@
+export { AppNavigator } from "./AppNavigator";
+export { CrashScreen } from "./CrashScreen";
+export { TabBar } from "./TabBar";

@@ -1,0 +1,124 @@
+import { Children, Fragment } from "react";
+import { View } from "react-native";
+import { themedStyles } from "../../context/theme";
+import { RADIUS, SIZE, SPACE } from "../../src/design";
+import { Icon } from "./Icon";
+import { Column, Divider } from "./layout";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+/** Rows on one card, with lines between them, small capitals above and a `footnote` below. */
+export function RowGroup({ title, footnote, children }) {
+  const styles = useStyles();
+  return (
+    <Column gap="sm">
+      {title ? (
+        <Text variant="overline" tone="muted" role="heading" aria-level={2} style={styles.aside}>
+          {title}
+        </Text>
+      ) : null}
+      <View style={styles.group}>
+        {Children.toArray(children).map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider style={styles.divider} />}
+            {row}
+          </Fragment>
+        ))}
+      </View>
+      {footnote ? (
+        <Text variant="small" tone="muted" style={styles.aside}>
+          {footnote}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+/**
+ * `icon` (a name) or `start` (any element) leads; `value` (text) and `end` (any element) trail.
+ * With `onPress` it is a button with a chevron; a button in `end` then has no place.
+ */
+export function Row({
+  title,
+  subtitle,
+  value,
+  valueTone = "muted",
+  icon,
+  start,
+  end,
+  destructive,
+  onPress,
+  chevron = Boolean(onPress) && !destructive,
+  style,
+  ...props
+}) {
+  const styles = useStyles();
+  const Frame = onPress ? Touchable : View;
+  return (
+    <Frame onPress={onPress} style={[styles.row, style]} {...props}>
+      {icon ? <Icon name={icon} tone={destructive ? "bad" : "muted"} /> : start}
+      <View style={styles.words}>
+        <Text tone={destructive ? "bad" : "text"}>{title}</Text>
+        {subtitle ? (
+          <Text variant="small" tone="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value !== undefined && (
+        <Text tabular tone={valueTone} align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {end}
+      {chevron && <Icon name="next" tone="muted" size={SIZE.smallIcon} />}
+    </Frame>
+  );
+}
+
+/** A row that is one switch from end to end. */
+export function ToggleRow({ value, onChange, ...props }) {
+  const styles = useStyles();
+  return (
+    <Row
+      haptic
+      role="switch"
+      aria-checked={value}
+      chevron={false}
+      onPress={() => onChange(!value)}
+      end={
+        <View style={[styles.switch, value && styles.switchOn]}>
+          <View style={[styles.knob, value && styles.knobOn]} />
+        </View>
+      }
+      {...props}
+    />
+  );
+}
+
+const KNOB = 22;
+
+const useStyles = themedStyles((colors) => ({
+  group: { borderRadius: RADIUS.card, backgroundColor: colors.card },
+  aside: { paddingHorizontal: SPACE.xs },
+  divider: { marginLeft: SPACE.lg },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.md,
+    minHeight: SIZE.row,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+  },
+  words: { flex: 1, minWidth: 0 },
+  value: { maxWidth: "58%" },
+  switch: {
+    width: KNOB * 2 + SPACE.xs,
+    padding: SPACE.xs,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.outline,
+  },
+  switchOn: { alignItems: "flex-end", backgroundColor: colors.accent },
+  knob: { width: KNOB, height: KNOB, borderRadius: RADIUS.pill, backgroundColor: colors.card },
+  knobOn: { backgroundColor: colors.onAccent },
+}));

@@ -1,0 +1,105 @@
+import { router } from "expo-router";
+import { BottomTabBarHeightContext } from "expo-router/js-tabs";
+import { useContext } from "react";
+import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { themedStyles } from "../../context/theme";
+import { CAPPED, SIZE, SPACE } from "../../src/design";
+import { RoundButton } from "./Button";
+import { Column, Inline } from "./layout";
+import { OverlayOutlet } from "./overlays/Overlays";
+import { Text } from "./Text";
+
+/** Goes back, or to `parent` when the screen was opened by a link and has nothing behind it. */
+export function leaveScreen(parent = "/") {
+  if (router.canGoBack()) router.back();
+  else router.replace(parent);
+}
+
+function Heading({ title, subtitle, action }) {
+  if (!title) return null;
+  return (
+    <Inline>
+      <Column gap="xxs" grow>
+        <Text variant="title">{title}</Text>
+        {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
+      </Column>
+      {action}
+    </Inline>
+  );
+}
+
+function TopBar({ back, modal, action }) {
+  return (
+    <Inline spread style={useStyles().bar}>
+      <RoundButton
+        icon={modal ? "close" : "back"}
+        label={modal ? "Close" : "Back"}
+        onPress={() => (typeof back === "function" ? back() : leaveScreen(back))}
+      />
+      <Inline>{action}</Inline>
+    </Inline>
+  );
+}
+
+/**
+ * Every screen's frame. Children are spaced evenly and kept clear of the system's bars and keyboard.
+ *
+ * - `back`: on a pushed screen, its parent's route (or a function to call). `modal` shows a cross.
+ * - `action`: buttons at the top right. `footer`: buttons that stay at the bottom.
+ * - `scroll={false}`: for a screen that brings its own list. Its children then reach the edges.
+ */
+export function Screen({ title, subtitle, back, modal, action, footer, scroll = true, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const isCard = modal && Platform.OS === "ios";
+  const hasBar = Boolean(back || modal);
+  const clearance = {
+    paddingTop: isCard ? SPACE.sm : insets.top,
+    paddingBottom: isInTabs ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  const heading = <Heading title={title} subtitle={subtitle} action={!hasBar && action} />;
+  const top = [styles.top, hasBar && styles.underBar];
+
+  return (
+    <View role="main" style={[styles.page, clearance]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={isCard ? insets.top + SPACE.md : 0}
+        style={styles.fill}
+      >
+        {hasBar && <TopBar back={back} modal={modal} action={action} />}
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrolled}>
+            <View style={[top, styles.content]}>
+              {heading}
+              {children}
+            </View>
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, CAPPED]}>
+            <View style={[top, styles.fixedHeading]}>{heading}</View>
+            {children}
+          </View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+      {isCard && <OverlayOutlet withToasts />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  bar: { ...CAPPED, minHeight: SIZE.row, paddingLeft: SPACE.xs, paddingRight: SPACE.md },
+  top: { ...CAPPED, paddingHorizontal: SPACE.edge, paddingTop: SPACE.edge },
+  underBar: { paddingTop: 0 },
+  scrolled: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: SPACE.edge, paddingBottom: SPACE.xxl },
+  fixedHeading: { paddingBottom: SPACE.md },
+  footer: { ...CAPPED, gap: SPACE.sm, paddingHorizontal: SPACE.edge, paddingVertical: SPACE.md },
+}));

@@ -1,0 +1,40 @@
+import { View } from "react-native";
+import { themedStyles } from "../../context/theme";
+import { RADIUS, SIZE, SPACE } from "../../src/design";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+/** One of two to five `options`, each `{ value, label }`. `label` names the group. */
+export function Segmented({ label, options, value, onChange }) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            haptic
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isChosen && styles.chosen]}>
+              <Text variant="label" tone={isChosen ? "onAccent" : "muted"} align="center">
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  track: { flexDirection: "row", borderRadius: RADIUS.control, backgroundColor: colors.inset },
+  target: { flex: 1, minHeight: SIZE.target, padding: SPACE.xs },
+  segment: { flexGrow: 1, justifyContent: "center", borderRadius: RADIUS.small },
+  chosen: { backgroundColor: colors.accent },
+}));

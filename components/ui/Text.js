@@ -1,0 +1,37 @@
+import { Text as NativeText, StyleSheet } from "react-native";
+import { themedStyles } from "../../context/theme";
+import { TABULAR, TYPE } from "../../src/design";
+
+const HEADING_LEVELS = { title: 1, heading: 2 };
+const LARGEST_SCALE = { hero: 1.2, metric: 1.4, title: 1.5, tab: 1.2 };
+
+/**
+ * `variant` is a key of TYPE. `tone` is "text", "muted", "good", "warn", "bad" or "onAccent".
+ * `lines` cuts longer text short, and `tabular` lines digits up.
+ */
+export function Text({ variant = "body", tone = "text", align, lines, tabular, style, ...props }) {
+  const tones = useTones();
+  const level = HEADING_LEVELS[variant];
+  return (
+    <NativeText
+      role={level && "heading"}
+      aria-level={level}
+      numberOfLines={lines}
+      maxFontSizeMultiplier={LARGEST_SCALE[variant] ?? 2}
+      style={[
+        faces[variant],
+        tones[tone],
+        align && { textAlign: align },
+        tabular && TABULAR,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const faces = StyleSheet.create(TYPE);
+
+const useTones = themedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

@@ -1,0 +1,79 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useRef } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { useConfirm } from "../overlays/Overlays";
+
+const DISCARD = {
+  title: "Discard your changes?",
+  message: "What you entered has not been saved.",
+  confirmTitle: "Discard",
+  cancelTitle: "Keep editing",
+  destructive: true,
+};
+
+/**
+ *     const form = useRecordForm({ name: "", target: "" }, (values) => {
+ *       create("goals", { name: values.name, target: readTypedAmount(values.target, "target") });
+ *       leaveScreen("/goals");
+ *     });
+ *     <TextField label="Name" {...form.field("name")} />
+ *     <Notice tone="bad" message={form.error} />
+ *     <Button title="Save" busy={form.busy} onPress={form.submit} />
+ *
+ * `save` may be async. A FieldError that it throws shows beside its field, and any other error in
+ * `form.error`. Leaving the screen with unsaved input asks first, unless `guarded` is false. A sheet
+ * does the same with `onClose={() => form.leave(close)}`. `release()` lets go without a question.
+ */
+export function useRecordForm(defaultValues, save, { guarded = true } = {}) {
+  const { control, formState, ...form } = useForm({ defaultValues });
+  const { errors, isDirty, isSubmitting } = formState;
+  const values = useWatch({ control });
+  const confirm = useConfirm();
+  const navigation = useNavigation();
+  const isReleased = useRef(false);
+
+  async function leave(go) {
+    if (!guarded || !isDirty || isReleased.current || (await confirm(DISCARD))) go();
+  }
+
+  usePreventRemove(guarded && isDirty, ({ data }) => leave(() => navigation.dispatch(data.action)));
+
+  function set(name, value) {
+    isReleased.current = false;
+    form.setValue(name, value, { shouldDirty: true });
+    form.clearErrors([name, "root"]);
+  }
+
+  async function trySaving(entered) {
+    isReleased.current = true;
+    try {
+      await save(entered);
+    } catch (error) {
+      isReleased.current = false;
+      form.setError(error.field in entered ? error.field : "root", { message: error.message });
+    }
+  }
+
+  function submit() {
+    form.clearErrors();
+    return form.handleSubmit(trySaving)();
+  }
+
+  return {
+    values,
+    set,
+    submit,
+    leave,
+    reset: form.reset,
+    release: () => void (isReleased.current = true),
+    dirty: isDirty,
+    busy: isSubmitting,
+    error: errors.root?.message,
+    field: (name) => ({
+      value: values[name],
+      error: errors[name]?.message,
+      onChange: (value) => set(name, value),
+    }),
+  };
+}

@@ -1,0 +1,2 @@
+/** A browser has no light tick, only a buzz. */
+export function hapticTick() {}

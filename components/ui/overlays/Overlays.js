@@ -1,0 +1,64 @@
+import { createContext, useContext, useEffect, useId, useMemo, useState } from "react";
+import { ConfirmDialog } from "./ConfirmDialog";
+import { Toast } from "./Toast";
+
+const ActionsContext = createContext(null);
+const ShownContext = createContext(null);
+
+/**
+ * `if (await confirm({ title, message, confirmTitle, cancelTitle, destructive })) …`
+ * Tapping outside, Escape and Android's back button all cancel.
+ */
+export function useConfirm() {
+  return useContext(ActionsContext).confirm;
+}
+
+/** `toast("Saved")`, or `toast("Deleted", { title: "Undo", onPress })` with an action. */
+export function useToast() {
+  return useContext(ActionsContext).toast;
+}
+
+export function OverlayProvider({ children }) {
+  const [question, setQuestion] = useState(null);
+  const [toast, setToast] = useState(null);
+  const [outlets, setOutlets] = useState([]);
+
+  const actions = useMemo(
+    () => ({
+      confirm: (wording) =>
+        new Promise((answer) => setQuestion({ ...wording, answer })).finally(() =>
+          setQuestion(null),
+        ),
+      toast: (message, action) => setToast({ message, action }),
+      hideToast: () => setToast(null),
+      addOutlet(id) {
+        setOutlets((ids) => [...ids, id]);
+        return () => setOutlets((ids) => ids.filter((other) => other !== id));
+      },
+    }),
+    [],
+  );
+
+  return (
+    <ActionsContext value={actions}>
+      <ShownContext value={{ question, toast, topOutlet: outlets.at(-1) }}>
+        {children}
+        <OverlayOutlet withToasts />
+      </ShownContext>
+    </ActionsContext>
+  );
+}
+
+/** iOS shows a modal only from the topmost one, so each sheet and modal screen has an outlet. */
+export function OverlayOutlet({ withToasts }) {
+  const id = useId();
+  const { addOutlet, hideToast } = useContext(ActionsContext);
+  const { question, toast, topOutlet } = useContext(ShownContext);
+  useEffect(() => addOutlet(id), [addOutlet, id]);
+  return (
+    <>
+      {withToasts && <Toast toast={toast} onHide={hideToast} />}
+      {question && topOutlet === id && <ConfirmDialog {...question} />}
+    </>
+  );
+}

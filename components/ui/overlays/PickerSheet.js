@@ -1,0 +1,114 @@
+import { useState } from "react";
+import { FlatList, View } from "react-native";
+import { themedStyles } from "../../../context/theme";
+import { RADIUS, SIZE, SPACE } from "../../../src/design";
+import { foldText } from "../../../utils/wording.js";
+import { toggleState } from "../Chip";
+import { SearchField } from "../fields/TextField";
+import { Icon } from "../Icon";
+import { Row } from "../Rows";
+import { Text } from "../Text";
+import { Touchable } from "../Touchable";
+import { Sheet } from "./Sheet";
+
+const MOST_WITHOUT_SEARCH = { list: 10, grid: 21 };
+const GRID_COLUMNS = 3;
+
+/**
+ * Chooses one of `options`, each `{ value, label, detail?, icon? }`, and closes. A long list gets a
+ * search field. `grid` shows short labels as tiles. Other props go to the Sheet.
+ */
+export function PickerSheet({ visible = true, ...props }) {
+  return visible ? <OpenPicker {...props} /> : null;
+}
+
+function OpenPicker({ options, value, onChange, grid, emptyMessage, ...sheet }) {
+  const styles = useStyles();
+  const [query, setQuery] = useState("");
+  const isSearchable = options.length > MOST_WITHOUT_SEARCH[grid ? "grid" : "list"];
+  const wanted = foldText(query.trim());
+  const shown = options.filter(({ label, detail = "" }) =>
+    foldText(`${label} ${detail}`).includes(wanted),
+  );
+  const Option = grid ? GridOption : ListOption;
+
+  function choose(option) {
+    sheet.onClose();
+    onChange(option.value);
+  }
+
+  return (
+    <Sheet scroll={false} tall={isSearchable} {...sheet}>
+      {isSearchable && (
+        <View style={styles.search}>
+          <SearchField label="Search" value={query} onChange={setQuery} />
+        </View>
+      )}
+      <FlatList
+        data={shown}
+        numColumns={grid ? GRID_COLUMNS : 1}
+        initialNumToRender={14}
+        keyExtractor={(option) => String(option.value)}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={grid ? styles.grid : styles.list}
+        renderItem={({ item }) => (
+          <Option option={item} isChosen={item.value === value} onPress={() => choose(item)} />
+        )}
+        ListEmptyComponent={
+          <Text tone="muted" align="center" style={styles.empty}>
+            {emptyMessage ?? "Nothing matches. Try fewer letters."}
+          </Text>
+        }
+      />
+    </Sheet>
+  );
+}
+
+function ListOption({ option, isChosen, onPress }) {
+  return (
+    <Row
+      haptic
+      title={option.label}
+      subtitle={option.detail}
+      icon={option.icon}
+      chevron={false}
+      end={isChosen && <Icon name="check" />}
+      onPress={onPress}
+      {...toggleState(isChosen)}
+    />
+  );
+}
+
+function GridOption({ option, isChosen, onPress }) {
+  const styles = useStyles();
+  const tone = isChosen ? "onAccent" : "text";
+  return (
+    <Touchable haptic onPress={onPress} style={styles.cell} {...toggleState(isChosen)}>
+      <View style={[styles.tile, isChosen && styles.chosen]}>
+        <Icon name={option.icon} tone={tone} size={22} />
+        <Text variant="label" tone={tone} align="center" lines={2}>
+          {option.label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  search: { paddingHorizontal: SPACE.edge, paddingVertical: SPACE.sm },
+  list: { paddingHorizontal: SPACE.xs },
+  grid: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
+  empty: { padding: SPACE.xl },
+  cell: { width: `${100 / GRID_COLUMNS}%`, padding: SPACE.xs },
+  tile: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACE.xs,
+    minHeight: SIZE.row + SPACE.lg,
+    padding: SPACE.sm,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.card,
+  },
+  chosen: { backgroundColor: colors.accent },
+}));

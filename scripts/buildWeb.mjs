@@ -1,0 +1,3 @@
+import { buildWebIfStale } from "./setUp.mjs";
+
+buildWebIfStale();

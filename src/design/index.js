@@ -1,0 +1,4 @@
+export * from "./colors.js";
+export * from "./mark.js";
+export * from "./measures.js";
+export * from "./type.js";
