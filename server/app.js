@@ -36,6 +36,14 @@ const WEB_BUILD = fileURLToPath(new URL("../dist", import.meta.url));
 const REQUEST_TIMEOUT_MS = 120_000;
 
 async function api(app) {
+  await app.register(compress, {
+    encodings: ["br", "gzip"],
+    // Small replies are sent as they are, and large ones at the fastest setting.
+    threshold: 32_768,
+    brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } },
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
   app.decorateRequest("userId", null).decorateRequest("sessionId", null);
   app.addHook("onRequest", async (request, reply) => {
     reply.header("cache-control", "no-store");
@@ -105,14 +113,7 @@ export async function buildApp({
   app.setValidatorCompiler(validatorCompiler).setErrorHandler(answerError);
   acceptOnlyJson(app);
   await protect(app, settings);
-  await app.register(compress, {
-    encodings: ["br", "gzip"],
-    // Below this, compressing takes longer than sending.
-    threshold: 16_384,
-    globalDecompression: false,
-    brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 4 } },
-  });
-  await serveWebBuild(app, webBuild);
+  app.register(serveWebBuild, { root: webBuild });
   await prepare(app);
   app.register(api, { prefix: "/api" });
   return app;

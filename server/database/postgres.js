@@ -1,5 +1,6 @@
 import pg from "pg";
 import { SetupError } from "../errors.js";
+import { PreparingClient } from "./preparingClient.js";
 
 const CONNECTIONS = 16;
 const CONNECT_TIMEOUT_MS = 8000;
@@ -10,6 +11,7 @@ function ignore() {}
 export async function connectPostgres(connectionString) {
   const pool = new pg.Pool({
     connectionString,
+    Client: PreparingClient,
     max: CONNECTIONS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   });

@@ -1,5 +1,6 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
+import compress from "@fastify/compress";
 import fastifyStatic from "@fastify/static";
 import { Refusal } from "../errors.js";
 
@@ -12,7 +13,8 @@ function isPage({ method, url }) {
 }
 
 /** Serves the app's files, and its one page at every address that the app's own router handles. */
-export async function serveWebBuild(app, root) {
+export async function serveWebBuild(app, { root }) {
+  await app.register(compress, { encodings: ["br", "gzip"], globalDecompression: false });
   await app.register(fastifyStatic, {
     root,
     cacheControl: false,

@@ -9,10 +9,11 @@ import { FieldError } from "../../utils/FieldError.js";
 import { applyWrites, EMPTY_BOOK, recordsOf } from "../../utils/records/book.js";
 import { needsOf, writesFor } from "../../utils/records/changes.js";
 import { RECORD_TYPES } from "../../utils/records/index.js";
+import { keyOf } from "./entries.js";
 import { later, timesAfter, winningPart } from "./lastWins.js";
-import { keyOf, selectByLookup, selectNeeded, shelfNumber, upsertEntries } from "./rows.js";
+import { selectByLookup, selectNeeded, shelfNumber, upsertEntries } from "./rows.js";
 
-const ROWS_PER_STATEMENT = 1000;
+const ROWS_PER_STATEMENT = 500;
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 export function isId(text) {
@@ -26,8 +27,11 @@ export class Ledger {
   #unsaved = new Map();
   #unshelved = [];
   #book = EMPTY_BOOK;
+  #report;
 
-  constructor(member, now) {
+  /** `member` is an open MemberTransaction. `report(error)` logs a rule that failed. */
+  constructor(member, now, report) {
+    this.#report = report;
     this.member = member;
     this.userId = member.userId;
     /** The transaction's time, as an ISO instant. */
@@ -77,19 +81,24 @@ export class Ledger {
     return new Map(oldestFirst.map((record) => [RECORD_TYPES[type].lookup(record), record]));
   }
 
+  /** What `apply` will load, for a caller that can fetch it along with something else. */
+  needsOf(changes) {
+    const needs = changes.flatMap(
+      (change) => attempt(() => needsOf(change, this.book)).value ?? [],
+    );
+    return {
+      types: needs.flatMap(({ types }) => types),
+      records: needs.flatMap(({ records }) => records),
+    };
+  }
+
   /**
    * Carries out a member's changes in order. Each gives `{ record }` (null once deleted) or
    * `{ error }`; a refused one writes nothing. A change without `updatedAt` is made now.
    */
   async apply(changes) {
     this.member.checkWritable();
-    const needs = changes.flatMap(
-      (change) => attempt(() => needsOf(change, this.book)).value ?? [],
-    );
-    await this.#fetch({
-      types: needs.flatMap(({ types }) => types),
-      records: needs.flatMap(({ records }) => records),
-    });
+    await this.#fetch(this.needsOf(changes));
     const outcomes = [];
     for (const change of changes) outcomes.push(await this.#applyChange(change));
     return outcomes;
@@ -116,11 +125,21 @@ export class Ledger {
     for (const write of writes) this.#put(write, this.now);
   }
 
+  /**
+   * Lets other members' requests run; long work should call it every few tens of milliseconds.
+   * Records stay all or nothing, but on the embedded database it commits writes to other tables.
+   */
+  pause() {
+    return this.member.pause();
+  }
+
   /** Sends what has been written to the database. The transaction does so itself as it ends. */
   async save() {
     const entries = [...this.#unsaved.values()];
     this.#unsaved.clear();
+    if (entries.length > ROWS_PER_STATEMENT) await this.member.beginLongWrite();
     for (let start = 0; start < entries.length; start += ROWS_PER_STATEMENT) {
+      if (start > 0) await this.pause();
       await upsertEntries(this.member, entries.slice(start, start + ROWS_PER_STATEMENT));
     }
   }
@@ -154,8 +173,7 @@ export class Ledger {
     const change = winningPart(asked, entry, this.now);
     if (!change) return { record: entry.record };
     // What a change needs can depend on those before it, and on its own record.
-    const { value: needs = {} } = attempt(() => needsOf(change, this.book));
-    await this.#fetch(needs);
+    await this.#fetch(this.needsOf([change]));
     const { value: writes, error } = attempt(() => writesFor(this.book, change));
     if (error) return { error: this.#asRefusal(error) };
     if (writes.length === 0) return { record: null };
@@ -169,7 +187,7 @@ export class Ledger {
   // A change that trips a rule would otherwise block its phone's queue for good.
   #asRefusal(error) {
     if (error instanceof FieldError) return error;
-    this.member.report(error);
+    this.#report(error);
     return new FieldError("id", "This change could not be understood.");
   }
 

@@ -1,39 +1,35 @@
-// Opens a member's ledger: the transaction, the row-level scope, the lock and the member's keys.
-import { sql } from "kysely";
-import { signedOut } from "../errors.js";
 import { Ledger } from "./ledger.js";
+import { MemberTransaction, NEEDS_WRITING } from "./MemberTransaction.js";
 
-// PostgreSQL's own code for a write in a read-only transaction.
-const NEEDS_WRITING = "25006";
+function queuePerMember() {
+  const tails = new Map();
+  return (userId, work) => {
+    const result = (tails.get(userId) ?? Promise.resolve()).then(work);
+    const leave = () => tails.get(userId) === tail && tails.delete(userId);
+    const tail = result.then(leave, leave);
+    tails.set(userId, tail);
+    return result;
+  };
+}
 
-export function ledgersOn({ database, keyring, now, report, openHooks = [] }) {
-  async function enter(db, userId, writing) {
-    const { rows } = await sql`select * from enter_member(${userId}, ${writing})`.execute(db);
-    if (rows.length === 0) throw signedOut();
-    return {
-      db,
-      userId,
-      row: rows[0],
-      keys: keyring.memberKeys(rows[0]),
-      lastChange: Number(rows[0].last_change),
-      report,
-      checkWritable() {
-        if (!writing) throw Object.assign(new Error("Read only"), { code: NEEDS_WRITING });
-      },
-    };
-  }
+/** `readLedger` and `writeLedger`, as ledger.js describes them. */
+export function ledgersOn({ database, keyring, now, report, openHooks }) {
+  const inTurn = queuePerMember();
 
   function run(userId, writing, work) {
-    const transaction = writing
-      ? database.db.transaction()
-      : database.db.transaction().setIsolationLevel("repeatable read").setAccessMode("read only");
-    return transaction.execute(async (db) => {
-      const ledger = new Ledger(await enter(db, userId, writing), new Date(now()).toISOString());
-      for (const hook of openHooks) await hook(ledger);
-      const result = await work(ledger);
-      await ledger.save();
-      return result;
-    });
+    const member = new MemberTransaction({ database, keyring }, userId, writing);
+    const transact = () =>
+      member.run(async () => {
+        const ledger = new Ledger(member, new Date(now()).toISOString(), report);
+        for (const hook of openHooks) await hook(ledger);
+        member.startWork();
+        const result = await work(ledger);
+        await ledger.save();
+        return result;
+      });
+    // Writers wait here, not on the row lock with a connection each. On the embedded database
+    // readers wait too, so that they never see a long write between its slices.
+    return writing || database.embedded ? inTurn(userId, transact) : transact();
   }
 
   return {

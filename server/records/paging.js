@@ -1,9 +1,8 @@
 import { z } from "zod";
 import { FieldError } from "../../utils/FieldError.js";
-import { selectShelved, shelfNumber } from "./rows.js";
+import { LOWEST_ID, selectShelved, shelfNumber } from "./rows.js";
 
 export const RECORDS_PER_PAGE = 4000;
-const LOWEST_ID = "00000000-0000-0000-0000-000000000000";
 
 export const position = z.object({
   shelf: z.int32(),

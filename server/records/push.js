@@ -28,37 +28,33 @@ function unanswered(changes, lastNumber) {
   return fresh.sort((a, b) => a.number - b.number);
 }
 
+function checked(change) {
+  const { data, error } = CHANGE.safeParse(change);
+  if (!error) return data;
+  const [{ path, message }] = error.issues;
+  return { number: change.number, malformed: { field: String(path[0]), message } };
+}
+
+function wellFormed(changes) {
+  return changes.filter(({ malformed }) => !malformed);
+}
+
 async function refusalsFrom(ledger, changes) {
-  const refused = [];
-  const wellFormed = [];
-  for (const change of changes) {
-    const { data, error } = CHANGE.safeParse(change);
-    const { path, message } = error?.issues[0] ?? {};
-    if (error) refused.push({ number: change.number, field: String(path[0]), message });
-    else wellFormed.push(data);
-  }
-  for (const [index, { error }] of (await ledger.apply(wellFormed)).entries()) {
-    if (!error) continue;
-    refused.push({ number: wellFormed[index].number, field: error.field, message: error.message });
-  }
-  return refused.sort((a, b) => a.number - b.number);
+  const sound = wellFormed(changes);
+  const outcomes = await ledger.apply(sound);
+  return changes.flatMap((change) => {
+    const error = change.malformed ?? outcomes[sound.indexOf(change)].error;
+    return error ? [{ number: change.number, field: error.field, message: error.message }] : [];
+  });
 }
 
-/** The record that `push` reads first, so that it can be loaded along with others. */
-export function deviceRecord(ledger, deviceId) {
-  return { type: DEVICES, id: ledger.keyedId(`device/${deviceId}`) };
-}
-
-/** Returns the refusals, as `{ number, field, message }`. */
-export async function push(ledger, deviceId, changes) {
-  if (changes.length === 0) return [];
-  const device = deviceRecord(ledger, deviceId);
-  await ledger.load({ records: [device] });
-  const { lastNumber, refused } = ledger.sideOf(DEVICES, device.id) ?? {
-    lastNumber: 0,
-    refused: [],
-  };
-  const numbered = changes.filter(isNumbered);
+/** Returns the refusals, as `{ number, field, message }`. `alsoLoad` joins its one query. */
+export async function push(ledger, { deviceId, changes }, alsoLoad) {
+  const device = { type: DEVICES, id: ledger.keyedId(`device/${deviceId}`) };
+  const numbered = changes.filter(isNumbered).map(checked);
+  const { types, records } = ledger.needsOf(wellFormed(numbered));
+  await ledger.load({ types: [...types, ...alsoLoad], records: [...records, device] });
+  const { lastNumber = 0, refused = [] } = ledger.sideOf(DEVICES, device.id) ?? {};
   const fresh = unanswered(numbered, lastNumber);
   const answers = refused.filter(({ number }) => numbered.some((each) => each.number === number));
   if (fresh.length > 0) {

@@ -1,18 +1,18 @@
-// The `records` table. A row's `sealed` holds an entry: `{ record, times, deletedAt, side }`.
+// Every query on the `records` table. Each is written so that only one index fits it, which keeps
+// its cost from depending on the planner's statistics or on the length of a member's history.
 import { sql } from "kysely";
 import { shelfOf, UNDATED } from "../../utils/records/book.js";
 import { RECORD_TYPES } from "../../utils/records/index.js";
+import { openEntry, sealEntry } from "./entries.js";
 
 // A shelf is stored as YYYYMM. Undated records sort as the newest, and tombstones have no shelf.
 const UNDATED_SHELF = 999_999;
+export const LOWEST_ID = "00000000-0000-0000-0000-000000000000";
+const ROWS_PER_READ = 1000;
 const COLUMNS = sql`type, id, shelf, change, sealed`;
 
 export function shelfNumber(shelf) {
   return shelf === UNDATED ? UNDATED_SHELF : Number(shelf.replace("-", ""));
-}
-
-export function keyOf({ type, id }) {
-  return `${type}/${id}`;
 }
 
 function lookupId({ keys }, type, value) {
@@ -21,33 +21,61 @@ function lookupId({ keys }, type, value) {
 
 async function selectEntries(member, query) {
   const { rows } = await query.execute(member.db);
-  return rows.map(({ type, id, shelf, change, sealed }) => ({
-    type,
-    id,
-    shelf,
-    change: Number(change),
-    ...member.keys.open(`${type}/${id}`, sealed),
-  }));
+  return rows.map((row) => openEntry(member.keys, row));
 }
 
-/** One query for whole types, spans of shelves (`{ type, from, through }`) and single records. */
-export function selectNeeded(member, { types, spans, records }) {
-  const own = sql`select ${COLUMNS} from records where user_id = ${member.userId}`;
-  const parts = [
-    ...types.map((type) => sql`${own} and type = ${type} and coalesce(shelf, 0) > 0`),
-    ...spans.map(
-      ({ type, from, through }) =>
-        sql`${own} and type = ${type} and shelf between ${from} and ${through}`,
-    ),
-  ];
-  if (records.length > 0) {
-    parts.push(sql`
-      select found.* from unnest(
-        ${records.map(({ type }) => type)}::text[], ${records.map(({ id }) => id)}::uuid[]
-      ) as wanted (type, id),
-      lateral (${own} and type = wanted.type and id = wanted.id limit 1) as found`);
+// A part of a read gives its query from a row onwards.
+function wholeType(userId, type) {
+  return ({ id = LOWEST_ID }) => sql`
+    from records where user_id = ${userId} and type = ${type} and id >= ${id}
+    and coalesce(shelf, 0) > 0 order by id limit ${sql.lit(ROWS_PER_READ)}`;
+}
+
+function spanOfShelves(userId, { type, from, through }) {
+  return ({ shelf = from, id = LOWEST_ID }) => sql`
+    from records where user_id = ${userId} and type || '' = ${type}
+    and (shelf, type, id) >= (${shelf}, ${type}, ${id}) and shelf <= ${through}
+    order by shelf, type, id limit ${sql.lit(ROWS_PER_READ)}`;
+}
+
+function singleRecords(userId, records) {
+  return sql`
+    from unnest(${records.map(({ type }) => type)}::text[], ${records.map(({ id }) => id)}::uuid[])
+      as wanted (wanted_type, wanted_id),
+    lateral (
+      select * from records
+      where user_id = ${userId} and type = wanted_type and id = wanted_id limit 1
+    ) as found`;
+}
+
+/**
+ * Whole types, spans of shelves (`{ type, from, through }`) and single records: one query, or for
+ * a long read several, with a pause between them. An entry may come twice.
+ */
+export async function selectNeeded(member, { types, spans, records }) {
+  const { userId } = member;
+  const entries = [];
+  let parts = [
+    ...types.map((type) => wholeType(userId, type)),
+    ...spans.map((span) => spanOfShelves(userId, span)),
+  ].map((query) => ({ query, start: {} }));
+  for (let done = 0; parts.length > 0 || done < records.length; done += ROWS_PER_READ) {
+    if (done > 0) await member.pause();
+    const some = records.slice(done, done + ROWS_PER_READ);
+    const selects = parts
+      .map(({ query, start }) => query(start))
+      .concat(some.length > 0 ? singleRecords(userId, some) : [])
+      .map((query, part) => sql`(select ${sql.lit(part)} as part, ${COLUMNS} ${query})`);
+    const { rows } = await sql.join(selects, sql` union all `).execute(member.db);
+    for (const row of rows) entries.push(openEntry(member.keys, row));
+    parts = parts
+      .map(({ query }, part) => ({
+        query,
+        start: rows.filter((row) => row.part === part)[ROWS_PER_READ - 1],
+      }))
+      .filter(({ start }) => start);
   }
-  return selectEntries(member, sql.join(parts, sql` union all `));
+  return entries;
 }
 
 /** For each value, the entries of the newest month that has any. */
@@ -85,7 +113,7 @@ export function selectChanged(member, { since, limit }) {
   return selectEntries(
     member,
     sql`
-      select ${COLUMNS} from records where user_id = ${member.userId} and change > ${since}
+      select ${COLUMNS} from records where user_id = ${member.userId} and change > 0 and change > ${since}
       order by change limit ${limit}`,
   );
 }
@@ -93,9 +121,7 @@ export function selectChanged(member, { since, limit }) {
 /** Numbers the entries on from the member's last change, and moves that counter with them. */
 export async function upsertEntries(member, entries) {
   const { userId, keys, lastChange } = member;
-  const sealed = entries.map(({ type, id, record, times, deletedAt, side }) =>
-    keys.seal(`${type}/${id}`, { record, times, deletedAt, side }),
-  );
+  const sealed = entries.map((entry) => sealEntry(keys, entry));
   const lookupOf = ({ type, record }) =>
     record && lookupId(member, type, RECORD_TYPES[type].lookup?.(record));
   // One binary value cut by offsets goes in much faster than an array, which travels as hex text.

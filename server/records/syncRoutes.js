@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { asWrite, pageOf, positionBefore, positionIn, writeCursor } from "./paging.js";
 import { placeOf, pull } from "./pull.js";
-import { deviceRecord, push } from "./push.js";
+import { push } from "./push.js";
 
 const CHANGES_PER_REQUEST = 200;
 const BODY_LIMIT = 4 * 2 ** 20;
@@ -38,11 +38,9 @@ export async function syncRoutes(app) {
       const pushing = changes.length > 0;
       return app[pushing ? "writeLedger" : "readLedger"](userId, async (ledger) => {
         const from = placeOf(ledger, cursor, app.keyring.epoch);
-        await ledger.load({
-          types: app.pullHooks.flatMap(({ reads = [] }) => reads),
-          records: pushing ? [deviceRecord(ledger, deviceId)] : [],
-        });
-        const refused = await push(ledger, deviceId, changes);
+        const types = app.pullHooks.flatMap(({ reads = [] }) => reads);
+        const refused = pushing ? await push(ledger, { deviceId, changes }, types) : [];
+        await ledger.load({ types });
         for (const { run } of app.pullHooks) await run(ledger);
         return { ...(await pull(ledger, from)), refused };
       });
