@@ -10,6 +10,7 @@ import { sessionRoutes } from "./auth/sessionRoutes.js";
 import { requireSession } from "./auth/sessions.js";
 import { signInRoutes } from "./auth/signInRoutes.js";
 import { budgetRoutes } from "./budget/routes.js";
+import { feedRoutes } from "./feed/routes.js";
 import { answerError, loggedError } from "./http/answerErrors.js";
 import { healthRoutes } from "./http/healthRoutes.js";
 import { protect } from "./http/protections.js";
@@ -30,6 +31,7 @@ const ROUTES = [
   recordRoutes,
   syncRoutes,
   budgetRoutes,
+  feedRoutes,
 ];
 
 const WEB_BUILD = fileURLToPath(new URL("../dist", import.meta.url));

@@ -6,7 +6,7 @@
 //
 // Inside, query other tables through `ledger.db` (read it anew each time), never `app.database`.
 import { FieldError } from "../../utils/FieldError.js";
-import { applyWrites, EMPTY_BOOK, recordsOf } from "../../utils/records/book.js";
+import { applyWrites, EMPTY_BOOK } from "../../utils/records/book.js";
 import { needsOf, writesFor } from "../../utils/records/changes.js";
 import { RECORD_TYPES } from "../../utils/records/index.js";
 import { keyOf } from "./entries.js";
@@ -73,12 +73,13 @@ export class Ledger {
     return this.#entries.get(keyOf({ type, id }))?.side;
   }
 
-  /** A Map from each value to the newest record whose declaration's `lookup(record)` gives it. */
-  async newestByLookup(type, values) {
+  /** Loads and returns the records whose declaration's `lookup(record)` gives one of the values. */
+  async loadByLookup(type, values, { newestMonthOnly = false } = {}) {
+    if (values.length === 0) return [];
     await this.save();
-    const found = await selectByLookup(this.member, type, [...new Set(values)]);
-    const oldestFirst = recordsOf(applyWrites(EMPTY_BOOK, found), type).toReversed();
-    return new Map(oldestFirst.map((record) => [RECORD_TYPES[type].lookup(record), record]));
+    const found = await selectByLookup(this.member, type, [...new Set(values)], newestMonthOnly);
+    this.#keep(found);
+    return found.map(({ record }) => record);
   }
 
   /** What `apply` will load, for a caller that can fetch it along with something else. */
@@ -159,13 +160,17 @@ export class Ledger {
       records: unknown,
     };
     if (Object.values(needed).every((list) => list.length === 0)) return;
-    for (const entry of await selectNeeded(this.member, needed)) {
+    this.#keep(await selectNeeded(this.member, needed));
+    for (const type of needed.types) this.#wholeTypes.add(type);
+    for (const key of unknown.map(keyOf)) if (!this.#entries.has(key)) this.#entries.set(key, null);
+  }
+
+  #keep(entries) {
+    for (const entry of entries) {
       if (this.#entries.has(keyOf(entry))) continue;
       this.#entries.set(keyOf(entry), entry);
       if (entry.record) this.#unshelved.push(entry);
     }
-    for (const type of needed.types) this.#wholeTypes.add(type);
-    for (const key of unknown.map(keyOf)) if (!this.#entries.has(key)) this.#entries.set(key, null);
   }
 
   async #applyChange(asked) {

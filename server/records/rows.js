@@ -78,15 +78,16 @@ export async function selectNeeded(member, { types, spans, records }) {
   return entries;
 }
 
-/** For each value, the entries of the newest month that has any. */
-export function selectByLookup(member, type, values) {
+/** For each value, its entries, or those of the newest month that has any. */
+export function selectByLookup(member, type, values, newestMonthOnly) {
   const matching = sql`from records where user_id = ${member.userId} and lookup = wanted.lookup`;
+  const months = newestMonthOnly ? sql`and shelf = (select max(shelf) ${matching})` : sql``;
   const lookups = values.map((value) => lookupId(member, type, value));
   return selectEntries(
     member,
     sql`
       select found.* from unnest(${lookups}::uuid[]) as wanted (lookup),
-      lateral (select ${COLUMNS} ${matching} and shelf = (select max(shelf) ${matching}) offset 0) as found`,
+      lateral (select ${COLUMNS} ${matching} ${months} offset 0) as found`,
   );
 }
 

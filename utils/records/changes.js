@@ -15,16 +15,16 @@ export function requiredId(type, fields) {
 }
 
 /** What `writesFor` needs in its book: whole types, and single records as `{ type, id }`. */
-export function needsOf(change) {
+export function needsOf(change, book) {
   const { type, id, action, fields } = change;
-  const { reads, references, removesWith } = RECORD_TYPES[type];
+  const { reads, readsRecords, references, removesWith } = RECORD_TYPES[type];
   const referenced = Object.entries(references)
     .filter(([field]) => typeof fields[field] === "string")
     .map(([field, target]) => ({ type: target, id: fields[field].toLowerCase() }));
   const dependents = action === "delete" ? Object.keys(removesWith) : [];
   return {
     types: [...READ_BY_EVERY_CHANGE, ...reads(change), ...dependents],
-    records: [{ type, id }, ...referenced],
+    records: [{ type, id }, ...referenced, ...readsRecords(change, book)],
   };
 }
 

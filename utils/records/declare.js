@@ -15,6 +15,8 @@ const ID_NAMESPACE = "6f1d3c0e-52b4-4b7a-9a57-0c8e1f4d2b93";
  * - `references`: `{ field: type }` for ids that must be the member's own records.
  * - `removesWith`: `{ type: field }` for records that are deleted with this one.
  * - `reads(change)`: other types that the three hooks below need whole.
+ * - `readsRecords(change, book)`: further `{ type, id }` that they need, given those loaded so far.
+ * - `lookup(record)`: a text by which the server can find the record, stored as a keyed hash.
  * - `complete(input, context)`: the input with what it implies, before validation.
  * - `guard(record, context)`: throws a FieldError to refuse. `record` is null for a deletion.
  * - `followUps(record, context)`: writes to other records that come with this one.
@@ -32,6 +34,7 @@ export function declareType(declaration) {
     removesWith: {},
     presentReads: [],
     reads: () => [],
+    readsRecords: () => [],
     complete: (input) => input,
     guard: () => {},
     followUps: () => [],

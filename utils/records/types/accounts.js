@@ -70,6 +70,8 @@ export const imports = declareType({
     updated: count,
     skipped: count,
     closingBalance: optional(total),
+    balanceDate: optional(day),
+    mask: optional(z.string().max(4)),
   },
   money: ["closingBalance"],
   actions: [],

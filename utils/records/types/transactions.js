@@ -4,6 +4,7 @@ import { LIMITS } from "../../../constants/limits.js";
 import { sumOf } from "../../collections.js";
 import { FieldError } from "../../FieldError.js";
 import { findCategory } from "../../ledger/categories.js";
+import { lookupOfRow } from "../../ledger/lookups.js";
 import { ruleOutcome } from "../../ledger/merchantRules.js";
 import { arePairable, pairedFields, unpairedFields, withoutPartner } from "../../ledger/pairing.js";
 import { findRecord, putting } from "../book.js";
@@ -130,8 +131,13 @@ export const transactions = declareType({
   references: { accountId: "linked-accounts", categoryId: "categories", pairId: "transactions" },
   reads: (change) => [
     ...(change.action === "create" ? ["merchant-rules"] : []),
-    ...(touchesPair(change) ? ["linked-accounts", "transactions"] : []),
+    ...(touchesPair(change) ? ["linked-accounts"] : []),
   ],
+  readsRecords: ({ id, fields }, book) =>
+    [id, fields.pairId]
+      .flatMap((each) => findRow(book, each)?.pairId ?? [])
+      .map((pairId) => ({ type: "transactions", id: pairId })),
+  lookup: lookupOfRow,
   complete(input, context) {
     const implied = categoryAndType(input, context);
     const noLongerSpending =

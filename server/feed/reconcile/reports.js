@@ -1,0 +1,112 @@
+// A report is what one source said about one purchase:
+// `{ format, importId, externalId, date, at, amount, descriptor, pending, merchant, categoryId, hint }`.
+// A row keeps every report about it, on the server only, and its bank's fields follow from them.
+// So it answers to each source's id, and taking an import back is taking its reports away.
+import { LIMITS } from "../../../constants/limits.js";
+import { oncePerKey } from "../../../utils/collections.js";
+import { categoriesOf } from "../../../utils/ledger/categories.js";
+import { foldText } from "../../../utils/wording.js";
+import { describeMerchant } from "../merchants/index.js";
+
+export const MANUAL = "manual";
+export const FEED = "feed";
+
+// An IBAN, a card number in groups, or any run of digits as long as an account's number.
+const ACCOUNT_NUMBER =
+  /\b[A-Z]{2}\d{2}(?: ?[A-Z\d]{4}){1,2}(?: ?\d{4}){2,5}(?: ?\d{1,3})?\b|\b\d{4}(?:[ -]\d{4,6}){2,3}\b|\d{8,}/g;
+
+export function withoutAccountNumbers(text) {
+  return text.replace(ACCOUNT_NUMBER, (number) => `••${number.replace(/\W/g, "").slice(-4)}`);
+}
+
+function ownCategoryFinder(book) {
+  const own = categoriesOf(book).filter(({ userId }) => userId !== null);
+  const byName = new Map(own.map(({ id, name }) => [foldText(name), id]));
+  return oncePerKey((name) => (name && byName.get(foldText(name.trim()))) || null);
+}
+
+/** A function from a source's rows to reports. It names each distinct text once. */
+export function reporter(book, { format, importId }) {
+  const ownCategory = ownCategoryFinder(book);
+  const described = new Map();
+
+  function describe({ descriptor, memo, fileCategory, merchantCode }) {
+    const key = `${descriptor}\n${memo}\n${fileCategory}\n${merchantCode}`;
+    if (!described.has(key)) {
+      const found = describeMerchant({ descriptor, memo, fileCategory, merchantCode });
+      const text = withoutAccountNumbers(descriptor || memo || "");
+      described.set(key, {
+        descriptor: text.slice(0, LIMITS.descriptorLength).trim(),
+        merchant: withoutAccountNumbers(found.merchant),
+        categoryId: ownCategory(fileCategory) ?? found.categoryId,
+        hint: found.hint,
+      });
+    }
+    return described.get(key);
+  }
+
+  return (row) => ({
+    format,
+    importId,
+    externalId: row.externalId?.trim() || null,
+    date: row.date,
+    at: row.at ?? null,
+    amount: row.amount,
+    pending: Boolean(row.pending),
+    ...describe(row),
+    ...(row.splits?.length > 0 && {
+      splits: row.splits.map(({ amount, fileCategory }) => ({
+        amount,
+        categoryId: describe({ descriptor: "", fileCategory }).categoryId,
+      })),
+    }),
+  });
+}
+
+/** What the member typed, as a report that the bank's can take over. */
+export function manualReport({ date, amount, merchant, categoryId, postedAt, timeKnown }) {
+  const typed = { date, amount, merchant, categoryId, at: timeKnown ? postedAt : null };
+  const blank = { importId: null, externalId: null, descriptor: "", pending: false, hint: null };
+  return { format: MANUAL, ...blank, ...typed };
+}
+
+/** A purchase is typed, then tapped, then pending at the bank, then posted. */
+export function stageOf({ format, pending }) {
+  if (format === MANUAL) return 0;
+  if (!pending) return 3;
+  return format === FEED ? 1 : 2;
+}
+
+export function isSameSource(a, b) {
+  return a.format === b.format && a.pending === b.pending;
+}
+
+/** Equal for reports in which one source says the very same thing. */
+export function wordingOf({ format, pending, date, at, amount, descriptor }) {
+  return `${format}|${pending}|${date}|${at}|${amount}|${descriptor}`;
+}
+
+/** The first source to reach the furthest stage leads, and its corrections follow it. */
+export function leadingReport(reports) {
+  return reports.reduce((lead, report) => {
+    const corrects = isSameSource(lead, report) && lead.externalId === report.externalId;
+    return corrects || stageOf(report) > stageOf(lead) ? report : lead;
+  });
+}
+
+export function bankFields(id, reports) {
+  const lead = leadingReport(reports);
+  const at = reports.find((report) => report.at)?.at ?? null;
+  const manual = lead.format === MANUAL;
+  return {
+    date: lead.date,
+    amount: lead.amount,
+    descriptor: lead.descriptor,
+    pending: lead.pending,
+    postedAt: at,
+    timeKnown: at !== null,
+    source: manual ? "manual" : "feed",
+    externalId: manual ? null : (lead.externalId ?? `derived:${id.slice(-12)}`),
+    importId: lead.importId,
+  };
+}
