@@ -1,6 +1,10 @@
 import { startsLongBrand } from "./brands.js";
+import { hintOf } from "./hints.js";
 import { lazily, phraseAt, phraseTree, readList } from "./lists.js";
+import { isRegionWord } from "./places.js";
+import { sureTradeOf } from "./trades.js";
 
+const OPENINGS = new Set(["Opening", "Loose opening"]);
 const LONGEST_PROCESSOR_CODE = 3;
 
 // Formats that label the other party somewhere inside the text.
@@ -27,9 +31,18 @@ export function partyText(text) {
   return LABELLED_NAME.exec(text)?.slice(1).find(Boolean) ?? text;
 }
 
+function endsField(next) {
+  return !next || next.isReference || next.mark !== "";
+}
+
+function isOpening(word) {
+  return OPENINGS.has(openings().get(word.key)?.value);
+}
+
 function isNoise(word, next) {
   if (word.isReference || word.key === "") return true;
-  return word.isNumber && (!next || next.isReference || next.isNumber || next.mark !== "");
+  if (!next) return word.isNumber || (word.mark !== "" && isRegionWord(word));
+  return word.isNumber && (endsField(next) || next.isNumber || isOpening(next));
 }
 
 function processorAt(words, start) {
@@ -56,13 +69,18 @@ export function nameStart(words) {
       [start, isOpen] = [through.end, false];
     } else if (opening) {
       const next = words[opening.end];
-      const standsAlone = !next || next.isReference || next.mark !== "";
-      if (opening.value === "Account" || !(opening.value === "Opening" || isOpen || standsAlone))
-        break;
+      const standsAlone = endsField(next) || (next.isNumber && endsField(words[opening.end + 1]));
+      const isBanks = OPENINGS.has(opening.value) || isOpen || standsAlone;
+      if (!isBanks || opening.value === "Account") break;
       [start, isOpen] = [opening.end, opening.value !== "Last link"];
     } else start += 1;
   }
   return { start, processor };
+}
+
+/** Whether the first word is the bank's only sometimes, as in "Visa Office". */
+export function opensLoosely(words) {
+  return phraseAt(openings(), words, 0)?.value === "Loose opening";
 }
 
 /** Whether a text names the member's own account and no merchant, as in "transfer to savings". */
@@ -70,26 +88,37 @@ export function namesAnAccount(words, start) {
   return phraseAt(openings(), words, start)?.value === "Account";
 }
 
+// "Rent March" and "Rent April" are one bill, while "Maggie May" is a name.
+function isMonthly(words) {
+  return ["Housing", "Bills"].includes(sureTradeOf(words)) || hintOf(words) !== null;
+}
+
 function closesName(words, index, isPlain) {
   const closing = phraseAt(closings(), words, index);
-  if (!closing) return false;
-  const next = words[closing.end];
-  if (closing.value === "Before a reference")
-    return !!next && (next.isReference || next.mark === ":");
-  if (closing.value === "Last")
-    return (!next || next.isReference || next.mark !== "") && words[index - 1].key !== "";
-  return closing.value === "Company" || !isPlain;
+  const next = closing && words[closing.end];
+  switch (closing?.value) {
+    case "Company":
+      return true;
+    case "Last":
+      return endsField(next) && words[index - 1].key !== "";
+    case "Before a reference":
+      return !!next && (next.isReference || next.mark === ":");
+    case "Month":
+      return !!next?.isReference || isMonthly(words.slice(0, index));
+    default:
+      return !!closing && !isPlain;
+  }
 }
 
 /** Finds where a name that starts at the first word ends: at a field, number or company form. */
-export function nameEnd(words, isPlain) {
+export function nameEnd(words, { isBare, isPlain }) {
   for (let index = 1; index < words.length; index += 1) {
     const [last, word] = [words[index - 1], words[index]];
-    const isInitial = index === 1 && last.key.length < 3;
-    if (last.domain || word.isReference || (word.mark && !isInitial)) return index;
+    const followsInitial = index === 1 && last.key.length < 3;
+    if (last.domain || word.isReference || (word.mark && !isBare && !followsInitial)) return index;
     if (word.domain && (index > 1 || word.key.startsWith(last.key))) return index;
     if (word.isNumber && !isPlain && (index > 1 || word.text.length > 2)) return index;
-    if (closesName(words, index, isPlain)) return index;
+    if (word.joint === " " && closesName(words, index, isPlain)) return index;
   }
   return words.length;
 }

@@ -8,20 +8,25 @@ const MOST_BRAND_WORDS = 6;
 const SHORTEST_CUT_NAME = 13;
 const SHORTEST_GLUED_BRAND = 6;
 
-// An entry is "Name = spelling = spelling", where "?" marks a spelling that is an ordinary word.
+// An entry is "Name = spelling = spelling". See data/brands.txt for the marks after a spelling.
 function addBrands(table, list, isListed) {
   for (const [category, entries] of readList(list)) {
     for (const entry of entries) {
       const spellings = entry.split(" = ");
-      const name = spellings[0].replace("?", "");
+      const name = withoutMark(spellings[0]);
       // The generated table has its keys ready, which keeps loading short.
       for (const spelling of isListed ? spellings : spellings.slice(1)) {
         const isOrdinary = spelling.endsWith("?");
-        const key = isListed ? nameKey(spelling) : spelling.replace("?", "");
-        table.set(key, { name, category, isOrdinary, isListed });
+        const isDistinctive = isListed && !isOrdinary && !spelling.endsWith("~");
+        const key = isListed ? nameKey(spelling) : withoutMark(spelling);
+        table.set(key, { name, category, isOrdinary, isDistinctive, isListed });
       }
     }
   }
+}
+
+function withoutMark(spelling) {
+  return spelling.endsWith("?") || spelling.endsWith("~") ? spelling.slice(0, -1) : spelling;
 }
 
 const brands = lazily(() => {
@@ -66,12 +71,12 @@ function isBranch(rest) {
 
 // "Shell Service Station" is Shell, while "Shell Beach Cafe" is somebody else.
 function fits(brand, rest, isPlain) {
-  if (rest.length === 0) return true;
-  if (brand.isListed && !brand.isOrdinary) {
-    return isBranch(rest) || (sureTradeOf(rest) ?? brand.category) === brand.category || !isPlain;
-  }
+  if (rest.length === 0 || (brand.isDistinctive && !isPlain)) return true;
   if (isPlain && !brand.isListed) return false;
-  return isBranch(rest) || (!brand.isOrdinary && !sureTradeOf(rest));
+  if (isBranch(rest)) return true;
+  if (brand.isOrdinary || (isPlain && !brand.isDistinctive)) return false;
+  const trade = sureTradeOf(rest);
+  return !trade || (brand.isListed && trade === brand.category);
 }
 
 function cutShortBrand(name) {
@@ -83,16 +88,16 @@ function cutShortBrand(name) {
 function gluedBrand([{ key }]) {
   for (let length = key.length - 2; length >= SHORTEST_GLUED_BRAND; length -= 1) {
     const brand = brands().table.get(key.slice(0, length));
-    if (brand?.isListed && !brand.isOrdinary) return brand;
+    if (brand?.isDistinctive) return brand;
   }
   return undefined;
 }
 
-/** A well-known brand anywhere among some words. */
+/** A distinctive brand after a name's first word, which is then a bank's code. */
 export function brandAmong(words) {
-  for (let start = 0; start < words.length; start += 1) {
+  for (let start = 1; start < words.length; start += 1) {
     if (words[start].isReference) continue;
-    const found = brandsAt(words, start).find(({ brand }) => brand.isListed && !brand.isOrdinary);
+    const found = brandsAt(words, start).find(({ brand }) => brand.isDistinctive);
     if (found && keyOfWords(words, start, found.end).length > 3) return found.brand;
   }
   return undefined;

@@ -2,16 +2,20 @@ import { CATEGORY } from "../../../constants/categories.js";
 import { LIMITS } from "../../../constants/limits.js";
 import { categoryOfCode, categoryOfLabel } from "./fileCategories.js";
 import { hintOf } from "./hints.js";
+import { rememberRecent } from "./lists.js";
 import { partyOf } from "./naming.js";
-import { tradeOf } from "./trades.js";
+import { sureTradeOf, tradeOf } from "./trades.js";
 import { wordsOf } from "./words.js";
 
+const REFERENCES = /\d{4,}|\d\d[/.:]\d\d(?:[/.:]\d+)?/g;
+const NEEDS_TIDYING = /[^ -~]/;
 const CATEGORY_BY_PROCESSOR = { Restaurants: "Dining", Shops: "Shopping" };
 
 function tidy(text) {
-  return (text ?? "")
-    .slice(0, LIMITS.descriptorLength)
-    .replace(/[^\P{Cc}\t\n]|\p{Cf}/gu, "")
+  const cut = (text ?? "").slice(0, LIMITS.descriptorLength);
+  if (!NEEDS_TIDYING.test(cut)) return cut.trim();
+  return cut
+    .replace(/[^\P{Cc}\t\n]|[\p{Cf}\p{Cs}]/gu, "")
     .normalize()
     .trim();
 }
@@ -24,7 +28,7 @@ function shorten(name) {
     .replace(/[\ud800-\udbff]$/, "");
 }
 
-function readText(text) {
+const readMaskedText = rememberRecent((text) => {
   const words = wordsOf(text);
   const party = partyOf(text, words);
   return {
@@ -34,9 +38,14 @@ function readText(text) {
       party?.brand?.category ??
       (party && tradeOf(party.words)) ??
       CATEGORY_BY_PROCESSOR[party?.processor] ??
-      tradeOf(words),
+      sureTradeOf(words),
     hint: hintOf(words),
   };
+});
+
+// Long numbers and dates are never part of a name, so a merchant's rows share one reading.
+function readText(text) {
+  return readMaskedText(text.replace(REFERENCES, "0000"));
 }
 
 const NOTHING = { isBankWording: true, hint: null };

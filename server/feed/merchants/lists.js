@@ -1,6 +1,21 @@
 import { readFileSync } from "node:fs";
 import { spellingKey } from "./spelling.js";
 
+const MOST_REMEMBERED = 30_000;
+
+/** Computes once for each text, and starts afresh when it holds too many. */
+export function rememberRecent(compute) {
+  const results = new Map();
+  return (text) => {
+    let result = results.get(text);
+    if (!result) {
+      if (results.size >= MOST_REMEMBERED) results.clear();
+      results.set(text, (result = compute(text)));
+    }
+    return result;
+  };
+}
+
 /** Builds a table on first use, so that the server's start pays nothing for it. */
 export function lazily(build) {
   let table;
@@ -24,7 +39,7 @@ export function phraseTree(sections) {
   for (const [value, phrases] of sections) {
     for (const phrase of phrases) {
       let node = { next: root };
-      for (const key of phrase.split(" ").map(spellingKey)) {
+      for (const key of phrase.split(/[ -]/).map(spellingKey)) {
         node.next ??= new Map();
         if (!node.next.has(key)) node.next.set(key, { value: undefined, next: undefined });
         node = node.next.get(key);

@@ -1,39 +1,61 @@
-import { nameEnd, namesAnAccount, nameStart, partyText } from "./bankWording.js";
+import { nameEnd, namesAnAccount, nameStart, opensLoosely, partyText } from "./bankWording.js";
 import { brandAmong, brandOf } from "./brands.js";
-import { displayName } from "./casing.js";
-import { isRegionWord, partGluedCity, withoutPlace } from "./places.js";
+import { inNameCase } from "./casing.js";
+import { endsInPlace, isRegionWord, partGluedCity, withoutPlace } from "./places.js";
 import { sureTradeOf } from "./trades.js";
-import { wordsOf } from "./words.js";
+import { textOfWords, wordsOf } from "./words.js";
 
 const DANGLING = /^(?:|and|of|the|at|on|in|to|for|de|del|di|da|do|du|la|le|am|im|von|van|no|nr)$/;
+const PUNCTUATION = /^(?:|[-–—,/(:])$/;
 
 // "Cafe Berlin" and "Taste of London" need their towns.
 function isName(words) {
   return !DANGLING.test(words.at(-1).key) && (words.length > 1 || !sureTradeOf(words));
 }
 
-// Mixed case with none of a bank's marks: a name as a person would type it.
-function isPlainText(text, words) {
-  if (text === text.toUpperCase()) return false;
-  const last = words.at(-1);
-  if (words.length > 2 && isRegionWord(last) && last.text === last.text.toUpperCase()) return false;
-  return words.every(({ mark, isReference, domain }) => !mark && !isReference && !domain);
+/**
+ * A text `isBare` without references, fields or a place, so its commas belong to the name.
+ * It `isPlain` if it is in mixed case too, as a person would type it.
+ */
+function styleOf(text, words) {
+  const isBare =
+    words.every((word) => PUNCTUATION.test(word.mark) && !word.isReference && !word.domain) &&
+    !endsInPlace(words);
+  return { isBare, isPlain: isBare && text !== text.toUpperCase() };
 }
 
-function nameIn(words, isPlain) {
-  const end = nameEnd(words, isPlain);
-  let name = words.slice(0, end);
-  if (isPlain) return name;
-  while (name.length > 1 && DANGLING.test(name.at(-1).key) && !isRegionWord(name.at(-1)))
+const BANK_STYLE = { isBare: false, isPlain: false };
+
+function nameIn(words, style) {
+  const end = nameEnd(words, style);
+  const name = words.slice(0, end);
+  if (style.isPlain && end === words.length) return name;
+  while (name.length > 1 && DANGLING.test(name.at(-1).key) && !isRegionWord(name.at(-1))) {
     name.pop();
-  // When a store number or field break is followed by the town, the name holds none.
+  }
+  if (style.isPlain) return name;
   return withoutPlace(name, { regionFollows: isRegionWord(words[end]), isName });
 }
 
-function identify(words, isPlain) {
-  const name = nameIn(words, isPlain);
-  const brand = brandOf(words, name, isPlain);
-  return { words: name, brand, name: brand?.name ?? displayName(name) };
+function identify(words, style, wholeText) {
+  const name = nameIn(words, style);
+  const brand =
+    brandOf(words, name, style.isPlain) ??
+    (style.isPlain || sureTradeOf(name) ? undefined : brandAmong(name));
+  if (brand) return { words: name, brand, name: brand.name };
+  const isWhole = style.isBare && name.length === words.length;
+  return { words: name, name: inNameCase(isWhole ? wholeText : textOfWords(name)) };
+}
+
+// The bank's own words name a row that has no other party: "Transfer to Savings".
+function bankWordingIn(words) {
+  const start = words.findIndex(
+    ({ isReference, isNumber, key }) => key && !isReference && !isNumber,
+  );
+  if (start < 0) return undefined;
+  const end = words.findIndex(({ isReference }, index) => isReference && index > start);
+  const name = words.slice(start, end < 0 ? undefined : end);
+  return { words: name, name: inNameCase(textOfWords(name)), isBankWording: true };
 }
 
 /**
@@ -46,20 +68,12 @@ export function partyOf(text, allWords) {
   const { start, processor } = nameStart(words);
 
   if (start < words.length && !namesAnAccount(words, start)) {
-    const isPlain = start === 0 && isPlainText(party, words);
-    const found = identify(words.slice(start), isPlain);
-    if (found.brand || isPlain) return found;
-    const brand = sureTradeOf(found.words) ? undefined : brandAmong(found.words);
-    if (brand) return { ...found, brand, name: brand.name };
+    const style = styleOf(party, words);
+    if (start === 0) return identify(words, style, party);
+    const found = identify(words.slice(start), BANK_STYLE);
+    if (found.brand) return found;
+    if (start === 1 && style.isPlain && opensLoosely(words)) return identify(words, style, party);
     if (processor?.value !== "Seller") return { ...found, processor: processor?.value };
   }
-  if (processor) return identify(words.slice(processor.start), false);
-
-  const first = words.findIndex(
-    ({ isReference, isNumber, key }) => key && !isReference && !isNumber,
-  );
-  if (first < 0) return undefined;
-  const end = words.findIndex(({ isReference }, index) => isReference && index > first);
-  const name = words.slice(first, end < 0 ? undefined : end);
-  return { words: name, name: displayName(name), isBankWording: true };
+  return processor ? identify(words.slice(processor.start), BANK_STYLE) : bankWordingIn(words);
 }

@@ -46,7 +46,9 @@ export function partGluedCity(text) {
   for (const width of NAME_FIELD_WIDTHS) {
     if (text[width - 1] === " " || text[width] === " ") continue;
     const tail = spellingKey(text.slice(width));
-    if (tail.length > 5 && isCity(tail)) return `${text.slice(0, width)}  ${text.slice(width)}`;
+    const isPlace =
+      tail.length > 8 ? isCity(tail) || isTown(tail) : tail.length > 5 && isCity(tail);
+    if (isPlace) return `${text.slice(0, width)}  ${text.slice(width)}`;
   }
   return text;
 }
@@ -83,6 +85,14 @@ export function withoutPlace(words, { regionFollows, isName }) {
 /** Whether a word is a state, province or country. */
 export function isRegionWord(word) {
   return !!word && isRegion(word.key);
+}
+
+/** Whether a text ends as a card network's does: with a region's code, or a field for a city. */
+export function endsInPlace(words) {
+  const last = words.at(-1);
+  if (words.length > 2 && isRegion(last.key) && last.text === last.text.toUpperCase()) return true;
+  const field = words.findLastIndex(({ mark }) => mark);
+  return field > 0 && isCity(keyOfWords(words, field));
 }
 
 /** Whether some words begin with a town or region. */

@@ -1,67 +1,65 @@
+import { rememberRecent } from "./lists.js";
 import { spellingKey } from "./spelling.js";
 
-// A word, or a mark that parts a bank's fields. A slash counts only beside a letter, unlike a date's.
+// A word, or a mark that parts a bank's fields. Between digits, a slash or comma is not a mark.
 const PIECES = /#?(?:[^\s*,;:|\\/()[\]<>"#_]|(?<=\d)[/:,](?=\d))+|\s\s+|[*,;:|\\/([\t\n]/g;
-const FIELD_MARK = /^(?:[\s,;:|\\/([]|[-–—.]+$)/;
+const FIELD_MARK = /^(?:[\s*,;:|\\/([]|[-–—.]+$)/;
 const WEB_ADDRESS =
-  /^(?:[\w-]+\.)*?([\w&'-]{2,})\.(com?|net|org|gov|io|ai|app|tv|fm|me|eu|us|uk|de|fr|nl|es|it|ca|au|nz|se|dk|no|fi|pl|ch|at|be|ie|in|sg|br|pt|cz)(?:\.[a-z]{0,3})?$/i;
-const WORD_THEN_NUMBER = /^(\p{L}[\p{L}'.&-]{3,}|POS)(\d{3}.*|\d\d\D.*)$/iu;
+  /^(?:[\w-]+\.){0,3}?([\w&'-]{2,})\.(com?|net|org|gov|io|ai|app|tv|fm|me|eu|us|uk|de|fr|nl|es|it|ca|au|nz|se|dk|no|fi|pl|ch|at|be|ie|in|sg|br|pt|cz)(?:\.[a-z]{0,3})?$/i;
+// Where one piece holds several words: "POS-SIG", "AMZN.Mktp", "TESCO1234".
+const JOINTS =
+  /((?<=\p{L})-(?=[\p{L}\d])|(?<=\d)-(?=\p{L})|(?<=\p{L}{3})\.(?=\p{L}{2}|\d)|(?<=^\p{L}[\p{L}'&]{3,30}|^POS)(?=\d{3}|\d\d\D))/iu;
 const NUMBER_IN_A_NAME =
-  /^(?:[1-9]\d{0,2}(?:-?\p{L}{4,}|st|nd|rd|th)?|\p{L}+-?\d\d?|\p{L}{0,2}\d\p{L}{1,3})(?:'s)?$/iu;
-const MONTH = /^(?:jan|feb|mar|apr|ma[iy]|ju[nl]|aug|sept?|o[ck]t|nov|de[cz])$/;
-const MOST_REMEMBERED = 50_000;
+  /^(?:[1-9]\d{0,2}(?:\p{L}{4,}|st|nd|rd|th)?|\p{L}+\d\d?|\p{L}{0,2}\d\p{L}{1,3})(?:'s)?$/iu;
+const MONTH = /^(?:jan|feb|mar|apr|ma[iy]|ju[nl]|aug|sept?|o[ck]t|nov|de[cz])(\d*)$/;
 
-const remembered = new Map();
-
-function readWord(piece) {
-  const address = piece.includes(".") && WEB_ADDRESS.exec(piece);
-  const text = address ? address[1] : piece.replace(/^www\.|^[-.'+=@]+|-+$/gi, "");
-  const hasDigit = /\d/.test(text);
+function readWord(text, joint, domain = "") {
   const key = spellingKey(text);
+  const month = MONTH.exec(key);
+  const isCode = /\d/.test(text) ? !NUMBER_IN_A_NAME.test(text) : /^(?:#|x{3}|xx$)|.@/i.test(text);
   return {
     text,
     key,
-    domain: address ? address[2].toLowerCase() : "",
-    isNumber: hasDigit && /^\d+$/.test(text),
-    isReference: hasDigit ? !NUMBER_IN_A_NAME.test(text) : /^(?:#|x{3})|.@/i.test(text),
-    isMonth: MONTH.test(key),
+    joint,
+    domain,
+    mark: "",
+    isNumber: /^\d+$/.test(text),
+    isReference: isCode || !!month?.[1],
+    isMonth: !!month,
   };
 }
 
-function readPiece(piece) {
+const wordsOfPiece = rememberRecent((piece) => {
   if (FIELD_MARK.test(piece)) return [];
-  const glued = WORD_THEN_NUMBER.exec(piece);
-  return glued && !piece.includes(".")
-    ? [readWord(glued[1]), readWord(glued[2])]
-    : [readWord(piece)];
-}
-
-function wordsOfPiece(piece) {
-  let words = remembered.get(piece);
-  if (!words) {
-    if (remembered.size >= MOST_REMEMBERED) remembered.clear();
-    remembered.set(piece, (words = readPiece(piece)));
+  const text = piece.replace(/^www\.|^[-.'+=@]+|-$/gi, "");
+  const address = WEB_ADDRESS.exec(text);
+  if (address) return [readWord(address[1], " ", address[2].toLowerCase())];
+  const parts = [" ", ...text.split(JOINTS)];
+  const words = [];
+  for (let index = 0; index < parts.length; index += 2) {
+    words.push(readWord(parts[index + 1], parts[index]));
   }
   return words;
-}
+});
 
 /**
- * Splits a bank's text into words. `mark` is what parts a word from the one before when that is
- * more than a space, and `isReference` covers store numbers, dates, amounts and masked cards.
+ * Splits a bank's text into words, which are shared and must not be changed. `joint` is what ties
+ * a word to the one before, `mark` is set where a new field starts, and `isReference` covers store
+ * numbers, dates, amounts and masked cards.
  */
 export function wordsOf(text) {
   const words = [];
   let mark = "";
   for (const piece of text.match(PIECES) ?? []) {
-    const found = piece === "*" ? [] : wordsOfPiece(piece);
+    const found = wordsOfPiece(piece);
     if (found.length === 0 && mark !== "*") mark = piece;
-    for (const { text, key, domain, isNumber, isReference, isMonth } of found) {
-      const word = { text, key, domain, isNumber, isReference, isMonth, mark };
-      const last = words.at(-1);
-      if (last && (isMonth ? last.isNumber : isNumber && last.isMonth)) {
-        last.isReference = word.isReference = true;
+    for (let word of found) {
+      const last = words[words.length - 1];
+      if (last && (word.isMonth ? last.isNumber : word.isNumber && last.isMonth)) {
+        words[words.length - 1] = { ...last, isReference: true };
+        word = { ...word, isReference: true };
       }
-      words.push(word);
+      words.push(mark ? { ...word, mark } : word);
       mark = "";
     }
   }
@@ -75,4 +73,8 @@ export function keyOfWords(words, start = 0, end = words.length) {
     if (words[index].key !== "and") key += words[index].key;
   }
   return key;
+}
+
+export function textOfWords(words) {
+  return words.map(({ text, joint }, index) => (index > 0 ? joint + text : text)).join("");
 }
