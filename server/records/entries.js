@@ -6,7 +6,8 @@ import { RECORD_TYPES } from "../../utils/records/index.js";
 
 const defaultsOf = oncePerKey((type) => {
   const fields = Object.entries(RECORD_TYPES[type]?.fields ?? {});
-  return Object.fromEntries(fields.map(([name, field]) => [name, field.safeParse().data]));
+  const defaults = fields.map(([name, field]) => [name, field.safeParse().data]);
+  return { id: null, updatedAt: null, ...Object.fromEntries(defaults) };
 });
 
 function isBlank(value, blank) {
@@ -33,9 +34,8 @@ export function sealEntry(keys, entry) {
   return keys.seal(keyOf(entry), { record: kept, times, deletedAt, side });
 }
 
-export function openEntry(keys, row) {
-  const { type, id, shelf, change, sealed } = row;
-  const { record: kept, times, deletedAt, side } = keys.open(keyOf(row), sealed);
-  const record = kept && { id, updatedAt: kept.updatedAt, ...defaultsOf(type), ...kept };
-  return { type, id, shelf, change: Number(change), record, times, deletedAt, side };
+export function openEntry(keys, type, id, hex) {
+  const entry = keys.open(keyOf({ type, id }), Buffer.from(hex, "hex"));
+  entry.record &&= { ...defaultsOf(type), ...entry.record, id };
+  return entry;
 }

@@ -117,7 +117,7 @@ export class Ledger {
    *
    * `side` is any JSON. It is sealed with the record, never syncs, and stays until it is replaced
    * or the record is deleted. Leave `record` out to set only `side`. For values that belong to no
-   * record, use a type of your own that is not declared, and load them by id.
+   * record, use an undeclared type of your own (in kebab case), and load them by id.
    */
   async commit(writes) {
     if (writes.length === 0) return;
