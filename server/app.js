@@ -13,6 +13,7 @@ import { budgetRoutes } from "./budget/routes.js";
 import { feedRoutes } from "./feed/routes.js";
 import { answerError, loggedError } from "./http/answerErrors.js";
 import { healthRoutes } from "./http/healthRoutes.js";
+import { describeApi } from "./http/openApi.js";
 import { protect } from "./http/protections.js";
 import { serveWebBuild } from "./http/webBuild.js";
 import { deletionRoutes } from "./privacy/deletionRoutes.js";
@@ -54,6 +55,7 @@ async function api(app) {
   app.addHook("preValidation", async (request) => {
     request.body ??= {};
   });
+  await describeApi(app);
   for (const routes of ROUTES) app.register(routes);
 }
 

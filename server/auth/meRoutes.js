@@ -1,10 +1,10 @@
 import { z } from "zod";
 import { FieldError } from "../../utils/FieldError.js";
-import { profileOf } from "../../utils/records/types/profiles.js";
+import { profileOf, profiles } from "../../utils/records/types/profiles.js";
 import { enterScope } from "../database/rowSecurity.js";
 import { signedOut } from "../errors.js";
-import { RECORD_BODY } from "../records/recordRoutes.js";
 import { createFromBody } from "../records/rest.js";
+import { RECORD_BODY, shapesOf } from "../records/shapes.js";
 import { codeField, issueCode, redeemCode } from "./codes.js";
 import { DAY } from "./durations.js";
 import { emailColumns, emailField, emailIdOf, emailOf } from "./emails.js";
@@ -13,6 +13,11 @@ import { countAttempt } from "./limits.js";
 
 const CHANGES_PER_MEMBER = [{ kind: "email-changes", most: 10, period: DAY }];
 const UNIQUE_VIOLATION = "23505";
+
+const { edited: PROFILE_EDIT, shown: PROFILE } = shapesOf(profiles);
+const response = {
+  200: PROFILE.omit({ userId: true }).extend({ email: z.string(), createdAt: z.iso.datetime() }),
+};
 
 export async function meRoutes(app) {
   const { keyring } = app;
@@ -46,19 +51,25 @@ export async function meRoutes(app) {
     return emailOf(keyring, member);
   }
 
-  app.get("/me", { schema: { summary: "The member and their profile" } }, ({ userId }) =>
+  app.get("/me", { schema: { summary: "The member and their profile", response } }, ({ userId }) =>
     app.readLedger(userId, userOf),
   );
 
-  app.patch("/me", { schema: { summary: "Edit the profile", body: RECORD_BODY } }, (request) =>
-    app.writeLedger(request.userId, async (ledger) => {
-      const { email } = request.body;
-      if (email && emailField.safeParse(email).data !== emailOf(keyring, ledger.member.row)) {
-        throw new FieldError("email", "A new email has to be confirmed with a code.");
-      }
-      await createFromBody(ledger, "profiles", { ...request.body, id: undefined });
-      return userOf(ledger);
-    }),
+  app.patch(
+    "/me",
+    {
+      config: { documentedBody: PROFILE_EDIT },
+      schema: { summary: "Edit the profile", body: RECORD_BODY, response },
+    },
+    (request) =>
+      app.writeLedger(request.userId, async (ledger) => {
+        const { email } = request.body;
+        if (email && emailField.safeParse(email).data !== emailOf(keyring, ledger.member.row)) {
+          throw new FieldError("email", "A new email has to be confirmed with a code.");
+        }
+        await createFromBody(ledger, "profiles", { ...request.body, id: undefined });
+        return userOf(ledger);
+      }),
   );
 
   app.post(
@@ -84,6 +95,7 @@ export async function meRoutes(app) {
       schema: {
         summary: "Move to the new address, and tell the old one",
         body: z.object({ email: emailField, code: codeField }),
+        response,
       },
     },
     async ({ userId, body: { email, code }, log }) => {

@@ -3,6 +3,18 @@ import { notFound } from "../errors.js";
 import { isId } from "../records/ledger.js";
 import { hasExpired } from "./sessions.js";
 
+const DEVICE = z.object({
+  id: z.guid(),
+  device: z.string(),
+  createdAt: z.iso.datetime(),
+  lastSeenAt: z.iso.datetime(),
+  current: z.boolean(),
+});
+const LISTING = {
+  summary: "List signed-in devices",
+  response: { 200: z.object({ items: z.array(DEVICE) }) },
+};
+
 export async function sessionRoutes(app) {
   function endSessions(userId, narrow = (query) => query) {
     return app.database.inScope(userId, async (db) => {
@@ -13,7 +25,7 @@ export async function sessionRoutes(app) {
 
   const endSession = (userId, id) => endSessions(userId, (query) => query.where("id", "=", id));
 
-  app.get("/sessions", { schema: { summary: "List signed-in devices" } }, ({ userId, sessionId }) =>
+  app.get("/sessions", { schema: LISTING }, ({ userId, sessionId }) =>
     app.readLedger(userId, async ({ db, member }) => {
       const sessions = await db
         .selectFrom("sessions")

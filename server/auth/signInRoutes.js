@@ -18,6 +18,12 @@ const VERIFICATION = z.object({
   code: codeField,
   device: z.string().trim().nullish(),
 });
+const SESSION = z.object({
+  token: z.string(),
+  isNew: z.boolean(),
+  userId: z.guid(),
+  email: z.string(),
+});
 
 export async function signInRoutes(app) {
   const { keyring, settings } = app;
@@ -56,7 +62,14 @@ export async function signInRoutes(app) {
 
   app.post(
     "/auth/verify",
-    { config, schema: { summary: "Trade a code for a session", body: VERIFICATION } },
+    {
+      config,
+      schema: {
+        summary: "Trade a code for a session",
+        body: VERIFICATION,
+        response: { 200: SESSION },
+      },
+    },
     async (request) => {
       const { email, code, device } = request.body;
       const subject = emailIdOf(keyring, email);

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { asWrite, pageOf, positionBefore, positionIn, writeCursor } from "./paging.js";
 import { placeOf, pull } from "./pull.js";
-import { push } from "./push.js";
+import { CHANGE, push } from "./push.js";
 
 const CHANGES_PER_REQUEST = 200;
 const BODY_LIMIT = 4 * 2 ** 20;
@@ -27,34 +27,60 @@ const HISTORY_QUERY = z.object({
   cursor: z.string().optional(),
 });
 
-export async function syncRoutes(app) {
-  app.post(
-    "/sync",
-    {
-      bodyLimit: BODY_LIMIT,
-      schema: { summary: "Push edits and pull changes", body: SYNC_REQUEST },
-    },
-    ({ userId, body: { deviceId, cursor, changes } }) => {
-      const pushing = changes.length > 0;
-      return app[pushing ? "writeLedger" : "readLedger"](userId, async (ledger) => {
-        const from = placeOf(ledger, cursor, app.keyring.epoch);
-        const types = app.pullHooks.flatMap(({ reads = [] }) => reads);
-        const refused = pushing ? await push(ledger, { deviceId, changes }, types) : [];
-        await ledger.load({ types });
-        for (const { run } of app.pullHooks) await run(ledger);
-        return { ...(await pull(ledger, from)), refused };
-      });
-    },
-  );
+const writes = z.array(
+  z.object({ type: z.string(), id: z.guid(), record: z.looseObject({}).nullable() }),
+);
 
-  app.get(
-    "/sync/history",
-    { schema: { summary: "Transactions before a month", querystring: HISTORY_QUERY } },
-    ({ userId, query }) =>
-      app.readLedger(userId, async (ledger) => {
-        const after = positionIn(query.cursor) ?? positionBefore(query.before);
-        const { entries, next } = await pageOf(ledger, { type: "transactions", after });
-        return { writes: entries.map(asWrite), next: next && writeCursor(next) };
+const SYNC = {
+  bodyLimit: BODY_LIMIT,
+  // Changes are checked one by one, so that a malformed one is refused alone.
+  config: {
+    documentedBody: z.object({ ...SYNC_REQUEST.shape, changes: z.array(CHANGE).optional() }),
+  },
+  schema: {
+    summary: "Push edits and pull changes. Amounts are in hundredths.",
+    body: SYNC_REQUEST,
+    response: {
+      200: z.object({
+        writes,
+        cursor: z.string(),
+        more: z.boolean(),
+        remaining: z.int(),
+        reset: z.literal(true).optional(),
+        refused: z.array(
+          z.object({ number: z.int().nullable(), field: z.string(), message: z.string() }),
+        ),
       }),
+    },
+  },
+};
+
+const HISTORY = {
+  schema: {
+    summary: "Transactions before a month",
+    querystring: HISTORY_QUERY,
+    response: { 200: z.object({ writes, next: z.string().nullable() }) },
+  },
+};
+
+export async function syncRoutes(app) {
+  app.post("/sync", SYNC, ({ userId, body: { deviceId, cursor, changes } }) => {
+    const pushing = changes.length > 0;
+    return app[pushing ? "writeLedger" : "readLedger"](userId, async (ledger) => {
+      const from = placeOf(ledger, cursor, app.keyring.epoch);
+      const types = app.pullHooks.flatMap(({ reads = [] }) => reads);
+      const refused = pushing ? await push(ledger, { deviceId, changes }, types) : [];
+      await ledger.load({ types });
+      for (const { run } of app.pullHooks) await run(ledger);
+      return { ...(await pull(ledger, from)), refused };
+    });
+  });
+
+  app.get("/sync/history", HISTORY, ({ userId, query }) =>
+    app.readLedger(userId, async (ledger) => {
+      const after = positionIn(query.cursor) ?? positionBefore(query.before);
+      const { entries, next } = await pageOf(ledger, { type: "transactions", after });
+      return { writes: entries.map(asWrite), next: next && writeCursor(next) };
+    }),
   );
 }

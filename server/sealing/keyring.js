@@ -6,7 +6,12 @@ import { SetupError } from "../errors.js";
 import { addMasterKey, readMasterKeys } from "./keyFile.js";
 import { cipherOf, KEY_BYTES, keyedIdsOf, memberKeysOf, newMemberSecret } from "./keys.js";
 
-const INSTALLATION = "installation";
+export const INSTALLATION = "installation";
+
+export function installationOf(db) {
+  const noData = () => new SetupError("No server has stored anything in this database.");
+  return db.selectFrom("installation").selectAll().executeTakeFirstOrThrow(noData);
+}
 
 /** The master key that opens an installation's wrapped key, and what it finds inside. */
 export async function unlock(wrappedKey, keyFile) {
