@@ -34,6 +34,11 @@ export function shortDate(day, today = "") {
   return `${dayOfMonth(day)} ${shortMonthName(day)}${today.startsWith(year) ? "" : ` ${year}`}`;
 }
 
+/** "Tuesday 4 March" */
+export function longDate(day) {
+  return `${WEEKDAY_NAMES[weekdayOf(day)]} ${dayOfMonth(day)} ${monthName(day)}`;
+}
+
 /** "Today", "Yesterday", "Tuesday" within the last week, and the short date otherwise. */
 export function relativeDay(day, today) {
   const age = daysApart(day, today);

@@ -63,6 +63,7 @@ export function budgetFor(book, today, { savingsPercent } = {}) {
     seenBasis,
     adjusted: Math.abs(incomeBasis - seenBasis) * 100 > seenBasis * NOTICED_DRIFT_PERCENT,
     spent,
+    joiningShare,
     spentBeforeJoining,
     /** Bills paid in another month than they were due in: those of this one, less the others. */
     billsShifted: bills.shifted,

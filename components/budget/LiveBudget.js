@@ -1,0 +1,60 @@
+import { useDeferredValue, useState } from "react";
+import { LIMITS } from "../../constants/limits.js";
+import { useMoney } from "../../hooks/store";
+import { useBudget } from "../../hooks/useBudget";
+import { usePlanChoice } from "../../hooks/usePlanChoice";
+import { Card, Column, Inline, Slider, Text, Tile, Tiles } from "../ui";
+import { CategoryProgress } from "./CategoryProgress";
+import { RealityCheck } from "./RealityCheck";
+
+/** The slider and all that follows it. The percentage is saved when the thumb is let go. */
+export function LiveBudget() {
+  const [trialPercent, setTrialPercent] = useState();
+  const { book, today, budget } = useBudget(trialPercent);
+  const choose = usePlanChoice();
+  // The thumb and its two figures never wait for the longer lists below them.
+  const settled = useDeferredValue(budget);
+  if (!budget || !settled) return null;
+
+  function save(savingsPercent) {
+    choose({ savingsPercent });
+    setTrialPercent(undefined);
+  }
+
+  return (
+    <>
+      <SavingsCard budget={budget} onChange={setTrialPercent} onCommit={save} />
+      <RealityCheck book={book} today={today} budget={settled} />
+      <CategoryProgress book={book} today={today} budget={settled} />
+    </>
+  );
+}
+
+function SavingsCard({ budget, ...slider }) {
+  const money = useMoney();
+  const { savingsPercent, savingsTarget, spendable, remainingToday } = budget;
+  return (
+    <Card gap="sm">
+      <Inline spread>
+        <Column gap="none" grow>
+          <Text variant="strong">Share of income to save</Text>
+          <Text tabular variant="small" tone="muted">
+            Leaves {money(remainingToday)} a day this month
+          </Text>
+        </Column>
+        <Text variant="metric">{savingsPercent}%</Text>
+      </Inline>
+      <Slider
+        label="Savings percentage"
+        max={LIMITS.savingsPercent}
+        value={savingsPercent}
+        valueText={`${savingsPercent}%, ${money(savingsTarget)} a month`}
+        {...slider}
+      />
+      <Tiles>
+        <Tile inset label="Savings target" value={money(savingsTarget)} />
+        <Tile inset label="Spendable" value={money(spendable)} />
+      </Tiles>
+    </Card>
+  );
+}

@@ -1,0 +1,3 @@
+export { IncomeBreakdown } from "./IncomeBreakdown";
+export { IncomeRows } from "./IncomeRows";
+export { LiveBudget } from "./LiveBudget";

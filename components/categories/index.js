@@ -1,0 +1,2 @@
+export { CategoryLists } from "./CategoryLists";
+export { CategorySheet } from "./CategorySheet";

@@ -1,0 +1,115 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useMoney } from "../../hooks/store";
+import { useBudget } from "../../hooks/useBudget";
+import { SIZE } from "../../src/design";
+import { accountBehind } from "../../utils/budget/index.js";
+import { shiftDay } from "../../utils/calendar.js";
+import { relativeDay } from "../../utils/dateLabels.js";
+import { countOf } from "../../utils/wording.js";
+import { Card, Column, Divider, Icon, Inline, ShareRow, Text, Touchable } from "../ui";
+import { ArithmeticSheet } from "./ArithmeticSheet";
+
+const LONGEST_HERO = 9;
+
+/** The day's figure, with the day and the month held against it. */
+export function RemainingCard() {
+  const { book, today, budget } = useBudget();
+  const [isExplaining, setExplaining] = useState(false);
+  if (!budget) return null;
+  const behind = accountBehind(book, today, shiftDay(today, -1));
+  return (
+    <Card gap="lg">
+      <DailyFigure budget={budget} onPress={() => setExplaining(true)} />
+      <Divider />
+      <DayBar budget={budget} />
+      <MonthBar budget={budget} />
+      {behind && <StaleLine {...behind} today={today} />}
+      {isExplaining && <ArithmeticSheet budget={budget} onClose={() => setExplaining(false)} />}
+    </Card>
+  );
+}
+
+function DailyFigure({
+  budget: { remainingToday, left, overspend, billsStillDue, daysLeft },
+  onPress,
+}) {
+  const money = useMoney();
+  const figure = money(remainingToday);
+  const standing = overspend
+    ? `${money(overspend)} over budget this month`
+    : `${money(left)} left for ${daysLeft === 1 ? "the month's last day" : countOf(daysLeft, "day")}`;
+  const caption = billsStillDue ? `${standing}, after bills` : standing;
+  return (
+    <Touchable
+      label={`Remaining today ${figure}. ${caption}. Show how it is worked out`}
+      onPress={onPress}
+    >
+      <Column gap="xxs">
+        <Inline spread>
+          <Text variant="label" tone="muted">
+            Remaining today
+          </Text>
+          <Icon name="info" tone="muted" size={SIZE.smallIcon} />
+        </Inline>
+        <Text variant={figure.length > LONGEST_HERO ? "metric" : "hero"}>{figure}</Text>
+        <Text tone={overspend ? "bad" : "muted"}>{caption}</Text>
+      </Column>
+    </Touchable>
+  );
+}
+
+function DayBar({ budget: { spentToday, morningFigure } }) {
+  const money = useMoney();
+  const over = spentToday - morningFigure;
+  return (
+    <ShareRow
+      title="Spent today"
+      value={money(spentToday)}
+      share={spentToday / morningFigure}
+      tone={over > 0 ? "warn" : "accent"}
+      detail={`The day began at ${money(morningFigure)}`}
+      endDetail={over > 0 ? `${money(over)} over` : null}
+      onPress={() => router.push("/activities")}
+    />
+  );
+}
+
+function MonthBar({ budget: { spentSoFar, spendable, proRata, overspend } }) {
+  const money = useMoney();
+  const lead = spentSoFar - proRata;
+  const paceTone = lead > 0 ? "warn" : "good";
+  const pace = lead > 0 ? `${money(lead)} over pace` : "On pace";
+  return (
+    <ShareRow
+      title="This month's budget"
+      value={money(spentSoFar)}
+      share={spentSoFar / spendable}
+      mark={proRata / spendable}
+      tone={overspend ? "bad" : paceTone}
+      detail={`Spent of ${money(spendable)}`}
+      endDetail={overspend ? "Over budget" : pace}
+      onPress={() => router.push("/budget")}
+    />
+  );
+}
+
+function StaleLine({ account, through, today }) {
+  return (
+    <Touchable
+      onPress={() => router.push(`/accounts/${account.id}`)}
+      style={{ minHeight: SIZE.target, justifyContent: "center" }}
+    >
+      <Inline>
+        <Icon name="clock" tone="warn" />
+        <Column gap="none" grow>
+          <Text variant="label">Data through {relativeDay(through, today)}</Text>
+          <Text variant="small" tone="muted">
+            Newer spending in {account.name} is not counted yet.
+          </Text>
+        </Column>
+        <Icon name="next" tone="muted" size={SIZE.smallIcon} />
+      </Inline>
+    </Touchable>
+  );
+}

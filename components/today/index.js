@@ -1,0 +1,3 @@
+export { RecentActivity } from "./RecentActivity";
+export { RemainingCard } from "./RemainingCard";
+export { TodayNotices } from "./TodayNotices";
