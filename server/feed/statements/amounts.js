@@ -4,8 +4,8 @@ import { quoted } from "./refusals.js";
 
 const LONGEST_AMOUNT = 40;
 const SIGNS = { "-": -1, "+": 1, "": 0 };
-const PLAIN = /^([-+]?)(\d+(?:[.,]\d{1,2})?)$/;
-const DECORATED = /^(\D*?)([.,]?\d(?:[\d.,'’\s]*\d)?)(?:[.,]-{1,2}|[.,])?(\D*)$/;
+const PLAIN = /^([-+]?)((\d+)(?:([.,])(\d\d?))?)$/;
+const DECORATED = /^(\D*?)([.,]?\d(?:[\d.,'’\s]*\d)?)(?:[.,][-–—]{0,2})?(\D*)$/;
 const WELL_GROUPED = [
   /^\d*(?:[.,]\d+)?$/,
   /^\d{1,3}(?:,\d{2,3})*,\d{3}(?:\.\d+)?$/,
@@ -24,12 +24,17 @@ const SIDE_BY_WORD = new Map([
 export function splitAmount(text) {
   if (text === "" || text.length > LONGEST_AMOUNT) return null;
   const plain = PLAIN.exec(text);
-  if (plain) return { digits: plain[2], sign: SIGNS[plain[1]], side: 0 };
+  if (plain) {
+    const size = Number(plain[3]) * 100 + Number((plain[5] ?? "").padEnd(2, "0"));
+    return { digits: plain[2], mark: plain[4] ?? "", size, sign: SIGNS[plain[1]], side: 0 };
+  }
 
-  const [, before, digits, after] = DECORATED.exec(text.replace(/(\p{L})\./gu, "$1 ")) ?? [];
+  const [, before, digits, after] =
+    DECORATED.exec(text.normalize("NFKC").replace(/(\p{L})\./gu, "$1 ")) ?? [];
   if (!digits || !WELL_GROUPED.some((grouping) => grouping.test(digits))) return null;
   const around = `${before} ${after}`;
-  const amount = { digits: digits.replace(/['’\s]/g, ""), sign: 0, side: 0 };
+  const bare = digits.replace(/['’\s]/g, "");
+  const amount = { digits: bare, mark: provenMark(bare), size: null, sign: 0, side: 0 };
   if (/[-−–—]|\(.*\)/.test(around)) amount.sign = -1;
   else if (around.includes("+")) amount.sign = 1;
   for (const word of around.match(/[^-−–—+()'*\s\u200e\u200f]+/g) ?? []) {
@@ -54,8 +59,7 @@ function provenMark(digits) {
 export function provenDecimalMark(amounts) {
   let lead = 0;
   for (const amount of amounts) {
-    const mark = amount && provenMark(amount.digits);
-    if (mark) lead += mark === "." ? 1 : -1;
+    if (amount?.mark) lead += amount.mark === "." ? 1 : -1;
   }
   if (lead === 0) return null;
   return lead > 0 ? "." : ",";
@@ -64,7 +68,7 @@ export function provenDecimalMark(amounts) {
 /** A column's decimal mark. `nearby` are the file's other amounts. Asks when nothing settles it. */
 export function decimalMarkOf(amounts, { currency, answers }, nearby = []) {
   const proven = provenDecimalMark(amounts) ?? provenDecimalMark(nearby);
-  const open = !proven && amounts.find((amount) => amount && provenMark(amount.digits) === null);
+  const open = !proven && amounts.find((amount) => amount?.mark === null);
   if (!open) return proven ?? ".";
   if (open.digits.includes(",")) return ".";
   const someAreWhole = amounts.some((amount) => amount && /^[1-9]\d*$/.test(amount.digits));
@@ -78,8 +82,9 @@ export function decimalMarkOf(amounts, { currency, answers }, nearby = []) {
 }
 
 /** The amount's size in hundredths. `decimalMark` decides only what the digits leave open. */
-export function sizeOfAmount({ digits }, decimalMark) {
-  const mark = provenMark(digits) ?? decimalMark;
+export function sizeOfAmount({ digits, mark: ownMark, size }, decimalMark) {
+  if (size !== null) return size;
+  const mark = ownMark ?? decimalMark;
   const at = mark ? digits.lastIndexOf(mark) : -1;
   const whole = Number((at < 0 ? digits : digits.slice(0, at)).replace(/[.,]/g, ""));
   const fraction = at < 0 ? "000" : digits.slice(at + 1).padEnd(3, "0");

@@ -31,9 +31,12 @@ function provenOrder(dates) {
  * other text of the file whose dates may settle it. Asks when nothing does.
  */
 export function dateOrderOf(cells, { today, answers }, nearby = () => []) {
-  const open = cells
-    .map((cell) => ({ ...cell, ...splitDate(cell.text) }))
-    .filter((date) => date.parts && !date.order);
+  const open = [];
+  for (const { text, line } of cells) {
+    const date = splitDate(text);
+    if (date && !date.order)
+      open.push({ text, line, parts: date.parts, separator: date.separator });
+  }
   if (open.length === 0) return "ymd";
   const [dmy, mdy, ymd] = ["dmy", "mdy", "ymd"].map((order) => readingsOf(open, order));
   if (isYearFirst(ymd, dmy.count >= mdy.count ? dmy : mdy, today)) return "ymd";

@@ -13,14 +13,15 @@ for (const language of LANGUAGES) {
     for (let number = 1; number <= 12; number++) {
       const parts = format.formatToParts(Date.UTC(2001, number - 1, 15));
       const name = foldText(parts.find(({ type }) => type === "month").value).replace(".", "");
-      if (!MONTH_BY_NAME.has(name)) MONTH_BY_NAME.set(name, number);
+      if (/\p{L}/u.test(name) && !MONTH_BY_NAME.has(name)) MONTH_BY_NAME.set(name, number);
     }
   }
 }
 
 const TIME =
   /(?:^|[T\s,]+)(\d{1,2})[:h](\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(z|utc|gmt)?(?:([-+]\d\d?):?(\d\d)?)?(?:\s*\(?[a-z]{3,4}\)?(?![a-z]))?/i;
-const NUMERIC = /^(\d{1,4})\s*([-./\s年])\s*(\d{1,2})\s*[-./\s'月]\s*(\d{1,4})[.日]?$/;
+const NUMERIC = /^(\d{1,4})\s*([-./:\s年])\s*(\d{1,2})\s*[-./:\s'月]\s*(\d{1,4})[.日]?$/;
+const ISO = /^(\d{4})-(\d\d)-(\d\d)(?:[T ](\d\d):(\d\d):(\d\d))?$/;
 const COMPACT = /^(\d{4})(\d\d)(\d\d)(?:T?(\d\d)(\d\d)(\d\d)(?:\.\d+)?)?(?:\[.*\])?$/;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/i;
 
@@ -65,13 +66,14 @@ function withoutTime(text) {
  */
 export function splitDate(text) {
   if (text.length < 5 || text.length > LONGEST_DATE) return null;
-  const compact = COMPACT.exec(text);
-  if (compact) {
-    const time = compact[4] ? timeFrom(compact.slice(3, 7)) : null;
-    return { parts: compact.slice(1, 4), order: "ymd", time };
+  const iso = ISO.exec(text) ?? COMPACT.exec(text);
+  if (iso) {
+    const time = iso[4] ? timeFrom(iso.slice(3, 7)) : null;
+    return { parts: iso.slice(1, 4), order: "ymd", time };
   }
-  const clock = TIME.exec(text);
-  const date = withoutTime(clock ? text.replace(clock[0], " ").trim() : text);
+  const plain = text.normalize("NFKC");
+  const clock = TIME.exec(plain);
+  const date = withoutTime(clock ? plain.replace(clock[0], " ").trim() : plain);
   if (date) date.time = clock && timeFrom(clock);
   return date;
 }

@@ -38,10 +38,10 @@ function refuseOthers(kinds, opening) {
 }
 
 function decode(bytes) {
-  // Detection is slow, so it gets the bytes around the first that is not ASCII.
-  const firstOther = bytes.toString("latin1").search(/[^\x01-\x7f]/);
-  const start = Math.max(0, firstOther - 256) & ~3;
-  const encoding = chardet.detect(bytes.subarray(start, start + DETECTION_BYTES));
+  // Detection is slow, and only the lines that are not plain ASCII tell it anything.
+  const telling = bytes.toString("latin1").match(/^[^\r\n\x80-\xff]*[\x80-\xff].*/gm) ?? [];
+  const sample = Buffer.from(telling.join("\n").slice(0, DETECTION_BYTES), "latin1");
+  const encoding = sample.length > 0 ? chardet.detect(sample) : "ascii";
   if (!iconv.encodingExists(encoding)) throw unreadable(`This file is not text. ${INSTEAD}`);
   return iconv.decode(bytes, encoding).replace(/\r\n?/g, "\n");
 }

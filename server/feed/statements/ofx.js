@@ -4,6 +4,7 @@ import { currencyNamed } from "./currencies.js";
 import { dayInOrder, splitDate } from "./dateSpellings.js";
 import { nodesNamed, readMarkup, textOf } from "./markup.js";
 import { faultIn, unreadable } from "./refusals.js";
+import { isBalanceText } from "./table/vocabulary.js";
 
 const STATEMENTS = ["STMTRS", "CCSTMTRS", "INVSTMTRS"];
 const ROWS = ["STMTTRN", "STMTTRNP"];
@@ -41,6 +42,7 @@ function purchaseStamp(fields) {
 function readRow(node, currency) {
   const fields = fieldsOf(node);
   const { line } = node;
+  if (isBalanceText(fields.NAME || fields.MEMO)) return [];
   const stamp = purchaseStamp(fields);
   const amount = readUngroupedAmount(fields.TRNAMT ?? "");
   if (!stamp) return { line, reason: faultIn("date", fields.DTPOSTED) };
@@ -91,7 +93,7 @@ function readAccount(node) {
     through: readStamp(fields.DTEND)?.date,
     closingBalance: balanceDate && readUngroupedAmount(ledger.BALAMT ?? ""),
     balanceDate,
-    entries: withOutflowsNegative(nodesNamed(node, ROWS).map((row) => readRow(row, currency))),
+    entries: withOutflowsNegative(nodesNamed(node, ROWS).flatMap((row) => readRow(row, currency))),
   };
 }
 
@@ -100,7 +102,10 @@ export function readOfx(text) {
   const root = readMarkup(escaped, "STMTTRN");
   const statements = nodesNamed(root, STATEMENTS);
   if (statements.length === 0) {
-    const said = fieldsOf(root).MESSAGE?.slice(0, 200);
+    const [failure] = nodesNamed(root, ["STATUS"])
+      .map((status) => fieldsOf(status))
+      .filter(({ SEVERITY }) => /error/i.test(SEVERITY));
+    const said = failure?.MESSAGE?.slice(0, 200);
     throw unreadable(`This OFX file holds no statement.${said ? ` The bank says: ${said}` : ""}`);
   }
   if (!/<\/(?:OFX|(?:CC|INV)?STMTRS|\w+MSGSRSV1)>/i.test(text.slice(-2000))) {

@@ -3,10 +3,11 @@ import { FieldError } from "../../../utils/FieldError.js";
 import { foldText } from "../../../utils/wording.js";
 
 const CARD_PAYMENT =
-  /^payment$|payment.{0,12}(?:thank|received)|^(?:auto(?:matic)?|online|mobile|internet) ?(?:payment|pay)\b(?! to)|^pagamento (?:recebido|efetuado)|paiement.{0,12}merci/;
+  /^payment$|payment.{0,12}(?:thank|received)|^(?:auto(?:matic)?|online|mobile|internet) ?(?:payment|pay)\b(?! to)|^pagamento (?:recebido|efetuado)|paiement.{0,12}merci|^ausgleich kreditkarte|^payment from/;
 const PURCHASE_TYPE = /^(?:sale|purchase|card payment|card purchase|pos)$/i;
 const PAY = /\b(?:payroll|salary|direct dep(?:osit)?|wages|gehalt|lohn|salaire|nomina|salaris)\b/;
-const MANY_PAYERS = 5;
+const OTHER_INCOME = /interest|dividend|refund|deposit|transfer|invoice|client|income|bonus|from /;
+const MANY_PAYERS = 4;
 
 // Positive when the rows say that purchases are written as negative, as they are stored.
 function cardEvidence(rows) {
@@ -22,10 +23,9 @@ function cardEvidence(rows) {
 function looksMirrored(rows) {
   const inflows = rows.filter((row) => row.amount > 0);
   if (inflows.length * 2 <= rows.length) return false;
-  if (inflows.length === rows.length) {
-    const payers = rows.map((row) => foldText(row.descriptor ?? "").replace(/[^\p{L}]/gu, ""));
-    return new Set(payers.filter((payer) => !PAY.test(payer))).size >= MANY_PAYERS;
-  }
+  const payers = inflows.map((row) => foldText(row.descriptor ?? "").replace(/\P{L}+/gu, " "));
+  const unusual = new Set(payers.filter((payer) => !PAY.test(payer) && !OTHER_INCOME.test(payer)));
+  if (inflows.length >= rows.length * 0.75 && unusual.size >= MANY_PAYERS) return true;
   const pay = rows.filter((row) => PAY.test(foldText(row.descriptor ?? "")));
   return pay.length > 0 && pay.every((row) => row.amount < 0);
 }

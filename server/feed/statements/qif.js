@@ -3,6 +3,7 @@ import { decimalMarkOf, splitAmount, valueOfAmount } from "./amounts.js";
 import { dateOrderOf } from "./dateOrder.js";
 import { dayInOrder, splitDate } from "./dateSpellings.js";
 import { faultIn, guardRowCount, unreadable } from "./refusals.js";
+import { isBalanceText } from "./table/vocabulary.js";
 
 const MONEY_SECTION = /^!type:\s*(?:bank|cash|ccard|oth|credit|checking|savings)/i;
 
@@ -63,8 +64,7 @@ function readRecords(records, options) {
 
   return records.flatMap((record, index) => {
     const { line } = record;
-    // Quicken opens an account with a transfer to itself.
-    if (/^opening balance$/i.test(record.P)) return [];
+    if (isBalanceText(record.P)) return [];
     const spelled = splitDate(record.D ?? "");
     const date = spelled && dayInOrder(spelled, order);
     if (!date) return { line, reason: faultIn("date", record.D) };

@@ -1,13 +1,17 @@
 import { Unzip, UnzipInflate, zipSync } from "fflate";
 import readWorkbook from "read-excel-file/node";
+import { sumOf } from "../../../utils/collections.js";
 import { FieldError } from "../../../utils/FieldError.js";
 import { STATEMENT_LIMITS, guardRowCount, inMegabytes, unreadable } from "./refusals.js";
 import { readTable } from "./table/index.js";
-import { looksLikeTransaction } from "./table/sections.js";
+import { headingScore, looksLikeTransaction } from "./table/sections.js";
 
 const CHUNK_BYTES = 16_384;
 const MOST_PARTS = 1000;
 const MOST_CELLS = 10_000_000;
+const ADDRESS = /(?<!\w|xmlns:)r\s*=\s*(?:["']([A-Z]{0,3})(\d{1,7})["']|["'])/g;
+const DAMAGED = "This workbook is damaged. Download it again.";
+const SAMPLE_ROWS = 100;
 const SPARE_ROWS = 1000;
 
 // A zip can lie about its sizes, so what comes out is counted as it comes.
@@ -37,19 +41,17 @@ function unzipWithinLimit(bytes) {
   return parts;
 }
 
-// The reader fills in every cell up to the farthest that a sheet names.
-function guardExtent(sheet) {
-  let [rows, columns] = [0, 0];
-  for (const [, letters = "", row] of sheet
-    .toString("latin1")
-    .matchAll(/\sr=["']([A-Z]+)?(\d+)/g)) {
-    const column = [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
+// The library fills in every cell up to the farthest address, so addresses are checked first.
+function cellsIn(sheet) {
+  let [rows, columns] = [0, 1];
+  for (const [, letters = "", row] of sheet.toString("latin1").matchAll(ADDRESS)) {
+    if (!row) throw unreadable(DAMAGED);
+    let column = 0;
+    for (const letter of letters) column = column * 26 + letter.charCodeAt(0) - 64;
     [rows, columns] = [Math.max(rows, Number(row)), Math.max(columns, column)];
   }
   guardRowCount(rows - SPARE_ROWS);
-  if (rows * columns > MOST_CELLS) {
-    throw unreadable(`This workbook has over ${MOST_CELLS.toLocaleString("en")} cells.`);
-  }
+  return rows * columns;
 }
 
 async function sheetsOf(bytes) {
@@ -58,11 +60,14 @@ async function sheetsOf(bytes) {
     if (!parts.has("xl/workbook.xml")) {
       throw unreadable("This is a zip archive, not an XLSX workbook. Unzip it and choose a file.");
     }
-    for (const [name, part] of parts) if (name.includes("sheet")) guardExtent(part);
+    const sheets = [...parts.values()].filter((part) => part.includes("sheetData"));
+    if (sumOf(sheets, cellsIn) > MOST_CELLS) {
+      throw unreadable(`This workbook has over ${MOST_CELLS.toLocaleString("en")} cells.`);
+    }
     return await readWorkbook(Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 })));
   } catch (error) {
     if (error instanceof FieldError) throw error;
-    throw unreadable("This workbook is damaged. Download it again.");
+    throw unreadable(DAMAGED);
   }
 }
 
@@ -73,8 +78,8 @@ function cellText(value) {
     // A time of day alone is stored as a moment of the spreadsheet's day zero.
     return text < "1905" ? text.slice(11) : text.replace("T00:00:00", "");
   }
-  // Four decimals, so that 1.234 is never taken for a thousand and more.
-  if (typeof value === "number" && !Number.isInteger(value)) return value.toFixed(4);
+  // Five decimals, so that 1.234 is never taken for a thousand and more.
+  if (typeof value === "number" && !Number.isInteger(value)) return value.toFixed(5);
   return String(value ?? "").trim();
 }
 
@@ -85,9 +90,11 @@ export async function readXlsx(bytes, options) {
       .map((values, index) => ({ line: index + 1, cells: values.map(cellText) }))
       .filter(({ cells }) => cells.some(Boolean)),
   }));
-  const ledgers = tables.filter(({ rows }) =>
-    rows.some(({ cells }) => looksLikeTransaction(cells)),
-  );
+  const having = (test) =>
+    tables.filter(({ rows }) => rows.slice(0, SAMPLE_ROWS).some(({ cells }) => test(cells)));
+  // A cover sheet has a date and a balance too, but no headings.
+  const headed = having(headingScore);
+  const ledgers = headed.length > 0 ? headed : having(looksLikeTransaction);
   if (ledgers.length <= 1) return readTable((ledgers[0] ?? tables[0])?.rows ?? [], options);
   return ledgers.flatMap(({ sheet, rows }) =>
     readTable(rows, options).map((account) => ({ ...account, name: account.name || sheet })),

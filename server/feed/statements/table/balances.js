@@ -26,8 +26,16 @@ export function followBalances(steps) {
     // Against the dates, only the usual sign is tried: equal amounts would fit the other as well.
     (isDated && index > 0 ? [1] : [1, -1]).map((sign) => ({ ...walk(ordered, sign), ordered })),
   );
-  const best = readings.reduce((a, b) =>
-    b.held > a.held || (b.held === a.held && b.sign > a.sign) ? b : a,
-  );
+  const isBetter = (b, a) => b.held > a.held || (b.held === a.held && b.sign > a.sign);
+  let best = readings.reduce((a, b) => (isBetter(b, a) ? b : a));
+  if (best.gap) {
+    // A few banks give the balance as it stood before each row.
+    const moved = orders[0].map((step) => ({
+      ...step,
+      balance: step.balance === null ? null : step.balance + step.amount,
+    }));
+    const before = { ...walk(moved, 1), ordered: moved };
+    if (before.held > best.held) best = before;
+  }
   return { ...best, last: best.ordered.findLast((step) => step.balance !== null) };
 }

@@ -13,6 +13,9 @@ const SHORTEST_ID = 5;
 const MOST_TABLES = 50;
 
 function textsOf(row, amount, { texts, type }) {
+  if (texts.length === 1 && !row.continued && /[a-z]/i.test(cellOf(row, texts[0]))) {
+    return { descriptor: cellOf(row, texts[0]) };
+  }
   const ownSide = amount < 0 ? "payer" : "recipient";
   const hasBothSides = texts.some(({ role }) => role === (amount < 0 ? "recipient" : "payer"));
   const filled = texts.filter(
@@ -35,10 +38,10 @@ function readAccount(rows, layout, options) {
   const headed = currencyInHeading(moneyColumns[0].heading);
   const codeOf = oncePerKey(currencyNamed);
 
-  const entries = dated.flatMap((row, index) => {
+  const entries = dated.map((row, index) => {
     const { line, date, time, pending } = row;
     const amount = amounts[index];
-    if (row.isBalance) return [];
+    if (row.isBalance) return null;
     if (row.isVoid) return { line, reason: "The bank did not carry it out." };
     if (Number.isNaN(amount)) return { line, reason: "Nothing says whether it went in or out." };
     if (amount === null) {
@@ -75,20 +78,25 @@ function readAccount(rows, layout, options) {
     ...account,
     from: balanceDays.sort().find((day) => dated.every((row) => row.date >= day)),
     through: balanceDays.findLast((day) => dated.every((row) => row.date <= day)),
-    entries: [...entries, ...faults].sort((a, b) => a.line - b.line),
+    entries: entries
+      .filter(Boolean)
+      .concat(faults)
+      .sort((a, b) => a.line - b.line),
   };
 }
 
 function readSections(sections, options) {
   const [{ headings, number, currency, texts }] = sections;
-  const body = sections.flatMap(({ body, pending }) =>
-    pending ? body.map((row) => ({ ...row, pending })) : body,
+  const body = [].concat(
+    ...sections.map(({ body, pending }) =>
+      pending ? body.map((row) => ({ ...row, pending })) : body,
+    ),
   );
   if (body.length === 0) return [{ number, currency, entries: [] }];
   const layout = layoutOf({ headings, body }, options);
   const rows = datedRows(body, texts, layout, options);
   guardRowCount(rows.length);
-  const byAccount = groupBy(rows, (row) => cellOf(row, layout.account));
+  const byAccount = groupBy(rows, (row) => cellOf(row, layout.account).replace('"', ""));
   return [...byAccount].map(([name, ownRows]) => ({
     ...readAccount(ownRows, layout, options),
     name: name || (byAccount.size > 1 ? "No account" : ""),

@@ -11,7 +11,7 @@ function readColumns(rows, layout, options) {
   const split = names.map((name) =>
     rows.map(({ cells }) => splitAmount(cells[layout[name].index] ?? "")),
   );
-  const all = split.flat();
+  const all = [].concat(...split);
   return Object.fromEntries(
     names.map((name, at) => {
       const mark = decimalMarkOf(split[at], options, all);
@@ -84,14 +84,17 @@ export function readMoney(rows, layout, options) {
   if (!columns.balance) return { ...result, signsAreGuessed: layout.sidesAreGuessed };
 
   const balances = columns.balance.values;
-  const follow = (amounts) => ({
-    amounts,
-    ...followBalances(
-      rows.flatMap(({ line, date, pending, isVoid }, at) =>
-        pending || isVoid ? [] : { line, date, amount: amounts[at] || 0, balance: balances[at] },
-      ),
-    ),
-  });
+  const follow = (amounts) => {
+    const steps = rows
+      .map(({ line, date }, at) => ({
+        line,
+        date,
+        amount: amounts[at] || 0,
+        balance: balances[at],
+      }))
+      .filter((_, at) => !rows[at].pending && !rows[at].isVoid);
+    return { amounts, ...followBalances(steps) };
+  };
   const isCard = options.accountType === "credit";
   const readings = [read.amounts];
   if (columns.fee) {

@@ -2,6 +2,7 @@ import { splitAmount, valueOfAmount } from "../amounts.js";
 import { currencyInHeading } from "../currencies.js";
 import { followBalances } from "./balances.js";
 
+const MOST_CANDIDATES = 6;
 const BLANK = /^[-–—]*$/;
 
 /** Whether a cell of a money column says nothing. */
@@ -50,30 +51,41 @@ function chainsWith(amounts, balance) {
   return followBalances(steps).share > 0.5;
 }
 
+// Money out comes first unless signs or balances say otherwise.
+function twoSides(first, second, balance) {
+  const isSwapped = second.share(isNegative) > 0.5 && first.share(isNegative) === 0;
+  const [debit, credit] = isSwapped ? [second, first] : [first, second];
+  return { debit, credit, balance, sidesAreGuessed: debit.share(isNegative) === 0 };
+}
+
 function byContents(columns, knownBalance) {
   const numeric = columns.filter((column) => !column.role && holdsAmounts(column));
   const nonZero = numeric.filter((column) => valuesOf(column).some(Boolean));
   const money = nonZero.some(looksLikeMoney) ? nonZero.filter(looksLikeMoney) : nonZero;
   const [first, second, third] = money;
   if (money.length <= 1) return { amount: first, balance: knownBalance };
-  if (money.length > 6) return {};
+  if (money.length > MOST_CANDIDATES) return {};
 
   const [left, right] = [valuesOf(first), valuesOf(second)];
   if (left.every((value, index) => !value !== !right[index])) {
-    // Money out comes first unless signs or balances say otherwise.
-    const isSwapped = second.share(isNegative) > 0.5 && first.share(isNegative) === 0;
-    const [debit, credit] = isSwapped ? [second, first] : [first, second];
-    const sidesAreGuessed = debit.share(isNegative) === 0;
-    return { debit, credit, balance: knownBalance ?? third, sidesAreGuessed };
+    return twoSides(first, second, knownBalance ?? third);
+  }
+  // Out, in and balance, for a period in which nothing came in.
+  const between = numeric.find(
+    ({ index }) => index === first.index + 1 && index === second.index - 1,
+  );
+  if (money.length === 2 && between?.values.length === 0 && first.share(isNegative) === 0) {
+    return twoSides(first, between, second);
   }
   for (const amount of money) {
     const others = knownBalance ? [knownBalance] : money.filter((column) => column !== amount);
     const balance = others.find((column) => chainsWith(valuesOf(amount), column));
     if (balance) return { amount, balance };
   }
-  const signed = money.filter((column) => column.share(isNegative) > 0);
-  const isPlain = money.length === 2 && signed.length === 1 && signed[0] === first;
-  return isPlain && !left.includes(null) ? { amount: first, balance: second } : {};
+  const full = money.filter((column) => !valuesOf(column).includes(null));
+  const signed = full.filter((column) => column.share(isNegative) > 0);
+  if (signed.length !== 1 || signed[0] !== full[0] || full.length > 2) return {};
+  return { amount: full[0], balance: full[1] };
 }
 
 /** `{ amount }` or `{ debit, credit }`, with `balance` and `fee` where there are such columns. */

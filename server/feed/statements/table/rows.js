@@ -5,9 +5,7 @@ import { dateOrderOf } from "../dateOrder.js";
 import { dayInOrder, readTimeOfDay, splitDate } from "../dateSpellings.js";
 import { faultIn, unreadable } from "../refusals.js";
 import { isBlankAmount } from "./moneyColumns.js";
-import { BALANCE_LINE, NOT_CARRIED_OUT, PENDING, TOTAL_LINE, plainWords } from "./vocabulary.js";
-
-const MAY_BE_BALANCE = /bal|forward|s ?a ?l ?d ?o|solde|kontostand/i;
+import { NOT_CARRIED_OUT, PENDING, TOTAL_LINE, isBalanceText, plainWords } from "./vocabulary.js";
 
 export function cellOf(row, column) {
   return (column && row.cells[column.index]) || "";
@@ -16,7 +14,8 @@ export function cellOf(row, column) {
 function dateReader(body, column, options, nearby) {
   const lineByText = new Map();
   for (const row of body) {
-    const [day] = cellOf(row, column).split(/[ T](?=\d\d?:)/, 1);
+    const text = cellOf(row, column);
+    const day = text.includes(":") ? text.split(/[ T](?=\d\d?:)/, 1)[0] : text;
     if (!lineByText.has(day)) lineByText.set(day, row.line);
   }
   const cells = [...lineByText].map(([text, line]) => ({ text, line }));
@@ -34,8 +33,10 @@ function realigned(row, layout, moneyColumns) {
   if (width === 0 || row.cells.length <= width) return row;
   const extra = row.cells.findLastIndex(Boolean) + 1 - width;
   if (extra <= 0) return row;
-  const fits = ({ cells }) =>
-    moneyColumns.every(({ index }) => isBlankAmount(cells[index]) || splitAmount(cells[index]));
+  const fits = (tried) =>
+    moneyColumns
+      .map((column) => cellOf(tried, column))
+      .every((text) => isBlankAmount(text) || splitAmount(text));
   const textAt = layout.texts[0]?.index;
   if (!fits(row) && textAt !== undefined) {
     const text = row.cells.slice(textAt, textAt + extra + 1).join(", ");
@@ -86,15 +87,15 @@ export function datedRows(body, titleTexts, layout, options) {
     });
     if (!/\d/.test(dateText)) states.push(wordsOf(dateText));
     const pending = row.pending || states.some((state) => PENDING.test(state));
-    const isBalance = cells.some(
-      (cell) => MAY_BE_BALANCE.test(cell) && BALANCE_LINE.test(plainWords(cell)),
-    );
+    // Only in the row's text: "Balance" is also where some wallets say that money came from.
+    const isBalance = stamp
+      ? [layout.texts[0], layout.type].some((column) => isBalanceText(cellOf(row, column)))
+      : cells.some(isBalanceText);
 
     if (stamp || (pending && hasMoney)) {
       const time = stamp?.time ?? timeOf(cellOf(row, layout.time));
       const isVoid = states.some((state) => NOT_CARRIED_OUT.test(state));
-      const date = stamp?.date ?? options.today;
-      rows.push({ line, cells, date, time, pending, isVoid, isBalance });
+      rows.push({ line, cells, date: stamp?.date, time, pending, isVoid, isBalance });
     } else if (isBalance || (hasMoney && cells.some((cell) => TOTAL_LINE.test(plainWords(cell))))) {
       continue;
     } else if (
@@ -109,6 +110,9 @@ export function datedRows(body, titleTexts, layout, options) {
       rows.push({ line, cells, reason: "Its cells do not line up with the headings." });
     }
   }
+  // A row that is too new to have a date takes the statement's last.
+  const lastDay = rows.reduce((last, { date }) => (date > last ? date : last), "") || options.today;
+  for (const row of rows) if (row.pending) row.date ??= lastDay;
   return withDatesCarriedDown(rows, layout);
 }
 

@@ -7,6 +7,9 @@ import { DATE_ROLES, MONEY_ROLES, plainWords, roleOfHeading } from "./vocabulary
 const SAMPLE_ROWS = 200;
 const MOST_TITLES = 12;
 const MOST_HEADING_CANDIDATES = 2000;
+const DAY_NUMBER = /^[3-5]\d{4}(?:[.,]\d+)?$/;
+const DAY_NUMBER_OF_1970 = 25_569;
+const UNSEPARATED = /^(?!20\d\d[01]\d[0-3]\d)(\d\d)(\d\d)((?:20)?\d\d)$/;
 const STARTS_WITH_NUMBER = /^[-+(]?\d/;
 
 export function looksLikeTransaction(cells) {
@@ -51,6 +54,21 @@ function takeTitles(body) {
   return body.splice(body.length - count, count);
 }
 
+// Under a date heading, 46083 is a spreadsheet's day number and 260302 a date without separators.
+function spellOutBareDates({ headings, body }) {
+  headings.forEach((heading, index) => {
+    if (!DATE_ROLES.includes(roleOfHeading(heading) ?? "")) return;
+    for (const { cells } of body) {
+      if (DAY_NUMBER.test(cells[index])) {
+        const seconds = Math.round((cells[index].replace(",", ".") - DAY_NUMBER_OF_1970) * 86_400);
+        cells[index] = new Date(seconds * 1000).toISOString().slice(0, 19);
+      } else if (UNSEPARATED.test(cells[index])) {
+        cells[index] = cells[index].replace(UNSEPARATED, "$1/$2/$3");
+      }
+    }
+  });
+}
+
 export function sectionsOf(rows) {
   const sections = [];
   const opening = [];
@@ -64,6 +82,7 @@ export function sectionsOf(rows) {
     } else body.push(row);
   }
   if (sections.length === 0) return [sectionByContents(rows)];
+  sections.forEach(spellOutBareDates);
   // A summary above the table can have headings too, but no transactions beneath them.
   const filled = sections.filter(({ body }) =>
     body.some(({ cells }) => looksLikeTransaction(cells)),

@@ -174,7 +174,7 @@ const ROLES = [
   [
     "party",
     within(
-      "payee|merchant|counter ?party|partner|beneficia|vendor|tegenpartij|^naam|zahlungsbeteiligter|kontrahent|comercio|estabelecimento|esercente|^name$|^nom$|^nombre$|^navn$|^namn$|other party|店名|交易对方",
+      "payee|merchant|counter ?party|partner|beneficia|vendor|tegenpartij|^naam|zahlungsbeteiligter|kontrahent|comercio|estabelecimento|esercente|^name$|^nom$|^nombre$|^navn$|^namn$|other party|handelaar|gavejas|店名|交易对方",
     ),
   ],
   [
@@ -227,13 +227,19 @@ export const NOT_CARRIED_OUT = whole(
   "refuse|annule|rechazad[oa]|cancelad[oa]",
 );
 
-export const BALANCE_LINE = within(
+const MAY_BE_BALANCE = /bal|forward|s ?a ?l ?d ?o|solde|kontostand/i;
+const BALANCE_LINE = within(
   "^(?:opening|closing|beginning|ending|starting|previous|final|statement|ledger|available) (?:ledger )?balance(?: as (?:of|at).*|[ \\d]*)$",
   "^balance(?: (?:brought|carried) forward| b f| c f| forward)?[ \\d]*$|^(?:brought|carried) forward$",
   "^(?:anfangs|end|schluss|begin|eind)saldo|^(?:alter|neuer) (?:kontostand|saldo)|^kontostand",
-  "^s ?a ?l ?d ?o(?: (?:anterior|inicial|final|iniziale|finale|do dia|contabile).*)?$",
+  "^s ?a ?l ?d ?o(?: (?:anterior|inicial|final|iniziale|finale|(?:do )?dia|contabile).*)?$",
   "^(?:ancien|nouveau) solde|^solde (?:au|initial|final|precedent)\\b|^(?:in|ut)gaende saldo",
 );
+
+/** Whether a row's text says that it states a balance and moves no money. */
+export function isBalanceText(text = "") {
+  return MAY_BE_BALANCE.test(text) && BALANCE_LINE.test(plainWords(text));
+}
 
 export const TOTAL_LINE = within(
   "\\b(?:(?:sub)?tota(?:l[se]?|al|ux)|summe?|summa|gesamt\\w*|razem|balance|saldo|solde|итого)\\b|合計",

@@ -1,0 +1,114 @@
+import { strToU8, zipSync } from "fflate";
+import { STATEMENT_LIMITS, readLocalAmount } from "../../../server/feed/statements/index.js";
+import { camtFile, ofxFile, readSample, sampleLines } from "../../../test/statementFiles.js";
+
+const tram = { date: "2026-03-14", text: "Tram", amount: -280 };
+
+describe("OFX", () => {
+  const withFields = (fields) => ofxFile([tram]).replace("<TRNTYPE>", `${fields}<TRNTYPE>`);
+
+  test("gives the account's last four digits and its balance", async () => {
+    const balance = "<LEDGERBAL><BALAMT>97,20\n<DTASOF>20260315\n</LEDGERBAL>";
+    expect(await readSample(ofxFile([tram], { balance }))).toMatchObject({
+      format: "ofx",
+      mask: "3344",
+      closingBalance: 9720,
+      balanceDate: "2026-03-15",
+      rows: [{ line: 8, externalId: "row-0", bankType: "DEBIT", at: null }],
+    });
+  });
+
+  test("takes the purchase's own day and time, unshifted", async () => {
+    const { rows } = await readSample(withFields("<DTUSER>20260312234511.000[-8:PST]"));
+    expect(rows).toMatchObject([{ date: "2026-03-12", at: "2026-03-13T07:45:11.000Z" }]);
+  });
+
+  test("keeps a bare < or & in a name", async () => {
+    expect(await sampleLines(withFields("<NAME>Q&A <3 Bar\n"))).toEqual([
+      "2026-03-14 -280 Q&A <3 Bar",
+    ]);
+  });
+
+  test("signs unsigned debits", async () => {
+    expect(await sampleLines(ofxFile([tram]).replace("-2.80", "2.80"))).toEqual([
+      "2026-03-14 -280 Tram",
+    ]);
+  });
+});
+
+test("CAMT checks its entries against its balances, pending ones aside", async () => {
+  const balance = (code, amount, day) =>
+    `<Bal><Tp><CdOrPrtry><Cd>${code}</Cd></CdOrPrtry></Tp><Amt>${amount}</Amt>` +
+    `<CdtDbtInd>DBIT</CdtDbtInd><Dt><Dt>${day}</Dt></Dt></Bal>`;
+  const heading = balance("OPBD", "1.000", "2026-03-01") + balance("CLBD", "3.80", "2026-03-31");
+  expect(await readSample(camtFile([tram, { ...tram, status: "PDNG" }], heading))).toMatchObject({
+    from: "2026-03-01",
+    through: "2026-03-31",
+    closingBalance: -380,
+    balancesChecked: true,
+    rows: [{ pending: false }, { pending: true }],
+  });
+});
+
+test("QIF keeps splits inside their row, and leaves out lists and the opening balance", async () => {
+  const { rows } = await readSample([
+    "!Type:Cat\nNGroceries\n^\n!Type:Bank",
+    "D3/ 1'26\nT500.00\nPOpening Balance\n^",
+    "D3/14'26\nT-1,030.00\nPMarket\nSGroceries\n$-1,000.00\nSHealth\n$-30.00\n^",
+  ]);
+  const splits = [
+    { fileCategory: "Groceries", amount: -100000 },
+    { fileCategory: "Health", amount: -3000 },
+  ];
+  expect(rows).toMatchObject([{ date: "2026-03-14", amount: -103000, splits }]);
+});
+
+describe("a refusal names its cause", () => {
+  const workbook = (sheet) =>
+    zipSync(
+      { "xl/workbook.xml": strToU8("<workbook/>"), "xl/worksheets/sheet1.xml": sheet },
+      { level: 1 },
+    );
+
+  test.each([
+    ["is empty", () => " \n"],
+    ["is a PDF", () => "%PDF-1.7"],
+    ["is a web page", () => "<!DOCTYPE html><html>Sign in</html>"],
+    ["No column of dates", () => "Name,Phone\nAda,555"],
+    ["have no year", () => "Date,Name,Amount\n03/14,Tram,-2.80"],
+    ["is cut off", () => ofxFile([tram]).slice(0, -40)],
+    ["is cut off", () => camtFile([tram]).slice(0, -40)],
+    ["declares XML entities", () => `<!DOCTYPE d [<!ENTITY a "b">]>${camtFile([tram])}`],
+    ["nests over 200", () => `<OFX>${"<A>".repeat(5000)}`],
+    ["over 20 MB", () => Buffer.alloc(STATEMENT_LIMITS.bytes + 1)],
+    ["over 200,000 rows", () => `Date,Name,Amount\n${"2026-03-14,A,-1\n".repeat(200_001)}`],
+    ["over 200,000 rows", () => workbook(strToU8('<sheetData><row r="1048576"/>'))],
+    ["is damaged", () => workbook(strToU8('<sheetData><row r="1e9"/></sheetData>'))],
+    ["expands to over 100 MB", () => workbook(new Uint8Array(STATEMENT_LIMITS.unzippedBytes + 1))],
+    ["is a zip archive", () => zipSync({ "a.csv": strToU8("a") })],
+  ])(
+    "%s",
+    async (cause, file) => {
+      await expect(readSample(file())).rejects.toMatchObject({
+        field: "file",
+        message: expect.stringContaining(cause),
+      });
+    },
+    60_000,
+  );
+});
+
+test.each([
+  ["12,50 €", 1250, "EUR"],
+  ["$1,200", 120000, null],
+  ["1.234,56 kr.", 123456, null],
+  ["−£3.20", -320, "GBP"],
+  ["CHF 1’250.–", 125000, "CHF"],
+  ["₹1,23,456.50", 12345650, "INR"],
+])("a card tap's %s is read", (text, amount, currency) => {
+  expect(readLocalAmount(text)).toEqual({ amount, currency });
+});
+
+test.each(["", "€", "12 apples", "1,2,3"])('a card tap\'s "%s" is no amount', (text) => {
+  expect(readLocalAmount(text)).toBeNull();
+});
