@@ -1,5 +1,5 @@
 // Joins the store to the server: who is signed in, the HTTP client, and the sync loop.
-import { memberForgotten, sessionEnded, signedIn } from "../storage/slices/member.js";
+import { emailChanged, memberForgotten, sessionEnded, signedIn } from "../storage/slices/member.js";
 import { openStore } from "../storage/store.js";
 import { createClient } from "./client.js";
 import { createSyncLoop } from "./syncLoop.js";
@@ -22,6 +22,7 @@ export async function connect(device) {
   async function forgetMember() {
     await storage.loaded;
     store.dispatch(memberForgotten());
+    device.clearExports?.();
     await Promise.all([dropToken(), storage.saveCache(), storage.saveQueue()]);
   }
 
@@ -52,6 +53,20 @@ export async function connect(device) {
       );
       await Promise.all([storage.saveQueue(), loop.sync()]);
     },
+
+    requestEmailChange: (email) => http.post("/me/email/request", { email }),
+
+    async confirmEmailChange(email, code) {
+      const { data } = await http.post("/me/email/confirm", { email, code });
+      store.dispatch(emailChanged(data.email));
+    },
+
+    /** The email may have been changed from another phone. Offline, the stored one stands. */
+    refreshEmail: () =>
+      http.get("/me").then(
+        ({ data }) => store.dispatch(emailChanged(data.email)),
+        () => {},
+      ),
 
     /** Wipes the phone even with no signal; the session then expires on the server by itself. */
     async signOut() {

@@ -18,6 +18,7 @@ import { protect } from "./http/protections.js";
 import { serveWebBuild } from "./http/webBuild.js";
 import { deletionRoutes } from "./privacy/deletionRoutes.js";
 import { ledgersOn } from "./records/ledgers.js";
+import { exportRoutes } from "./privacy/exportRoutes.js";
 import { recordRoutes } from "./records/recordRoutes.js";
 import { syncRoutes } from "./records/syncRoutes.js";
 
@@ -29,6 +30,7 @@ const ROUTES = [
   sessionRoutes,
   meRoutes,
   deletionRoutes,
+  exportRoutes,
   recordRoutes,
   syncRoutes,
   budgetRoutes,

@@ -1,5 +1,5 @@
 // The app is written in English, so its dates are too.
-import { dayOfMonth, daysApart, weekdayOf } from "./calendar.js";
+import { dayOfMonth, daysApart, wallClock, weekdayOf } from "./calendar.js";
 
 export const WEEKDAY_NAMES = "Monday Tuesday Wednesday Thursday Friday Saturday Sunday".split(" ");
 const MONTH_NAMES =
@@ -51,4 +51,10 @@ export function relativeDay(day, today) {
 export function clockTime(minutes) {
   const twoDigits = (number) => String(number).padStart(2, "0");
   return `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
+}
+
+/** "Today at 21:05", as a wall clock in the zone shows it. */
+export function momentLabel(instant, timeZone, today) {
+  const { day, minutes } = wallClock(instant, timeZone);
+  return `${relativeDay(day, today)} at ${clockTime(minutes)}`;
 }

@@ -3,6 +3,10 @@ export function countOf(count, singular, plural = `${singular}s`) {
   return `${count.toLocaleString("en")} ${count === 1 ? singular : plural}`;
 }
 
+export function capitalised(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** Lower case without accents, for comparing and searching. */
 export function foldText(text) {
   return text

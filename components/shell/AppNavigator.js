@@ -1,6 +1,7 @@
 import { SplashScreen, Stack, useSitemap } from "expo-router";
 import { useEffect } from "react";
 import { useAppearance, useStage } from "../../hooks/store";
+import { RefusalToasts } from "../sync";
 import { KitProvider } from "../ui";
 
 const OWN_GUARD = ["(tabs)", "sign-in", "onboarding"];
@@ -39,6 +40,7 @@ export function AppNavigator() {
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
       </Stack>
+      <RefusalToasts />
     </KitProvider>
   );
 }

@@ -28,6 +28,7 @@ import Link from "lucide-react-native/icons/link";
 import List from "lucide-react-native/icons/list";
 import Lock from "lucide-react-native/icons/lock";
 import LogOut from "lucide-react-native/icons/log-out";
+import Mail from "lucide-react-native/icons/mail";
 import Minus from "lucide-react-native/icons/minus";
 import Moon from "lucide-react-native/icons/moon";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -94,6 +95,7 @@ export const ICONS = {
   link: Link,
   list: List,
   lock: Lock,
+  mail: Mail,
   minus: Minus,
   mood: Smile,
   moon: Moon,

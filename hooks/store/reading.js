@@ -8,6 +8,7 @@ import {
   selectSyncStatus,
   selectWallClock,
 } from "../../storage/selectors.js";
+import { momentLabel } from "../../utils/dateLabels.js";
 import { showMoney } from "../../utils/money.js";
 import { useServer } from "./StoreGate";
 
@@ -64,4 +65,11 @@ export function useWholeHistory() {
   const { loadWholeHistory } = useServer();
   useEffect(() => void loadWholeHistory(), [loadWholeHistory]);
   return useSelector((state) => state.cache.missingBefore);
+}
+
+/** Gives "Today at 21:05" for an instant, in the member's time zone. */
+export function useMomentLabel() {
+  const { timezone } = useProfile();
+  const today = useToday();
+  return (instant) => momentLabel(instant, timezone, today);
 }

@@ -2,6 +2,7 @@ import { useMemo } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { createRecord, editRecord, removeRecord } from "../../storage/edits.js";
 import { appearanceChosen } from "../../storage/slices/device.js";
+import { refusalsDismissed } from "../../storage/slices/outbox.js";
 
 /** Each takes effect at once, also offline, or throws a FieldError. */
 export function useRecordActions() {
@@ -14,6 +15,11 @@ export function useRecordActions() {
     }),
     [dispatch],
   );
+}
+
+export function useDismissRefusals() {
+  const dispatch = useDispatch();
+  return () => dispatch(refusalsDismissed());
 }
 
 export function useAppearance() {

@@ -17,7 +17,8 @@ export function winningPart(change, entry, now) {
   const timed = { ...change, updatedAt };
   if (entry?.deletedAt && change.action === "edit") {
     if (updatedAt < entry.deletedAt) return null;
-    if (!change.whole) return timed;
+    // A bank's row was undone or merged, not deleted by the member: restoring it would count twice.
+    if (!change.whole || change.whole.source === "feed") return timed;
     return { ...timed, action: "create", fields: { ...change.whole, ...change.fields } };
   }
   const overtaken = Object.keys(entry?.times ?? {}).filter((name) => entry.times[name] > updatedAt);

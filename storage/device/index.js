@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { openCipher } from "./cipher";
+import { clearHandedOffFiles } from "./handOff";
 import { claimStorage, deviceName, serverAddress } from "./host";
 import { secrets } from "./secrets";
 
@@ -13,6 +14,7 @@ export async function claimDevice(onDisplaced) {
     displaced = true;
     onDisplaced();
   });
+  clearHandedOffFiles();
   return {
     keyValues: {
       getItem: (key) => AsyncStorage.getItem(key),
@@ -21,6 +23,7 @@ export async function claimDevice(onDisplaced) {
       multiRemove: async (keys) => displaced || AsyncStorage.multiRemove(keys),
     },
     openCipher,
+    clearExports: clearHandedOffFiles,
     secrets,
     newId: randomUUID,
     now: () => Date.now(),

@@ -1,0 +1,3 @@
+export { ConnectStep } from "./ConnectStep";
+export { IncomeStep } from "./IncomeStep";
+export { SavingsStep } from "./SavingsStep";

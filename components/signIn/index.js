@@ -1,0 +1,4 @@
+export { CodeForm } from "./CodeForm";
+export { EmailForm } from "./EmailForm";
+export { ReturnNotice } from "./ReturnNotice";
+export { Welcome } from "./Welcome";
