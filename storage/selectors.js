@@ -51,8 +51,9 @@ export function selectStage(state) {
 
 export const selectSyncStatus = createSelector(
   [(state) => state.status, (state) => state.outbox, (state) => state.cache.caughtUp],
-  ({ download, ...status }, { changes, refusals }, caughtUp) => ({
+  ({ download, cacheUnsaved, queueUnsaved, ...status }, { changes, refusals }, caughtUp) => ({
     ...status,
+    storageFull: cacheUnsaved || queueUnsaved,
     waiting: changes.length,
     changes,
     refusals,

@@ -44,7 +44,7 @@ export default function DevicesRoute() {
                 subtitle={`Signed in: ${momentLabel(session.createdAt)}\nLast used: ${momentLabel(session.lastSeenAt)}`}
                 end={
                   session.current ? (
-                    <Badge label="This device" />
+                    <Badge title="This device" />
                   ) : (
                     <Button
                       small

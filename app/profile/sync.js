@@ -7,7 +7,7 @@ const MOST_LISTED = 50;
 
 export default function SyncRoute() {
   const { sync } = useServer();
-  const { changes, refusals, offline, syncing, lastSyncedAt } = useSyncStatus();
+  const { changes, refusals, offline, storageFull, syncing, lastSyncedAt } = useSyncStatus();
   const dismissRefusals = useDismissRefusals();
   const momentLabel = useMomentLabel();
   const unlisted = changes.length - MOST_LISTED;
@@ -22,7 +22,14 @@ export default function SyncRoute() {
       back="/profile"
       footer={<Button title="Sync now" icon="refresh" busy={syncing} onPress={sync} />}
     >
-      {offline && (
+      {storageFull && (
+        <Notice
+          tone="warn"
+          title="This device's storage is full"
+          message="What has been sent is safe on the server. Keep the app open until nothing is waiting, and free some space."
+        />
+      )}
+      {offline && !storageFull && (
         <Notice
           icon="offline"
           title="The server can't be reached"

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { CAPPED, RADIUS, SIZE, SPACE } from "../../src/design";
+import { SyncBanner } from "../sync";
 import { Icon, Text, Touchable } from "../ui";
 
 export function TabBar({ state, descriptors, navigation, insets }) {
@@ -13,6 +14,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
 
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <SyncBanner />
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const { title, icon } = descriptors[route.key].options;

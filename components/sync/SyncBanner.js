@@ -1,69 +1,59 @@
 import { router } from "expo-router";
+import { View } from "react-native";
+import { themedStyles, useColors } from "../../context/theme";
 import { useSyncStatus } from "../../hooks/store";
+import { CAPPED, SIZE, softFill, SPACE } from "../../src/design";
 import { countOf } from "../../utils/wording.js";
-import { Card, Icon, Inline, Notice, ProgressBar, Text } from "../ui";
+import { Icon, Text, Touchable } from "../ui";
 
-const SHRINK = { flex: 1 };
-
-function openDetails() {
-  router.push("/profile/sync");
+function newsOf({ offline, waiting, refusals, progress, storageFull }) {
+  const detail = waiting > 0 && `${waiting} waiting`;
+  if (storageFull) {
+    return { icon: "warning", tone: "warn", message: "This device's storage is full.", detail };
+  }
+  if (offline) return { icon: "offline", message: "Showing saved data.", detail };
+  if (refusals.length > 0) {
+    const message = `${countOf(refusals.length, "change")} could not be kept.`;
+    return { icon: "warning", tone: "warn", message, detail: "See why" };
+  }
+  if (progress === null) return null;
+  const message = "Fetching your history, newest first.";
+  return { icon: "download", message, detail: `${Math.floor(progress * 100)}%` };
 }
 
-function Strip({ icon, tone = "muted", message, detail }) {
+/** Says when what is shown may not be current, or a change was not kept. Otherwise draws nothing. */
+export function SyncBanner() {
+  const styles = useStyles();
+  const colors = useColors();
+  const news = newsOf(useSyncStatus());
+  if (!news) return null;
+  const { icon, tone = "muted", message, detail } = news;
   return (
-    <Card onPress={openDetails}>
-      <Inline gap="md" role="status">
-        <Icon name={icon} tone={tone} />
-        <Text style={SHRINK}>{message}</Text>
+    <View role="status" style={{ backgroundColor: softFill(colors, tone) }}>
+      <Touchable onPress={() => router.push("/profile/sync")} style={styles.strip}>
+        <Icon name={icon} tone={tone} size={SIZE.smallIcon} />
+        <Text variant="label" style={styles.message}>
+          {message}
+        </Text>
         {detail ? (
           <Text variant="small" tone="muted">
             {detail}
           </Text>
         ) : null}
-      </Inline>
-    </Card>
+        <Icon name="next" tone="muted" size={SIZE.smallIcon} />
+      </Touchable>
+    </View>
   );
 }
 
-/** Says when what is shown may not be current, or a change was not kept. Otherwise draws nothing. */
-export function SyncBanner() {
-  const { offline, waiting, refusals, progress, cacheUnsaved, queueUnsaved } = useSyncStatus();
-  if (queueUnsaved || cacheUnsaved) {
-    const risk =
-      waiting > 0
-        ? `Keep the app open until ${countOf(waiting, "change")} can be sent.`
-        : "Your data is safe on the server.";
-    return (
-      <Notice
-        tone="warn"
-        title="This device's storage is full"
-        message={`${risk} Free some space to keep working offline.`}
-      />
-    );
-  }
-  if (offline) {
-    return (
-      <Strip
-        icon="offline"
-        message="Showing saved data."
-        detail={waiting > 0 && `${waiting} waiting`}
-      />
-    );
-  }
-  if (refusals.length > 0) {
-    return (
-      <Strip
-        icon="warning"
-        tone="warn"
-        message={`${countOf(refusals.length, "change")} could not be kept`}
-        detail="See why"
-      />
-    );
-  }
-  if (progress === null) return null;
-  return (
-    <Notice icon="download" message="Fetching your history, newest first.">
-      <ProgressBar label="History fetched" value={progress} />
-    </Notice>
-  );
-}
+const useStyles = themedStyles(() => ({
+  strip: {
+    ...CAPPED,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.sm,
+    minHeight: SIZE.target,
+    paddingHorizontal: SPACE.edge,
+  },
+  message: { flex: 1 },
+}));
