@@ -21,7 +21,8 @@ function spreadIndexes(count) {
 }
 
 /**
- * Each of `series` is `{ name, values, tone?, dashed? }`, with a value or null for each of `labels`.
+ * Each of `series` is `{ name, values, tone?, dashed?, faint? }`, with a value or null for each of
+ * `labels`. Faint ones are background: they get no readout, and may share a name in the legend.
  * `reference` is a level line, `{ name, value }`. The values at one point are written above the
  * chart: at first the first series' last, then wherever the member touches.
  */
@@ -34,7 +35,7 @@ export function LineChart({ series, labels, reference, format, summary, height =
   const lastIndex = labels.length - 1;
   const latest = Math.max(series[0].values.map(Number.isFinite).lastIndexOf(true), 0);
   const shown = Math.min(touched ?? latest, lastIndex);
-  const points = toned.filter((one) => Number.isFinite(one.values[shown]));
+  const points = toned.filter((one) => !one.faint && Number.isFinite(one.values[shown]));
   const figures = new Set(points.map((one) => format(one.values[shown])));
 
   function draw(width) {
@@ -47,13 +48,13 @@ export function LineChart({ series, labels, reference, format, summary, height =
           <Line {...level(reference.value)} stroke={colors.warn} strokeDasharray={DASHES} />
         )}
         <Line x1={x(shown)} x2={x(shown)} y1={READOUT_BAND - 8} y2={y(0)} stroke={colors.line} />
-        {[...toned].reverse().map((one) => (
+        {[...toned].reverse().map((one, index) => (
           <Path
-            key={one.name}
+            key={index}
             d={pathThrough(one.values, x, y)}
             fill="none"
             stroke={colors[one.tone]}
-            strokeWidth={one.dashed ? 1.5 : 2.5}
+            strokeWidth={one.faint ? 1 : one.dashed ? 1.5 : 2.5}
             strokeLinejoin="round"
             strokeDasharray={one.dashed ? DASHES : undefined}
           />
@@ -95,7 +96,7 @@ export function LineChart({ series, labels, reference, format, summary, height =
   }
 
   const legend = [
-    ...toned.map((one) => ({ ...one, thin: true })),
+    ...new Map(toned.map((one) => [one.name, { ...one, thin: true }])).values(),
     ...(reference
       ? [{ name: `${reference.name} ${format(reference.value)}`, tone: "warn", dashed: true }]
       : []),

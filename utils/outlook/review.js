@@ -1,6 +1,7 @@
 import { LIMITS } from "../../constants/limits.js";
 import { shiftedPayments } from "../bills/index.js";
 import {
+  budgetFor,
   budgetOfMonth,
   coverageIn,
   coverageOf,
@@ -78,10 +79,14 @@ function suggestionAfter(book, { budget }, today) {
   const income = sumOf(months, (each) => each.income);
   if (income <= 0) return null;
   const achieved = Math.floor((100 * sumOf(months, (each) => each.leftOver)) / income);
+  const percent = nextPercent(budget.savingsPercent, achieved);
+  const { savingsTarget, spendable } = budgetFor(book, today, { savingsPercent: percent });
   return {
     achieved,
+    savingsTarget,
+    spendable,
     monthCount: months.length,
-    percent: nextPercent(budget.savingsPercent, achieved),
+    percent,
     current: planFor(book, monthOf(today)).savingsPercent,
   };
 }

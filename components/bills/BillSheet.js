@@ -1,0 +1,89 @@
+import { CATEGORY } from "../../constants/categories.js";
+import { useRecordActions, useToday } from "../../hooks/store";
+import { CADENCES } from "../../utils/bills/index.js";
+import { readTypedAmount, toTypedAmount } from "../../utils/money.js";
+import {
+  AmountField,
+  Button,
+  CategoryField,
+  ChoiceField,
+  DateField,
+  Inline,
+  Notice,
+  Sheet,
+  TextField,
+  useRecordForm,
+  useToast,
+} from "../ui";
+import { BillActions } from "./BillActions";
+
+const CADENCE_OPTIONS = Object.entries(CADENCES).map(([value, { label }]) => ({ value, label }));
+const BLANK = { merchant: "", cadence: "monthly", categoryId: CATEGORY.Bills };
+
+function valuesOf(standing, today) {
+  const { merchant, cadence, categoryId, payee } = standing?.bill ?? BLANK;
+  return {
+    merchant,
+    cadence,
+    categoryId,
+    payee: payee ?? "",
+    amount: toTypedAmount(standing?.amount ?? null),
+    dueDate: standing?.nextDate ?? today,
+  };
+}
+
+// The schedule restarts from the date shown only when it or the amount was changed, so a new name
+// leaves a bill due on the 31st where it was.
+function editedFields({ amount, cadence, dueDate, ...names }, { bill, lapsed, ...standing }) {
+  const isSame =
+    amount === standing.amount && cadence === bill.cadence && dueDate === standing.nextDate;
+  const schedule = isSame && !lapsed ? {} : { amount, cadence, dueDate, skippedThrough: null };
+  // A new name is only a label for a bill whose payments are already being matched.
+  const paidTo =
+    names.merchant !== bill.merchant && !bill.payee && standing.payments.at(-1)?.merchant;
+  return { ...names, ...schedule, payee: names.payee ?? (paidTo || null) };
+}
+
+/** Types a bill in, or with a `standing` edits one. */
+export function BillSheet({ standing, onClose }) {
+  const { create, edit } = useRecordActions();
+  const toast = useToast();
+  const form = useRecordForm(valuesOf(standing, useToday()), (values) => {
+    const fields = {
+      ...values,
+      amount: readTypedAmount(values.amount),
+      payee: values.payee.trim() || null,
+    };
+    const bill = standing
+      ? edit("bills", standing.bill.id, editedFields(fields, standing))
+      : create("bills", fields);
+    toast(`${bill.merchant} ${standing ? "saved" : "set aside"}`);
+    onClose();
+  });
+  const lastPayee = standing?.payments.at(-1)?.merchant;
+  const saveTitle = standing?.lapsed ? "Set aside again" : "Save";
+
+  return (
+    <Sheet
+      title={standing ? standing.bill.merchant : "New bill"}
+      onClose={() => form.leave(onClose)}
+      footer={<Button title={standing ? saveTitle : "Set aside"} onPress={form.submit} />}
+    >
+      <TextField label="Name" placeholder="Rent" {...form.field("merchant")} />
+      <Inline gap="md" align="flex-start">
+        <AmountField grow label="Amount" {...form.field("amount")} />
+        <ChoiceField grow label="Repeats" options={CADENCE_OPTIONS} {...form.field("cadence")} />
+      </Inline>
+      <DateField label="Next due" {...form.field("dueDate")} />
+      <CategoryField kinds={["expense"]} {...form.field("categoryId")} />
+      <TextField
+        label="Name in Activities (optional)"
+        placeholder={lastPayee}
+        hint="Left blank, payments are matched by name, amount and date."
+        {...form.field("payee")}
+      />
+      <Notice tone="bad" message={form.error} />
+      {standing && <BillActions standing={standing} form={form} onClose={onClose} />}
+    </Sheet>
+  );
+}

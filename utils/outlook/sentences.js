@@ -1,0 +1,56 @@
+// `money` writes hundredths in the member's currency.
+import { ordinalDay } from "../dateLabels.js";
+import { findCategory } from "../ledger/categories.js";
+import { countOf } from "../wording.js";
+
+const WHOLE = { whole: true };
+
+function whenDue(date, today) {
+  if (date === today) return "is due today";
+  return `${date < today ? "was" : "is"} due on the ${ordinalDay(date)}`;
+}
+
+export function billQuestion({ repeats, due, total, remainingToday, overspend }, today, money) {
+  const exact = (amount) => money(amount, { whole: amount % 100 === 0 });
+  const [{ bill, date, amount }] = due;
+  const dearest = `${bill.merchant} of ${exact(amount)} ${whenDue(date, today)}`;
+  const others = countOf(due.length - 1, "more payment");
+  const rest = due.length > 1 ? `, with ${others} of ${exact(total - amount)} this month` : "";
+  const effect =
+    overspend > 0
+      ? `That puts the month ${money(overspend, WHOLE)} over.`
+      : `That leaves ${money(remainingToday, WHOLE)} a day.`;
+  return `${dearest}${rest}. ${effect} Set ${repeats.length > 1 ? "them" : "it"} aside?`;
+}
+
+/** `{ title, message }`, or null while the money is on course to last. */
+export function runOutWarning({ runOut }, book, today, money) {
+  if (!runOut) return null;
+  const { date, cause } = runOut;
+  const { name } = findCategory(book, cause.categoryId);
+  return {
+    title: `At this rate you run out ${date === today ? "today" : `on the ${ordinalDay(date)}`}.`,
+    message: cause.amount > 0 ? `${name} is ${money(cause.amount, WHOLE)} of the gap.` : "",
+  };
+}
+
+/** How this month's spending compares with the earlier months', or null without any. */
+export function paceAgainstUsual({ current, usualByNow, month, forecast }, money) {
+  if (usualByNow === null || forecast.lastKnown === 0) return null;
+  const gap = current.at(-1) - usualByNow;
+  const by = `by the ${ordinalDay(`${month}-${forecast.lastKnown}`)}`;
+  if (Math.abs(gap) <= Math.abs(usualByNow) * 0.03) return `You have spent about the usual ${by}.`;
+  return `You have spent ${money(Math.abs(gap), WHOLE)} ${gap > 0 ? "more" : "less"} than usual ${by}.`;
+}
+
+/** What a closed month came to against its target, as `{ text, tone }`. */
+export function monthVerdict({ budget, isWhole, leftOver }, money) {
+  if (!isWhole) return { text: "Only partly recorded", tone: "muted" };
+  if (!budget) return { text: "Before your first budget", tone: "muted" };
+  const gap = leftOver - budget.savingsTarget;
+  if (Math.abs(gap) < 100) return { text: "On target", tone: "good" };
+  const size = money(Math.abs(gap), WHOLE);
+  return gap > 0
+    ? { text: `${size} above target`, tone: "good" }
+    : { text: `${size} short of target`, tone: "bad" };
+}
