@@ -1,10 +1,11 @@
 import { lazily, phraseAt, phraseTree, readList } from "./lists.js";
 import { startsWithPlace } from "./places.js";
 import { completerOf, nameKey } from "./spelling.js";
-import { sureTradeOf } from "./trades.js";
+import { sureTradeOf, tradeOf } from "./trades.js";
 import { keyOfWords } from "./words.js";
 
 const MOST_BRAND_WORDS = 6;
+const LONGEST_NUMBER_IN_BRAND = 8;
 const SHORTEST_CUT_NAME = 13;
 const SHORTEST_GLUED_BRAND = 6;
 
@@ -46,6 +47,7 @@ function brandsAt(words, start) {
   let key = "";
   for (let index = first; index < Math.min(words.length, first + MOST_BRAND_WORDS); index += 1) {
     const word = words[index];
+    if (word.isReference && word.key.length > LONGEST_NUMBER_IN_BRAND) break;
     if (word.key === "" || word.key === "and") continue;
     key += word.key;
     const brand = (word.domain && table.get(key + word.domain)) || table.get(key);
@@ -75,7 +77,7 @@ function fits(brand, rest, isPlain) {
   if (isPlain && !brand.isListed) return false;
   if (isBranch(rest)) return true;
   if (brand.isOrdinary || (isPlain && !brand.isDistinctive)) return false;
-  const trade = sureTradeOf(rest);
+  const trade = brand.isListed ? sureTradeOf(rest) : tradeOf(rest);
   return !trade || (brand.isListed && trade === brand.category);
 }
 

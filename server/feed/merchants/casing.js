@@ -3,7 +3,7 @@ const SMALL_WORDS = new Set(
     " ",
   ),
 );
-const INITIALS = /^(?:[a-z]{1,2}|[b-df-hj-np-tv-xz]+|atm|ach|usa|hoa|diy|isa|ymca)$/;
+const INITIALS = /^(?:[a-z]{1,2}|[b-df-hj-np-tv-xz]+|atm|ach|pos|nyc|usa|hoa|diy|isa|ymca)$/;
 const SHORT_WORDS = /^(?:[aeiou][hlmnprstxz]|[b-df-hj-z][aeiouy]|st|mr|mrs|dr|mt|nd|rd|th)$/;
 const WORD = /(?<![\p{L}\d'’])\p{L}[\p{L}'’]*/gu;
 

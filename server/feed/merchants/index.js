@@ -28,19 +28,22 @@ function shorten(name) {
     .replace(/[\ud800-\udbff]$/, "");
 }
 
+function categoryOf(party, words, hint) {
+  if (party?.brand) return party.brand.category;
+  if (hint === "fee") return sureTradeOf(words) ?? "Bills";
+  return (
+    tradeOf(party?.words ?? []) ?? CATEGORY_BY_PROCESSOR[party?.processor] ?? sureTradeOf(words)
+  );
+}
+
 const readMaskedText = rememberRecent((text) => {
   const words = wordsOf(text);
+  const hint = hintOf(words);
+  // Every cash machine is one merchant, whichever street it stands in.
+  if (hint === "cash") return { name: "ATM", category: "Other", hint };
   const party = partyOf(text, words);
-  return {
-    name: party?.name,
-    isBankWording: !party || party.isBankWording,
-    category:
-      party?.brand?.category ??
-      (party && tradeOf(party.words)) ??
-      CATEGORY_BY_PROCESSOR[party?.processor] ??
-      sureTradeOf(words),
-    hint: hintOf(words),
-  };
+  const isBankWording = !party || party.isBankWording;
+  return { name: party?.name, isBankWording, category: categoryOf(party, words, hint), hint };
 });
 
 // Long numbers and dates are never part of a name, so a merchant's rows share one reading.
@@ -66,7 +69,7 @@ export function describeMerchant({ descriptor, memo, fileCategory, merchantCode 
     categoryOfCode(merchantCode) ??
     main.category ??
     extra.category ??
-    (hint === "fee" ? "Bills" : "Other");
+    "Other";
   return {
     merchant: shorten((isInMemo ? extra.name : main.name) || text || "Unknown"),
     categoryId: CATEGORY[category],

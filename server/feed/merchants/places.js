@@ -67,8 +67,10 @@ function townStart(words, end, isKnown) {
 export function withoutPlace(words, { regionFollows, isName }) {
   let end = words.length;
   while (end > 1 && words.length - end < 3 && isRegion(words[end - 1].key)) end -= 1;
+  // In "Acme Commerce Co" the last word is no state, although a small town is called Commerce.
   const hasRegion = end < words.length;
-  const start = townStart(words, end, hasRegion || regionFollows ? isTown : isCity);
+  const isSure = regionFollows || (hasRegion && (words.length > 3 || words[end].key !== "co"));
+  const start = townStart(words, end, isSure ? isTown : isCity);
   if (start < end && (hasRegion || regionFollows || isName(words.slice(0, start)))) {
     const rest = words.slice(0, start);
     // A branch is often named for its town, which then stands twice.

@@ -7,7 +7,8 @@ const IS_PLAIN = /^[a-z0-9]*$/;
 export function spellingKey(text) {
   const lower = text.toLowerCase();
   if (IS_PLAIN.test(lower)) return lower;
-  const bare = lower.replace(/[ -/:-@[-`{-~]/g, "");
+  // "Walmart+" is another merchant than "Walmart".
+  const bare = lower.replace(/(?<=[a-z])\+$/, "plus").replace(/[ -/:-@[-`{-~]/g, "");
   if (IS_PLAIN.test(bare)) return bare;
   return foldText(bare)
     .replace(/[ßøæœłđı]/g, (letter) => PLAIN_LETTERS[letter])

@@ -3,6 +3,7 @@ import { spellingKey } from "./spelling.js";
 
 // A word, or a mark that parts a bank's fields. Between digits, a slash or comma is not a mark.
 const PIECES = /#?(?:[^\s*,;:|\\/()[\]<>"#_]|(?<=\d)[/:,](?=\d))+|\s\s+|[*,;:|\\/([\t\n]/g;
+const ONLY_LETTERS = /^[a-z]+$/i;
 const FIELD_MARK = /^(?:[\s*,;:|\\/([]|[-–—.]+$)/;
 const WEB_ADDRESS =
   /^(?:[\w-]+\.){0,3}?([\w&'-]{2,})\.(com?|net|org|gov|io|ai|app|tv|fm|me|eu|us|uk|de|fr|nl|es|it|ca|au|nz|se|dk|no|fi|pl|ch|at|be|ie|in|sg|br|pt|cz)(?:\.[a-z]{0,3})?$/i;
@@ -30,6 +31,7 @@ function readWord(text, joint, domain = "") {
 }
 
 const wordsOfPiece = rememberRecent((piece) => {
+  if (ONLY_LETTERS.test(piece)) return [readWord(piece, " ")];
   if (FIELD_MARK.test(piece)) return [];
   const text = piece.replace(/^www\.|^[-.'+=@]+|-$/gi, "");
   const address = WEB_ADDRESS.exec(text);

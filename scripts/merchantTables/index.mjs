@@ -3,7 +3,7 @@ import { readFileSync, writeFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import { nameKey, spellingKey } from "../../server/feed/merchants/spelling.js";
 import { groupBy } from "../../utils/collections.js";
-import { categoryOfTag } from "./categoriesByTag.js";
+import { categoryOfTag } from "./categoriesByTag.mjs";
 
 const require = createRequire(import.meta.url);
 const ROOT = new URL("../../", import.meta.url);
@@ -96,6 +96,7 @@ function brandSections(towns) {
   const best = [...groupBy(candidates, ({ key }) => key).values()]
     .map((rivals) => rivals.sort((a, b) => a.rank - b.rank)[0])
     .filter(({ key, isMain }) => /[a-z]/.test(key) && key.length > (isMain ? 2 : 3))
+    .filter(({ key, isMain }) => isMain || !towns.has(key))
     .filter(({ key, name }) => !isOneWord(name) || !dictionary.has(key));
   function spelling({ key, name, isMain }) {
     const isOrdinary =
