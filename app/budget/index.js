@@ -1,4 +1,6 @@
+import { BillsSummary } from "../../components/bills";
 import { IncomeRows, LiveBudget } from "../../components/budget";
+import { PastMonthsRow, UsualMonthCard } from "../../components/outlook";
 import { Screen } from "../../components/ui";
 import { useToday } from "../../hooks/store";
 import { monthTitle } from "../../utils/dateLabels.js";
@@ -7,7 +9,10 @@ export default function BudgetRoute() {
   return (
     <Screen title="Budget" subtitle={monthTitle(useToday())} back="/">
       <IncomeRows />
+      <BillsSummary />
       <LiveBudget />
+      <UsualMonthCard />
+      <PastMonthsRow />
     </Screen>
   );
 }

@@ -51,6 +51,13 @@ export function ArithmeticSheet({ budget, onClose }) {
         />
         <Step isResult title="Spendable" value={money(budget.spendable)} />
         <Step title="Spent this month" value={less(budget.spent)} />
+        {budget.billsShifted !== 0 && (
+          <Step
+            title={budget.billsShifted > 0 ? "Bills paid ahead" : "Another month's bills"}
+            detail="A bill counts in the month that it is due"
+            value={less(budget.billsShifted)}
+          />
+        )}
         {isJoiningCounted && (
           <Step title="Spent before joining" value={less(budget.spentBeforeJoining)} />
         )}

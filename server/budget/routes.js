@@ -13,7 +13,14 @@ const PLANS = "budget-plans";
 
 const SHOWN_AMOUNTS = [
   ...["incomeEstimate", "incomeBasis", "savingsTarget", "spendable", "monthExpenses"],
-  ...["spentBeforeJoining", "billsStillDue", "remainingToday", "overspend", "proRata"],
+  ...[
+    "spentBeforeJoining",
+    "billsStillDue",
+    "billsShifted",
+    "remainingToday",
+    "overspend",
+    "proRata",
+  ],
 ];
 
 // The plan's declaration checks the values. In a plan null means "as before", which is no answer.
