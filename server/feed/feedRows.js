@@ -6,7 +6,6 @@ import { wallClock } from "../../utils/calendar.js";
 import { FieldError } from "../../utils/FieldError.js";
 import { toHundredths } from "../../utils/money.js";
 import * as field from "../../utils/records/fields.js";
-import { inTurns } from "./reconcile/turns.js";
 import { readLocalAmount, STATEMENT_LIMITS } from "./statements/index.js";
 
 const LONGEST_ID = 200;
@@ -88,7 +87,7 @@ function rowOf(sent, member) {
 }
 
 /** Takes `{ transactions }`, or one transaction alone. `member` is `{ currency, timezone, now }`. */
-export async function readFeedRows(body, member) {
+export async function readFeedRows(body, member, inTurns) {
   const sent = body.transactions ?? (body.merchant === undefined ? null : [body]);
   if (!Array.isArray(sent)) throw new FieldError("transactions", "Send a list of transactions.");
   if (sent.length > STATEMENT_LIMITS.rows) {

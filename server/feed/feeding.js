@@ -36,7 +36,11 @@ function fedWith(ledger, account, posted) {
 export async function feedTransactions(ledger, accountId, body) {
   const draft = await openDraft(ledger);
   const account = await receivingAccount(ledger, accountId);
-  const sent = await readFeedRows(body, { ...profileOf(draft.book), now: ledger.now });
+  const sent = await readFeedRows(
+    body,
+    { ...profileOf(draft.book), now: ledger.now },
+    draft.inTurns,
+  );
   const rows = sent.filter(({ amount }) => amount !== 0);
   const { counts } = await deliver(draft, account.id, { format: FEED, importId: null, rows });
   const posted = rows.filter(({ pending }) => !pending);

@@ -1,5 +1,5 @@
 // A statement file, from its bytes to a preview or an import.
-import { randomUUID } from "node:crypto";
+import { createHash } from "node:crypto";
 import { sumOf } from "../../utils/collections.js";
 import { FieldError } from "../../utils/FieldError.js";
 import { toDecimal } from "../../utils/money.js";
@@ -74,6 +74,10 @@ export async function readFor(app, { userId, accountId, bytes, query }) {
     from,
     through: reached,
     answers,
+    fingerprint: createHash("sha256")
+      .update(bytes)
+      .update(JSON.stringify([answers, statement.rows.length]))
+      .digest("hex"),
     anyAccount: query.otherAccount === "import",
   };
 }
@@ -112,15 +116,19 @@ function summaryOf(book, statement) {
   };
 }
 
+/** Works the import out in a draft. `earlier` is its record, if this very file is in already. */
 async function tryStatement(ledger, accountId, statement) {
   const draft = await openDraft(ledger);
   const account = await receivingAccount(ledger, accountId);
   const imports = importsOf(draft.book, account);
   guardSameAccount(account, imports, statement);
-  const importId = randomUUID();
-  const outcome = await deliver(draft, account.id, { ...statement, importId });
+  const importId = ledger.keyedId(`import/${account.id}/${statement.fingerprint}`);
+  const earlier = imports.find(({ id }) => id === importId);
+  const outcome = earlier
+    ? { counts: { added: 0, updated: 0, skipped: statement.rows.length } }
+    : await deliver(draft, account.id, { ...statement, importId });
   const reply = { ...outcome.counts, ...summaryOf(draft.book, statement) };
-  return { ...outcome, draft, account, imports, importId, reply };
+  return { ...outcome, draft, account, imports, importId, earlier, reply };
 }
 
 export async function previewStatement(ledger, accountId, statement) {
@@ -129,28 +137,20 @@ export async function previewStatement(ledger, accountId, statement) {
 
 export async function importStatement(ledger, accountId, statement) {
   const tried = await tryStatement(ledger, accountId, statement);
-  const { draft, account, imports, counts, dropped, repeats, reply } = tried;
-  const { format, from, through, closingBalance, balanceDate, mask, rows } = statement;
-  const stated = { format, from, through, closingBalance, balanceDate, mask };
+  const { draft, account, imports, importId, counts, dropped, repeats } = tried;
   const writes = await draft.writes();
-
-  // The same file again is no second import, so that one undo takes it back.
-  const isSameFile = (earlier) =>
-    earlier.added + earlier.updated + earlier.skipped === rows.length &&
-    Object.keys(stated).every((name) => earlier[name] === stated[name]);
-  let record = writes.length === 0 && imports.find(isSameFile);
-  if (!record) {
-    record = { id: tried.importId, accountId: account.id, at: ledger.now, ...stated, ...counts };
+  if (!tried.earlier) {
+    const { format, from, through, closingBalance, balanceDate, mask } = statement;
+    const stated = { format, from, through, closingBalance, balanceDate, mask };
+    const record = { id: importId, accountId: account.id, at: ledger.now, ...stated, ...counts };
     imports.push(record);
     const side = dropped.map(({ row, reports }) => ({ row, reports }));
-    writes.push({ ...putting("imports", record), side });
+    writes.push({ ...putting("imports", record), side, isNew: true });
     if (Object.keys(repeats).length > 0) writes.push(trailWrite(record, repeats));
   }
-  const fields = {
-    ...fieldsFromHistory(imports, notesOn(ledger, account).fed),
-    lastSyncAt: ledger.now,
-  };
+  const { fed } = notesOn(ledger, account);
+  const fields = { ...fieldsFromHistory(imports, fed), lastSyncAt: ledger.now };
   writes.push(accountWrite(ledger, account, fields, { answers: statement.answers }));
   await ledger.commit(writes);
-  return { ...reply, importId: record.id };
+  return { ...tried.reply, importId };
 }

@@ -117,12 +117,15 @@ export class Ledger {
    *
    * `side` is any JSON. It is sealed with the record, never syncs, and stays until it is replaced
    * or the record is deleted. Leave `record` out to set only `side`. For values that belong to no
-   * record, use an undeclared type of your own (in kebab case), and load them by id.
+   * record, use an undeclared type of your own (in kebab case), and load them by id. `isNew` on a
+   * write promises that no such record stands, which saves looking for it.
    */
   async commit(writes) {
     if (writes.length === 0) return;
     this.member.checkWritable();
-    await this.#fetch({ records: writes.filter(({ type }) => !this.#wholeTypes.has(type)) });
+    await this.#fetch({
+      records: writes.filter(({ type, isNew }) => !isNew && !this.#wholeTypes.has(type)),
+    });
     for (const write of writes) this.#put(write, this.now);
   }
 

@@ -13,7 +13,6 @@ import { matchReports } from "./match.js";
 import { withUsableIds } from "./matchExactly.js";
 import { bankFields, reporter, wordingOf } from "./reports.js";
 import { settle } from "./settle.js";
-import { inTurns } from "./turns.js";
 
 const DAYS_TO_DROP = 10;
 
@@ -30,6 +29,7 @@ function isPassedBy(through, date) {
 }
 
 // A row whose id is the bank's can be found by it in any month, however far its date has moved.
+// An account has no such rows before its first delivery, which gives it its provider's id.
 async function loadCandidates(draft, accountId, reports) {
   await draft.loadAround(reports.map(({ date }) => date));
   const nearby = new Set();
@@ -37,11 +37,11 @@ async function loadCandidates(draft, accountId, reports) {
     if (row.accountId === accountId) nearby.add(row.externalId);
   }
   const rowIds = new Map();
-  await inTurns(reports, ({ externalId }) => {
+  await draft.inTurns(reports, ({ externalId }) => {
     if (!externalId || nearby.has(externalId)) return;
     rowIds.set(externalId, draft.rowIdOf(accountId, externalId));
   });
-  await draft.loadIds([...rowIds.values()]);
+  if (draft.accountOf(accountId).providerAccountId) await draft.loadIds([...rowIds.values()]);
   return rowIds;
 }
 
@@ -80,7 +80,7 @@ async function dropStalePendings(draft, accountId, { through }, listed) {
 export async function deliver(draft, accountId, delivery) {
   const toReport = reporter(draft.book, delivery);
   const given = [];
-  await inTurns(delivery.rows, (row) => given.push(toReport(row)));
+  await draft.inTurns(delivery.rows, (row) => given.push(toReport(row)));
   const usable = withUsableIds(given);
   const rowIds = await loadCandidates(draft, accountId, usable);
   const { reports, matches } = await matchReports(draft, accountId, delivery, usable);
@@ -89,7 +89,7 @@ export async function deliver(draft, accountId, delivery) {
     .filter((each) => each.accountId === accountId && each.through)
     .reduce((latest, { through }) => (through > latest ? through : latest), "");
   const [added, revised, listed, repeats, filedSplits] = [[], [], new Set(), {}, new Map()];
-  await inTurns(reports, (report) => {
+  await draft.inTurns(reports, (report) => {
     let entry = matches.get(report);
     const { splits } = report;
     if (splits) delete report.splits;

@@ -6,7 +6,6 @@ import { merchantKey } from "../../../utils/ledger/merchantKey.js";
 import { arePairable, isSavingsMove } from "../../../utils/ledger/pairing.js";
 import { bankView, readsAsMove, readsAsPay } from "./classify.js";
 import { gapsFrom, poolOf } from "./pool.js";
-import { inTurns } from "./turns.js";
 
 export const DAYS_TO_ARRIVE = 4;
 const GAPS = gapsFrom(-DAYS_TO_ARRIVE, DAYS_TO_ARRIVE);
@@ -62,7 +61,7 @@ export async function findMoves(draft, entries, history) {
     let outflows = legs.filter((out) => readsAsMove(out) === outReads && pool.has(wanted(out)));
     for (const gap of GAPS) {
       outflows = outflows.filter((out) => !partners.has(out));
-      await inTurns(outflows, (out) => {
+      await draft.inTurns(outflows, (out) => {
         const into = pool.find(wanted(out), dayNumber(out.row.date) + gap, (other) =>
           areOneMove(draft, history, out, other),
         );

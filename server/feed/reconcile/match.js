@@ -16,6 +16,7 @@ export async function matchReports(draft, accountId, delivery, given) {
     .standing()
     .filter(({ row }) => row.accountId === accountId)
     .sort((a, b) => byTime(a.reports[0], b.reports[0]));
+  const { inTurns } = draft;
   const [matches, taken] = [new Map(), new Set()];
   function claim(report, entry) {
     matches.set(report, entry);
@@ -23,11 +24,12 @@ export async function matchReports(draft, accountId, delivery, given) {
   }
   if (entries.length === 0) return { reports: given, matches };
 
-  const reports = await matchByIds([...given].sort(byTime), entries, claim);
+  const reports = await matchByIds([...given].sort(byTime), entries, { claim, inTurns });
   const matching = {
     matches,
     taken,
     claim,
+    inTurns,
     openReports: () => reports.filter((report) => !matches.has(report)),
     openEntries: () => entries.filter((entry) => !taken.has(entry)),
   };

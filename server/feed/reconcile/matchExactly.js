@@ -3,7 +3,6 @@ import { daysApart } from "../../../utils/calendar.js";
 import { groupBy } from "../../../utils/collections.js";
 import { FEED, isSameSource, wordingOf } from "./reports.js";
 import { isSameMerchant } from "./sameMerchant.js";
-import { inTurns } from "./turns.js";
 
 const DAYS_A_DATE_MOVES = 7;
 export const DAYS_A_HOLD_LASTS = 45;
@@ -51,7 +50,7 @@ export function withUsableIds(reports) {
 }
 
 /** Matches by id, and returns the reports with the ids taken away that belong to other rows. */
-export async function matchByIds(reports, entries, claim) {
+export async function matchByIds(reports, entries, { claim, inTurns }) {
   const byId = new Map();
   for (const entry of entries) {
     for (const { externalId } of entry.reports) if (externalId) byId.set(externalId, entry);
@@ -69,7 +68,7 @@ export async function matchByIds(reports, entries, claim) {
   return reports.map((report) => (clashing.has(report) ? withoutId(report) : report));
 }
 
-async function sameWordings(reports, entries, accepts) {
+async function sameWordings(reports, entries, accepts, inTurns) {
   const byWording = new Map();
   await inTurns(entries, (entry) => {
     for (const held of entry.reports) {
@@ -105,7 +104,12 @@ export async function matchByWording(matching, { from, through }) {
   const matched = matches.size;
   const round = (isWanted, accepts) => {
     const reports = openReports().filter(isWanted);
-    return sameWordings(reports, reports.length > 0 ? openEntries() : [], accepts);
+    return sameWordings(
+      reports,
+      reports.length > 0 ? openEntries() : [],
+      accepts,
+      matching.inTurns,
+    );
   };
   const claimAll = (found) => found.forEach((report, entry) => claim(report, entry));
   const hasId = (report) => report.externalId !== null;

@@ -5,7 +5,6 @@ import { merchantKey } from "../../../utils/ledger/merchantKey.js";
 import { gapsFrom, poolOf } from "./pool.js";
 import { FEED, isSameSource, leadingReport, MANUAL, stageOf } from "./reports.js";
 import { isSameMerchant } from "./sameMerchant.js";
-import { inTurns } from "./turns.js";
 
 export const DAYS_TO_POST = 7;
 const DAYS_BETWEEN_SOURCES = 4;
@@ -89,7 +88,7 @@ function likeliestGaps(reports, pool, { isSamePurchase, isOnlyOne }) {
 }
 
 // Each gap is tried for the same name first, and then for names that are merely alike.
-async function matchOnDays({ openReports, openEntries, claim, taken, matches }, rules) {
+async function matchOnDays({ openReports, openEntries, claim, taken, matches, inTurns }, rules) {
   const { keyOf, accepts, gaps, fits = () => true } = rules;
   const entries = openEntries().filter(({ row }) => fits(row));
   const namedKey = (item, { merchant }) => `${keyOf(item)}|${merchantKey(merchant)}`;

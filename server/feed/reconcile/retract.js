@@ -4,7 +4,6 @@ import { amend } from "./draft.js";
 import { DAYS_A_HOLD_LASTS } from "./matchExactly.js";
 import { bankFields } from "./reports.js";
 import { settle } from "./settle.js";
-import { inTurns } from "./turns.js";
 
 /**
  * `heirs` maps a row's id to a later import that also lists it, and `restored` holds the pending
@@ -18,7 +17,7 @@ export async function retract(draft, { id, from, through }, { heirs, restored })
   await draft.loadAround(restored.map(({ row }) => row.date));
   const counts = { removed: 0, restored: restored.length, kept: 0 };
   const touched = [];
-  await inTurns(draft.standing(), (entry) => {
+  await draft.inTurns(draft.standing(), (entry) => {
     if (!entry.reports.some(({ importId }) => importId === id)) return;
     const heir = heirs.get(entry.row.id);
     const reports = entry.reports.flatMap((report) => {

@@ -5,7 +5,6 @@ import { recordsOf } from "../../../utils/records/book.js";
 import { couldBeRefund, fieldsAlone, isPurchase, merchantHistory, namer } from "./classify.js";
 import { amend } from "./draft.js";
 import { findMoves } from "./findMoves.js";
-import { inTurns } from "./turns.js";
 
 function oneForEachMerchant(entries) {
   return [...new Map(entries.map(({ row }) => [`${row.amount > 0}${row.merchant}`, row])).values()];
@@ -70,7 +69,7 @@ function withPartnersAffected(draft, touched, partners) {
 export async function settle(draft, touched) {
   if (touched.length === 0) return;
   const outcomeOf = namer(draft.book);
-  await inTurns(touched, (entry) => amend(entry, { merchant: outcomeOf(entry).merchant }));
+  await draft.inTurns(touched, (entry) => amend(entry, { merchant: outcomeOf(entry).merchant }));
   await draft.loadIds(touched.flatMap(({ row }) => row.pairId ?? []));
   const inDoubt = await inflowsInDoubt(draft, touched);
   await recallMerchants(draft, touched.concat(inDoubt));
@@ -81,7 +80,7 @@ export async function settle(draft, touched) {
   const standing = [...affected, ...inDoubt].filter((entry) => !entry.dropped);
   // Purchases come first, since a refund takes its purchase's category.
   for (const isInflow of [false, true]) {
-    await inTurns(standing, (entry) => {
+    await draft.inTurns(standing, (entry) => {
       if (entry.row.amount > 0 !== isInflow) return;
       const alone = fieldsAlone(draft, entry, { history, outcomeOf });
       const partner = affected.has(entry) && partners.get(entry);

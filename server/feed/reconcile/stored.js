@@ -4,18 +4,12 @@ import { recordsOf } from "../../../utils/records/book.js";
 import { isChanged, startDraft } from "./draft.js";
 import { DAYS_TO_ARRIVE } from "./findMoves.js";
 import { DAYS_TO_POST } from "./matchLoosely.js";
-import { inTurns } from "./turns.js";
+import { takingTurns } from "./turns.js";
 
 const TYPE = "transactions";
 const DAYS_AROUND = DAYS_TO_POST + DAYS_TO_ARRIVE;
 
-export const READ_BY_IMPORTS = [
-  "profiles",
-  "categories",
-  "merchant-rules",
-  "linked-accounts",
-  "imports",
-];
+const READ_BY_IMPORTS = ["profiles", "categories", "merchant-rules", "linked-accounts", "imports"];
 
 // Most reports say just what their row does, and no member can change that, so it is stored once.
 function repeatedIn({ date, amount, descriptor, pending, importId, externalId, postedAt }) {
@@ -51,6 +45,7 @@ function monthsAround(days) {
 
 export async function openDraft(ledger) {
   const draft = startDraft(await ledger.load({ types: READ_BY_IMPORTS }));
+  const inTurns = takingTurns(() => ledger.pause());
   const include = (rows) =>
     inTurns(rows, (row) => {
       if (!draft.entries.has(row.id)) draft.include(unpacked(row, ledger.sideOf(TYPE, row.id)));
@@ -59,6 +54,7 @@ export async function openDraft(ledger) {
 
   return {
     ...draft,
+    inTurns,
     rowIdOf: (accountId, externalId) => ledger.keyedId(`row/${accountId}/${externalId}`),
     loadAround: (days) => load({ months: monthsAround(days) }),
     loadMonths: (from, through) => load({ months: [{ type: TYPE, from, through }] }),
@@ -76,7 +72,7 @@ export async function openDraft(ledger) {
         const { row, stored, dropped } = entry;
         if (dropped) return stored && writes.push({ type: TYPE, id: row.id, record: null });
         const record = row === stored?.row ? undefined : row;
-        writes.push({ type: TYPE, id: row.id, record, side: packed(entry) });
+        writes.push({ type: TYPE, id: row.id, record, side: packed(entry), isNew: !stored });
       });
       return writes;
     },

@@ -1,12 +1,16 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
+const TURN_MS = 40;
+const ITEMS_BETWEEN_LOOKS = 500;
 
-const ITEMS_A_TURN = 2_000;
-
-/** Like `forEach`, but lets the server answer other members along the way. */
-export async function inTurns(items, work) {
-  let count = 0;
-  for (const item of items) {
-    work(item, count);
-    if (++count % ITEMS_A_TURN === 0) await nextTurn();
-  }
+/** A `forEach` that now and then awaits `pause()`, so that the server answers other members. */
+export function takingTurns(pause) {
+  let turnStart = performance.now();
+  return async function inTurns(items, work) {
+    let count = 0;
+    for (const item of items) {
+      work(item, count);
+      if (++count % ITEMS_BETWEEN_LOOKS > 0 || performance.now() - turnStart < TURN_MS) continue;
+      await pause();
+      turnStart = performance.now();
+    }
+  };
 }
