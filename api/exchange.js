@@ -3,7 +3,7 @@ import { historyReceived, pageReceived } from "../storage/slices/cache.js";
 
 const CHANGES_PER_REQUEST = 200;
 
-export async function exchangeChanges({ store, saveQueue, saveCache }, http) {
+export async function exchangeChanges({ store, saveQueue, saveCache, saveCacheBeforeQueue }, http) {
   const { deviceId } = store.getState().outbox;
   let more;
   do {
@@ -17,7 +17,8 @@ export async function exchangeChanges({ store, saveQueue, saveCache }, http) {
     store.dispatch(
       pageReceived({ ...data, restarted, answeredThrough: changes.at(-1)?.number ?? 0 }),
     );
-    saveCache();
+    if (changes.length > 0) saveCacheBeforeQueue();
+    else saveCache();
     more = data.more;
   } while (more || store.getState().outbox.changes.length > 0);
 }

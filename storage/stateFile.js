@@ -34,6 +34,9 @@ export async function openStateFile(values, onSaved) {
   return {
     unreadable,
     save,
+    waitFor(promise) {
+      work = work.then(() => promise);
+    },
     getItem: async () => stored,
     setItem(_, state) {
       latest = { ...state };

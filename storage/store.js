@@ -76,6 +76,8 @@ export async function openStore(device) {
     store,
     loaded: cache.loaded,
     saveCache: cache.save,
+    /** For when changes leave the queue: on disk they must be in the cache first. */
+    saveCacheBeforeQueue: () => stateFile.waitFor(cache.save()),
     async saveQueue() {
       await persistor.flush();
       await stateFile.save();

@@ -88,3 +88,11 @@ export async function startPhone(server, { disk = blankDisk(), ...overrides } = 
     save: () => Promise.all([connection.saveQueue(), connection.saveCache()]),
   };
 }
+
+/** A phone signed in to the stand-in, with its first sync done. */
+export async function signedInPhone(standIn, email, { adapter, timeout, ...options } = {}) {
+  const phone = await startPhone({ baseUrl: standIn.apiUrl, adapter, timeout }, options);
+  await phone.requestCode(email);
+  await phone.signIn(email, standIn.code);
+  return phone;
+}

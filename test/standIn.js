@@ -88,6 +88,7 @@ export async function startStandIn({
     ...clientOf(`${url}/api`, () => FIXED_CODE),
     url,
     apiUrl: `${url}/api`,
+    code: FIXED_CODE,
     app,
     switches: app.switches,
     clock,
