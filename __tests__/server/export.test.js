@@ -22,7 +22,7 @@ function tableIn(bytes) {
 }
 
 async function totalsOf(member) {
-  XX;
+  const amounts = (await member.list("transactions")).map(({ amount }) => toHundredths(amount));
   return [amounts.length, sumOf(amounts), sumOf(amounts.filter((amount) => amount < 0))];
 }
 
