@@ -13,14 +13,14 @@ export function toggleState(isOn) {
 }
 
 /** A pill to tap. With `selected` true or false it is a toggle. Its target is taller than it looks. */
-export function Chip({ title, icon, endIcon, selected, style, ...props }) {
+export function Chip({ title, icon, endIcon, selected, small, style, ...props }) {
   const styles = useStyles();
   const tone = selected ? "onAccent" : "text";
   return (
     <Touchable haptic {...toggleState(selected)} style={[styles.target, style]} {...props}>
-      <View style={[styles.chip, selected && styles.selected]}>
+      <View style={[styles.chip, small && styles.small, selected && styles.selected]}>
         {icon && <Icon name={icon} tone={tone} size={SIZE.smallIcon} />}
-        <Text variant="label" tone={tone} lines={1} style={styles.title}>
+        <Text variant={small ? "caption" : "label"} tone={tone} lines={1} style={styles.title}>
           {title}
         </Text>
         {endIcon && <Icon name={endIcon} tone={tone} size={SIZE.smallIcon} />}
@@ -54,6 +54,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.inset,
   },
+  small: { minHeight: SPACE.xl, paddingHorizontal: SPACE.sm + SPACE.xxs },
   selected: { backgroundColor: colors.accent },
   title: { flexShrink: 1 },
   badge: { paddingHorizontal: SPACE.sm, paddingVertical: SPACE.xxs, borderRadius: RADIUS.pill },

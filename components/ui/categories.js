@@ -15,7 +15,14 @@ export function CategoryIcon({ category, size }) {
   return <IconDisc name={iconOfCategory(category)} size={size} />;
 }
 
-function CategoryGrid({ kinds = KINDS, extra = [], except, title = "Category", ...props }) {
+function CategoryGrid({
+  kinds = KINDS,
+  extra = [],
+  last = [],
+  except,
+  title = "Category",
+  ...props
+}) {
   const categories = categoriesOf(useBook()).filter(({ id }) => id !== except);
   const options = kinds
     .flatMap((kind) => categories.filter((category) => category.kind === kind))
@@ -24,10 +31,10 @@ function CategoryGrid({ kinds = KINDS, extra = [], except, title = "Category", .
       label: category.name,
       icon: iconOfCategory(category),
     }));
-  return <PickerSheet grid title={title} options={[...extra, ...options]} {...props} />;
+  return <PickerSheet grid title={title} options={[...extra, ...options, ...last]} {...props} />;
 }
 
-/** A PickerSheet of the categories of some `kinds`, after any `extra` options and `except` one id. */
+/** A PickerSheet of the categories of some `kinds`, `except` one id, between `extra` and `last`. */
 export function CategoryPicker(props) {
   return props.visible ? <CategoryGrid {...props} /> : null;
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { get, useForm, useWatch } from "react-hook-form";
 import { useConfirm } from "../overlays/Overlays";
 
 const DISCARD = {
@@ -51,7 +51,9 @@ export function useRecordForm(defaultValues, save, { guarded = true } = {}) {
       await save(entered);
     } catch (error) {
       isReleased.current = false;
-      form.setError(error.field in entered ? error.field : "root", { message: error.message });
+      form.setError(get(entered, error.field) === undefined ? "root" : error.field, {
+        message: error.message,
+      });
     }
   }
 
@@ -71,8 +73,8 @@ export function useRecordForm(defaultValues, save, { guarded = true } = {}) {
     busy: isSubmitting,
     error: errors.root?.message,
     field: (name) => ({
-      value: values[name],
-      error: errors[name]?.message,
+      value: get(values, name),
+      error: get(errors, name)?.message,
       onChange: (value) => set(name, value),
     }),
   };

@@ -1,0 +1,5 @@
+import { EntryScreen } from "../../components/transactions";
+
+export default function NewTransactionRoute() {
+  return <EntryScreen />;
+}

@@ -1,0 +1,75 @@
+import { router } from "expo-router";
+import { memo } from "react";
+import { View } from "react-native";
+import { themedStyles } from "../../context/theme";
+import { SPACE } from "../../src/design";
+import { countsAs } from "../../utils/ledger/counting.js";
+import { Chip, IconDisc, iconOfCategory, Text, Touchable } from "../ui";
+import { statusOf } from "./labels";
+
+export function openTransaction(row) {
+  router.push(`/transaction/${row.id}`);
+}
+
+export function lookOf(row, category) {
+  if (row.transfer) return { name: "Transfer", icon: "transfer" };
+  if (row.splits.length > 0) return { name: "Split", icon: "split" };
+  return { name: category?.name ?? "Other", icon: iconOfCategory(category) };
+}
+
+export function amountTone(row) {
+  if (!countsAs(row)) return "muted";
+  return row.amount > 0 && row.type !== "saving" ? "good" : "text";
+}
+
+/** Takes its texts ready made, so that an edit draws only its own row again. */
+export const TransactionRow = memo(function TransactionRow({
+  row,
+  category,
+  amount,
+  detail,
+  onFix,
+  onOpen = openTransaction,
+}) {
+  const styles = useStyles();
+  const { name, icon } = lookOf(row, category);
+  return (
+    <View>
+      <Touchable onPress={() => onOpen(row)} style={styles.row}>
+        <IconDisc name={icon} />
+        <View style={styles.words}>
+          <View style={styles.line}>
+            <Text variant="strong" lines={1} style={styles.merchant}>
+              {row.merchant}
+            </Text>
+            <Text variant="amount" tone={amountTone(row)} style={row.excluded && styles.struck}>
+              {amount}
+            </Text>
+          </View>
+          <Text variant="small" tone="muted" lines={1} style={styles.detail}>
+            {[statusOf(row), detail].filter(Boolean).join(" · ")}
+          </Text>
+        </View>
+      </Touchable>
+      <Chip
+        small
+        title={name}
+        label={`${name}, change category of ${row.merchant}`}
+        onPress={() => (icon === "split" ? onOpen(row) : onFix(row))}
+        style={styles.chip}
+      />
+    </View>
+  );
+});
+
+const CHIP_ROOM = "36%";
+
+const useStyles = themedStyles(() => ({
+  row: { flexDirection: "row", alignItems: "center", gap: SPACE.md, paddingVertical: SPACE.md },
+  words: { flex: 1, minWidth: 0, gap: SPACE.xs + SPACE.xxs },
+  line: { flexDirection: "row", gap: SPACE.md },
+  merchant: { flex: 1 },
+  detail: { marginRight: CHIP_ROOM },
+  struck: { textDecorationLine: "line-through" },
+  chip: { position: "absolute", right: 0, bottom: 0, maxWidth: "32%" },
+}));

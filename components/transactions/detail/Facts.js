@@ -1,0 +1,58 @@
+import { useState } from "react";
+import { useBook, useProfile, useRecordActions } from "../../../hooks/store";
+import { wallClock, weekdayOf } from "../../../utils/calendar.js";
+import { clockTime, shortDate, WEEKDAY_NAMES } from "../../../utils/dateLabels.js";
+import { findCategory } from "../../../utils/ledger/categories.js";
+import { Button, Notice, Row, RowGroup, Sheet, TextField, useRecordForm } from "../../ui";
+import { CorrectionPicker } from "../CorrectionPicker";
+import { accountLabel } from "../labels";
+
+export function Facts({ row }) {
+  const book = useBook();
+  const { timezone } = useProfile();
+  const [openSheet, setOpenSheet] = useState(null);
+  const close = () => setOpenSheet(null);
+  const day = `${WEEKDAY_NAMES[weekdayOf(row.date)].slice(0, 3)} ${shortDate(row.date)}`;
+  const time = row.timeKnown ? `, ${clockTime(wallClock(row.postedAt, timezone).minutes)}` : "";
+  return (
+    <>
+      <RowGroup>
+        <Row
+          title="Category"
+          value={row.transfer ? "Transfer" : findCategory(book, row.categoryId)?.name}
+          valueTone="text"
+          onPress={() => setOpenSheet("category")}
+        />
+        <Row title="Date" value={day + time} />
+        <Row title="Account" value={accountLabel(book, row)} />
+        <Row
+          title="Note"
+          subtitle={row.note}
+          value={row.note ? undefined : "Add"}
+          onPress={() => setOpenSheet("note")}
+        />
+        {row.descriptor ? <Row title="Bank’s text" subtitle={row.descriptor} /> : null}
+      </RowGroup>
+      {openSheet === "category" && <CorrectionPicker row={row} onClose={close} />}
+      {openSheet === "note" && <NoteSheet row={row} onClose={close} />}
+    </>
+  );
+}
+
+function NoteSheet({ row, onClose }) {
+  const { edit } = useRecordActions();
+  const form = useRecordForm({ note: row.note }, (fields) => {
+    edit("transactions", row.id, fields);
+    onClose();
+  });
+  return (
+    <Sheet
+      title={row.merchant}
+      onClose={() => form.leave(onClose)}
+      footer={<Button title="Save note" onPress={form.submit} />}
+    >
+      <TextField multiline autoFocus label="Note" {...form.field("note")} />
+      <Notice tone="bad" message={form.error} />
+    </Sheet>
+  );
+}
