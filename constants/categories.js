@@ -28,6 +28,7 @@ export const CATEGORY = Object.fromEntries(BUILT_IN_CATEGORIES.map(({ name, id }
 export const KINDS = ["expense", "income", "saving"];
 
 export const KIND_LABELS = { expense: "Expense", income: "Income", saving: "Saving" };
+export const KIND_OPTIONS = KINDS.map((kind) => ({ value: kind, label: KIND_LABELS[kind] }));
 
 export const DEFAULT_CATEGORY_BY_KIND = {
   expense: CATEGORY.Other,

@@ -9,8 +9,8 @@ export default function BudgetRoute() {
   return (
     <Screen title="Budget" subtitle={monthTitle(useToday())} back="/">
       <IncomeRows />
-      <BillsSummary />
       <LiveBudget />
+      <BillsSummary />
       <UsualMonthCard />
       <PastMonthsRow />
     </Screen>

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { DEFAULT_CATEGORY_BY_KIND, KIND_LABELS, KINDS } from "../../constants/categories.js";
+import { DEFAULT_CATEGORY_BY_KIND, KIND_OPTIONS } from "../../constants/categories.js";
 import { useRecordActions } from "../../hooks/store";
 import {
   Button,
@@ -12,8 +12,6 @@ import {
   useRecordForm,
   useToast,
 } from "../ui";
-
-const KIND_OPTIONS = KINDS.map((kind) => ({ value: kind, label: KIND_LABELS[kind] }));
 
 /** Adds a category, or renames or removes one that has an id. */
 export function CategorySheet({ category, onClose }) {

@@ -1,10 +1,8 @@
 import { router } from "expo-router";
-import { useBook, useMoney, useToday } from "../../hooks/store";
-import { relativeDay } from "../../utils/dateLabels.js";
-import { findCategory } from "../../utils/ledger/categories.js";
-import { countsAs } from "../../utils/ledger/counting.js";
+import { useBook } from "../../hooks/store";
 import { monthsOf, recordsIn } from "../../utils/records/book.js";
-import { Button, Card, CategoryIcon, EmptyView, Row, RowGroup, Section } from "../ui";
+import { TransactionRows } from "../transactions";
+import { Button, Card, EmptyView, Section } from "../ui";
 
 const ROWS_SHOWN = 4;
 
@@ -16,10 +14,7 @@ function latestRows(book) {
 }
 
 export function RecentActivity() {
-  const book = useBook();
-  const today = useToday();
-  const money = useMoney();
-  const rows = latestRows(book);
+  const rows = latestRows(useBook());
   if (rows.length === 0) {
     return (
       <Card>
@@ -41,24 +36,7 @@ export function RecentActivity() {
         <Button small variant="quiet" title="See all" onPress={() => router.push("/activities")} />
       }
     >
-      <RowGroup>
-        {rows.map((row) => {
-          const category = findCategory(book, row.categoryId);
-          const kind = countsAs(row);
-          return (
-            <Row
-              key={row.id}
-              start={<CategoryIcon category={category} />}
-              title={row.merchant}
-              subtitle={`${relativeDay(row.date, today)} · ${row.transfer ? "Transfer" : category?.name}`}
-              value={money(row.amount, { signed: true })}
-              valueTone={{ income: "good", expense: "text" }[kind]}
-              chevron={false}
-              onPress={() => router.push(`/transaction/${row.id}`)}
-            />
-          );
-        })}
-      </RowGroup>
+      <TransactionRows rows={rows} />
     </Section>
   );
 }

@@ -12,15 +12,17 @@ import { monthCloser } from "./closeMonths.js";
 const PLANS = "budget-plans";
 
 const SHOWN_AMOUNTS = [
-  ...["incomeEstimate", "incomeBasis", "savingsTarget", "spendable", "monthExpenses"],
-  ...[
-    "spentBeforeJoining",
-    "billsStillDue",
-    "billsShifted",
-    "remainingToday",
-    "overspend",
-    "proRata",
-  ],
+  "incomeEstimate",
+  "incomeBasis",
+  "savingsTarget",
+  "spendable",
+  "monthExpenses",
+  "spentBeforeJoining",
+  "billsStillDue",
+  "billsShifted",
+  "remainingToday",
+  "overspend",
+  "proRata",
 ];
 
 // The plan's declaration checks the values. In a plan null means "as before", which is no answer.
