@@ -6,10 +6,9 @@ import { sweepExpired } from "./auth/sweep.js";
 import { runCommand } from "./command.js";
 import { openDatabase } from "./database/index.js";
 import { SetupError } from "./errors.js";
+import { stopOnSignal } from "./http/shutdown.js";
 import { openKeyring } from "./sealing/keyring.js";
 import { readSettings } from "./settings.js";
-
-const SHUTDOWN_GRACE_MS = 20_000;
 
 async function certificateIn({ certFile, keyFile }) {
   return { cert: await fs.readFile(certFile), key: await fs.readFile(keyFile) };
@@ -37,19 +36,6 @@ function announce(app, { reach, smtpUrl }) {
   console.log("This is for development: the connection is not encrypted.");
 }
 
-/** Requests under way are finished first. A second signal stops the server at once. */
-function stopOnSignal(app, database) {
-  const signals = ["SIGINT", "SIGTERM"];
-  async function stop() {
-    for (const signal of signals) process.off(signal, stop);
-    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
-    await app.close();
-    await database.close();
-    process.exit(0);
-  }
-  for (const signal of signals) process.on(signal, stop);
-}
-
 await runCommand(async () => {
   const localNetwork = process.argv.includes("--local-network");
   const settings = readSettings(process.env, { localNetwork });
@@ -61,6 +47,6 @@ await runCommand(async () => {
   await sweep();
   setInterval(sweep, HOUR).unref();
   await listen(app, settings);
-  stopOnSignal(app, database);
+  stopOnSignal(app, database.close);
   announce(app, settings);
 });

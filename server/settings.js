@@ -5,6 +5,12 @@ import { SetupError } from "./errors.js";
 
 const folders = envPaths("habit-based-budgeting", { suffix: "" });
 
+const ADDRESS = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+function isAddressList(text) {
+  return text.split(",").every((part) => ADDRESS.safeParse(part.trim()).success);
+}
+
 const ENVIRONMENT = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   HOST: z.string().default("127.0.0.1"),
@@ -19,7 +25,10 @@ const ENVIRONMENT = z.object({
   SIGN_INS_PER_HOUR: z.coerce.number().int().positive().default(30),
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
-  TRUSTED_PROXY: z.string().optional(),
+  TRUSTED_PROXY: z
+    .string()
+    .refine(isAddressList, "Give IP addresses or ranges, with commas between")
+    .optional(),
 });
 
 export function isLoopback(host) {

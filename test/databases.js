@@ -4,8 +4,10 @@ import fs from "node:fs/promises";
 import { createRequire } from "node:module";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
+import { sql } from "kysely";
 import pg from "pg";
 import { databaseOn, openDatabase } from "../server/database/index.js";
+import { tablesOf } from "../server/database/tables.js";
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
@@ -30,10 +32,10 @@ async function blankPglite() {
   return pglite;
 }
 
-async function runOnce(connectionString, statement) {
+export async function runOnce(connectionString, statement) {
   const client = new pg.Client({ connectionString });
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return client.query(statement).finally(() => client.end());
 }
 
 /** An empty database on a PostgreSQL server, as `{ url, drop }`. */
@@ -52,4 +54,19 @@ export async function openThrowawayDatabase(options) {
   const { url, drop } = await createPostgresDatabase();
   const database = await openDatabase({ databaseUrl: url }, options);
   return { ...database, close: () => database.close().then(drop) };
+}
+
+/** `{ table: rows }` for every row, as text, that holds any of the given ids. */
+export function rowsMentioning(database, ...ids) {
+  return database.asOperator(async (db) => {
+    const found = {};
+    for (const { name } of await tablesOf(db)) {
+      const { rows } = await sql`
+        select t::text from ${sql.table(name)} t where t::text ~ ${ids.join("|")} order by 1`.execute(
+        db,
+      );
+      if (rows.length > 0) found[name] = rows.map(({ t }) => t);
+    }
+    return found;
+  });
 }

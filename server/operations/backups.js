@@ -2,8 +2,6 @@ import { randomUUID } from "node:crypto";
 import { createReadStream, createWriteStream, existsSync } from "node:fs";
 import fs from "node:fs/promises";
 import path from "node:path";
-import { createInterface } from "node:readline";
-import { compose } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import { createGunzip, createGzip } from "node:zlib";
 import { SetupError } from "../errors.js";
@@ -16,13 +14,18 @@ async function* asText(lines) {
 }
 
 async function* linesIn(file) {
-  const input = compose(createReadStream(file), createGunzip());
+  const unzipped = createGunzip({ chunkSize: 2 ** 20 }).setEncoding("utf8");
+  // A failure of either stream also ends the loop below, which reports it.
+  pipeline(createReadStream(file), unzipped).catch(() => {});
+  let unfinished = "";
   try {
-    for await (const line of createInterface({ input })) yield JSON.parse(line);
+    for await (const text of unzipped) {
+      const lines = (unfinished + text).split("\n");
+      unfinished = lines.pop();
+      for (const line of lines) yield JSON.parse(line);
+    }
   } catch (error) {
     throw new SetupError(`${file} is not a whole backup (${error.message}). Nothing was restored.`);
-  } finally {
-    input.on("error", () => {}).destroy();
   }
 }
 

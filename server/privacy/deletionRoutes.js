@@ -15,10 +15,10 @@ export async function deletionRoutes(app) {
     { schema: { summary: "Delete the member, their key and every row of theirs" } },
     ({ userId }) =>
       app.writeLedger(userId, async ({ db, member }) => {
-        const tables = (await tablesOf(db)).reverse();
+        const tables = await tablesOf(db);
         await purge(db, tables, "subject", member.row.email_id);
         await purge(db, tables, "subject", userId);
-        await purge(db, tables, "user_id", userId);
+        await purge(db, tables.toReversed(), "user_id", userId);
         return { deleted: true };
       }),
   );

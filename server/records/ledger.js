@@ -9,6 +9,7 @@ import { FieldError } from "../../utils/FieldError.js";
 import { applyWrites, EMPTY_BOOK } from "../../utils/records/book.js";
 import { needsOf, writesFor } from "../../utils/records/changes.js";
 import { RECORD_TYPES } from "../../utils/records/index.js";
+import { attempt } from "./attempt.js";
 import { keyOf } from "./entries.js";
 import { later, timesAfter, winningPart } from "./lastWins.js";
 import { selectByLookup, selectNeeded, shelfNumber, upsertEntries } from "./rows.js";
@@ -213,13 +214,5 @@ export class Ledger {
     this.#entries.set(key, entry);
     this.#unsaved.set(key, entry);
     if (record !== undefined && type in RECORD_TYPES) this.#unshelved.push(entry);
-  }
-}
-
-function attempt(work) {
-  try {
-    return { value: work() };
-  } catch (error) {
-    return { error };
   }
 }

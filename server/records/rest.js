@@ -7,6 +7,7 @@ import { requiredId } from "../../utils/records/changes.js";
 import { inDecimals, inHundredths } from "../../utils/records/decimals.js";
 import { RECORD_TYPES } from "../../utils/records/index.js";
 import { notFound } from "../errors.js";
+import { attempt } from "./attempt.js";
 
 export function builtInsOf(type) {
   return type === "categories" ? BUILT_IN_CATEGORIES : [];
@@ -34,7 +35,8 @@ export async function ownRecord(ledger, type, givenId) {
 
 export function createFromBody(ledger, type, { id, updatedAt, ...given }) {
   const fields = inHundredths(type, given);
-  const newId = id ?? requiredId(type, fields) ?? randomUUID();
+  // A key too odd to make an id from is refused further in, by its field's name.
+  const newId = id ?? attempt(() => requiredId(type, fields)).value ?? randomUUID();
   return ledger.applyOne({ type, id: newId, action: "create", fields, updatedAt });
 }
 
