@@ -7,6 +7,7 @@ import { verticalScale, withTones } from "./scale";
 
 const VALUE_BAND = 18;
 const WIDEST_BAR = 34;
+const GAP = "no data";
 const ONE_SERIES = [{ name: "" }];
 
 function valuesOf(bar) {
@@ -15,7 +16,7 @@ function valuesOf(bar) {
 
 function describe(bar, series, format) {
   const figures = valuesOf(bar).map((value, index) =>
-    `${series[index].name} ${value === null ? "no data" : format(value)}`.trim(),
+    `${series[index].name} ${value === null ? GAP : format(value)}`.trim(),
   );
   return `${bar.title ?? bar.label}: ${figures.join(", ")}${bar.partial ? " so far" : ""}`;
 }
@@ -67,6 +68,11 @@ export function BarChart({
               {(figuresFit || isSelected) && figures[index] !== "" && (
                 <ChartLabel {...text} y={(isMarkInTheWay ? y(bar.mark) : top) - 6}>
                   {figures[index]}
+                </ChartLabel>
+              )}
+              {valuesOf(bar).every((value) => value === null) && (
+                <ChartLabel {...text} y={y(0) - 6}>
+                  {textWidth(GAP) < slot ? GAP : "–"}
                 </ChartLabel>
               )}
               {(labelAnchor - index) % labelStep === 0 && (
