@@ -1,5 +1,1 @@
-import { Screen } from "../../components/ui";
-
-export default function InsightsRoute() {
-  return <Screen title="Insights" />;
-}
+export { InsightsScreen as default } from "../../components/insights";

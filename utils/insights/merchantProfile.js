@@ -49,9 +49,15 @@ export function daysOfSaving(book, today, amount) {
   return target > 0 && amount > 0 ? (amount * YEAR.days) / (target * YEAR.months) : null;
 }
 
-/** Twelve months at one merchant. `yearly.basis` says how its amount was reached. */
-export function merchantProfile(book, merchant, today) {
-  const { months } = spendingTrend(book, today, { count: YEAR.months, merchant });
+/**
+ * The latest twelve months at one merchant, or the twelve that end with `including` where that month
+ * is older. `yearly.basis` says how its amount was reached.
+ */
+export function merchantProfile(book, merchant, today, including) {
+  const yearTo = (endsWith) =>
+    spendingTrend(book, today, { count: YEAR.months, endsWith, merchant }).months;
+  const latest = yearTo();
+  const months = including && including < latest[0].month ? yearTo(including) : latest;
   const byMonth = months.map(({ month }) => spendingRows(book, month, today, { merchant }));
   const rows = [...byMonth].reverse().flat();
   const repeats = detectRepeats(book, today).filter(

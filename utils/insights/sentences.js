@@ -1,8 +1,12 @@
 // The insights in words. `money` is `(hundredths, options) => text`.
 import { dayIn } from "../calendar.js";
-import { monthName, ordinalDay, shortDate } from "../dateLabels.js";
+import { monthName, monthTitle, ordinalDay, shortDate } from "../dateLabels.js";
 import { roundHalfAway } from "../money.js";
 import { countOf } from "../wording.js";
+import { monthExtent } from "./history.js";
+import { lastMonthAlike } from "./rankings.js";
+import { spentIn } from "./spending.js";
+import { allowanceIn } from "./trend.js";
 
 export function percentText(share) {
   if (share > 0 && share < 0.005) return "<1%";
@@ -16,7 +20,7 @@ export function pointText({ month, throughDay }) {
 }
 
 /** "$120 more than December by the 6th" */
-export function changeText(change, against, money) {
+function changeText(change, against, money) {
   if (change === 0) return `The same as ${pointText(against)}`;
   const amount = money(Math.abs(change), { whole: Math.abs(change) >= 100 });
   return `${amount} ${change > 0 ? "more" : "less"} than ${pointText(against)}`;
@@ -30,8 +34,43 @@ export function extentText({ state, from, through }) {
   return `Part of the month, ${shortDate(from, from)} to ${shortDate(through, through)}`;
 }
 
+/** "March 2026", "March so far", or the days that are known. */
+export function periodText(month, { state, from, through }) {
+  if (state === "running") return `${monthName(month)} so far`;
+  return state === "part" ? `${shortDate(from, from)} to ${shortDate(through)}` : monthTitle(month);
+}
+
+/** Spending against the budget. Being under it says nothing of a month that is partly known. */
+export function allowanceText({ state, spent, allowance }, money) {
+  if (allowance === null) return null;
+  const round = (amount) => money(amount, { whole: amount >= 100 });
+  if (spent > allowance) return `${round(spent - allowance)} over ${round(allowance)}`;
+  if (state === "part") return null;
+  return `${round(allowance - spent)} ${state === "running" ? "left of" : "under"} ${round(allowance)}`;
+}
+
+export function billsLeftOutText(amount, money) {
+  return amount === 0 ? null : `Leaves out ${money(amount)} of bills.`;
+}
+
+/** What to say under a month's total. */
+export function monthNotes(book, month, today, scope, money) {
+  const extent = monthExtent(book, month, today, scope.accountId);
+  const against = lastMonthAlike(book, month, today, scope.accountId);
+  const allowance = scope.everyday ? null : allowanceIn(book, month, today, scope);
+  const standing = allowanceText(
+    { ...extent, allowance, spent: spentIn(book, month, today, scope) },
+    money,
+  );
+  return [
+    extentText(extent),
+    against && changeText(against.changeIn(scope), against, money),
+    standing && `${standing} ${scope.categoryId ? "allocated" : "spendable"}`,
+  ];
+}
+
 export function savingDaysText(days) {
-  return days < 0.95 ? "less than a day" : countOf(Math.round(days), "day");
+  return days < 0.95 ? "Less than a day" : countOf(Math.round(days), "day");
 }
 
 function causeText({ cause, spent, visits, usual }, money) {

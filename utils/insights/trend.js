@@ -1,4 +1,4 @@
-import { budgetFor, budgetOfMonth, coverageIn, coverageOf } from "../budget/index.js";
+import { budgetFor, budgetOfMonth, coverageIn, coverageOf, planFor } from "../budget/index.js";
 import { monthOf, monthsEndingWith } from "../calendar.js";
 import { sumOf } from "../collections.js";
 import { monthTotals } from "../ledger/monthTotals.js";
@@ -8,20 +8,22 @@ import { latestMonth, monthExtent, monthsThrough } from "./history.js";
 import { spentIn } from "./spending.js";
 
 /** The months of a chart. It ends with this month, unless the data stopped before the last one. */
-export function chartMonths(book, today, count) {
+function chartMonths(book, today, count, endsWith) {
   const isGap = (month) => monthExtent(book, month, today).state === "gap";
   const stopped = monthsEndingWith(monthOf(today), 2).every(isGap);
-  const last = stopped ? latestMonth(book, today) : monthOf(today);
+  const last = endsWith ?? (stopped ? latestMonth(book, today) : monthOf(today));
   return count === "all" ? monthsThrough(book, last) : monthsEndingWith(last, count);
 }
 
-/**
- * What the budget allowed: the spendable amount, or a category's allocation. Months from before the
- * member's first budget are held against today's.
- */
+// Months from before the member's first budget are held against today's.
+function yardstickFor(book, month, today) {
+  return budgetOfMonth(book, month, today) ?? budgetFor(book, today);
+}
+
+/** What the budget allowed: the spendable amount, or a category's allocation. */
 export function allowanceIn(book, month, today, { categoryId, accountId, merchant } = {}) {
   if (accountId || merchant) return null;
-  const budget = budgetOfMonth(book, month, today) ?? budgetFor(book, today);
+  const budget = yardstickFor(book, month, today);
   if (!budget) return null;
   if (!categoryId) return budget.spendable;
   return budget.allocations.find((each) => each.categoryId === categoryId)?.amount ?? null;
@@ -31,8 +33,8 @@ export function allowanceIn(book, month, today, { categoryId, accountId, merchan
  * `{ months, average }`. Each month is `{ month, state, from, through, spent, allowance }`, and a gap
  * has null for both amounts. The average is of whole months only, or null without one.
  */
-export function spendingTrend(book, today, { count = 6, ...scope } = {}) {
-  const months = chartMonths(book, today, count).map((month) => {
+export function spendingTrend(book, today, { count = 6, endsWith, ...scope } = {}) {
+  const months = chartMonths(book, today, count, endsWith).map((month) => {
     const extent = monthExtent(book, month, today, scope.accountId);
     if (extent.state === "gap") return { month, ...extent, spent: null, allowance: null };
     const spent = spentIn(book, month, today, scope);
@@ -58,7 +60,8 @@ export function incomeAndSpending(book, today, count = 6) {
     const { income, incomeRows, spent } = monthTotals(book, month);
     const typedIn = incomeRows.some(({ source }) => source === "manual");
     const known = state === "whole" && (typedIn || coverageIn(coverage, month).extent === "whole");
-    return { month, state, known, ...flowOf(income, spent), ...(!known && { rate: null }) };
+    const target = (planFor(book, month) ?? budgetFor(book, today))?.savingsPercent ?? null;
+    return { month, state, known, target, ...flowOf(income, spent), ...(!known && { rate: null }) };
   });
   const whole = months.filter(({ known }) => known);
   const sum = (field) => sumOf(whole, (month) => month[field]);

@@ -1,0 +1,1 @@
+export { WhenScreen as default } from "../../components/insights";

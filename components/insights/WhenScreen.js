@@ -1,0 +1,128 @@
+import { useMemo, useState } from "react";
+import { openInsight, useInsightParams, useInsights } from "../../hooks/insights";
+import { shortDate } from "../../utils/dateLabels.js";
+import { spendingTimes } from "../../utils/insights/index.js";
+import { countOf } from "../../utils/wording.js";
+import { BarChart } from "../charts";
+import { EmptyView, Screen, Text } from "../ui";
+import { EvidenceCard } from "./EvidenceCard";
+import { Footnote, Headline, Readout, RowsBehind } from "./parts";
+
+const PATTERNS = {
+  weekday: {
+    title: "By weekday",
+    promise: "What each day of the week costs you on average.",
+    peakText: (name, high, rest) => `${name} cost most: ${high}, against ${rest} on other days.`,
+  },
+  payday: {
+    title: "By days since payday",
+    promise: "Whether you spend more when pay has just arrived.",
+    unknown: "No pay has come in yet. Link the account that it goes to, or add it by hand.",
+    peakText: (name, high, rest) => `${name} cost most: ${high} a day, against ${rest} otherwise.`,
+  },
+  hour: {
+    title: "By hour",
+    promise: "The times of day at which you buy.",
+    unknown:
+      "Your bank gives dates only. Purchases that you add as they happen, and card taps, carry their time.",
+    note: "Only purchases whose time is known.",
+    peakText: (name, high) => `Most goes from ${name}: ${high} on an average day.`,
+  },
+};
+
+function countsText({ visits, daily }) {
+  return `${countOf(visits, "purchase")} over ${countOf(daily.length, "day")}`;
+}
+
+function useTimes() {
+  const insights = useInsights();
+  const { book, today } = insights;
+  const times = useMemo(() => spendingTimes(book, today), [book, today]);
+  const span =
+    times.from && `${shortDate(times.from, today)} to ${shortDate(times.through, today)}`;
+  return { ...insights, times, subtitle: span && `${span}, without bills.` };
+}
+
+function PatternChart({ by, pattern: { buckets, peak }, money }) {
+  const [tapped, setTapped] = useState(null);
+  const { title, peakText, note } = PATTERNS[by];
+  const highest = buckets.reduce((a, b) => (b.average > a.average ? b : a));
+  const selected = buckets.find(({ key }) => key === tapped) ?? highest;
+  const format = (amount) => money(amount, { whole: highest.average >= 10_00 });
+  const verdict = peak
+    ? peakText(peak.name, format(peak.average), format(peak.elsewhere))
+    : "No clear pattern yet";
+  const inWords = buckets.map(({ name, average }) => `${name}: ${format(average)}.`);
+  return (
+    <>
+      <Text tone={peak ? "text" : "muted"}>{verdict}</Text>
+      <BarChart
+        bars={buckets.map(({ key, label, name, average }) => ({
+          key,
+          label,
+          title: name,
+          value: average,
+        }))}
+        format={format}
+        summary={`${title}, on an average day. ${inWords.join(" ")}`}
+        selectedKey={selected.key}
+        onSelect={setTapped}
+        height={150}
+      />
+      <Readout
+        testID={`${by}-readout`}
+        title={selected.name}
+        subtitle={countsText(selected)}
+        value={money(selected.spent)}
+        {...(selected.rows.length > 0 && {
+          onPress: () => openInsight("times", { by, at: selected.key }),
+        })}
+      />
+      <Footnote>{note}</Footnote>
+    </>
+  );
+}
+
+export function WhenScreen() {
+  const { times, subtitle, money, daysNeeded } = useTimes();
+  return (
+    <Screen back="/insights" title="When you spend" subtitle={subtitle}>
+      {Object.entries(PATTERNS).map(([by, { title, promise, unknown }]) => {
+        const pattern = times[by];
+        return (
+          <EvidenceCard
+            key={by}
+            {...{ title, promise }}
+            subtitle={pattern.known && "Spending on an average day"}
+            daysNeeded={pattern.known ? pattern.daysNeeded : daysNeeded}
+          >
+            {pattern.known ? (
+              <PatternChart {...{ by, pattern, money }} />
+            ) : (
+              <Text tone="muted">{unknown}</Text>
+            )}
+          </EvidenceCard>
+        );
+      })}
+    </Screen>
+  );
+}
+
+/** The rows behind one bar. */
+export function TimesScreen() {
+  const { times, subtitle, money } = useTimes();
+  const { by, at } = useInsightParams();
+  const bucket = times[by]?.buckets?.find(({ key }) => String(key) === at);
+  return (
+    <Screen back="/insights/when" title={bucket?.name ?? "When you spend"} subtitle={subtitle}>
+      {bucket ? (
+        <>
+          <Headline amount={money(bucket.spent)} notes={[countsText(bucket)]} />
+          <RowsBehind rows={bucket.rows} />
+        </>
+      ) : (
+        <EmptyView icon="clock" title="Nothing to show" message="Go back and choose a bar." />
+      )}
+    </Screen>
+  );
+}

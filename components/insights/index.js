@@ -1,0 +1,11 @@
+export { ChangesScreen } from "./ChangesScreen";
+export { EvidenceCard } from "./EvidenceCard";
+export { EvidenceScreen } from "./EvidenceScreen";
+export { InsightsScreen } from "./InsightsScreen";
+export { MerchantScreen } from "./MerchantScreen";
+export { MerchantsScreen } from "./MerchantsScreen";
+export { MonthScreen } from "./MonthScreen";
+export { ReviewScreen } from "./ReviewScreen";
+export { SubscriptionsScreen } from "./SubscriptionsScreen";
+export { TimesScreen, WhenScreen } from "./WhenScreen";
+export { TrendsScreen } from "./TrendsScreen";
