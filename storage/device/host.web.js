@@ -1,3 +1,8 @@
+import { z } from "zod";
+
+// The page's security policy forbids eval, and the browser logs an error when zod tries it out.
+z.config({ jitless: true });
+
 const BROWSERS = { Edg: "Edge", Firefox: "Firefox", Chrome: "Chrome", Safari: "Safari" };
 
 export function serverAddress() {
