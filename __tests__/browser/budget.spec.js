@@ -34,7 +34,7 @@ test("Acceptance 1: budget from savings percentage", async ({ page }) => {
   await button(page, "Continue").click();
   await button(page, /^Skip/).click();
 
-  await button(page, /^This month's budget/).click();
+  await button(page, "Budget").click();
   await expect(tileOn(page, "Savings target")).toContainText("$1,000.00");
   await expect(tileOn(page, "Spendable")).toContainText("$3,000.00");
   await expect(button(page, /^Groceries/)).toContainText("$272.73");

@@ -27,8 +27,10 @@ test("Acceptance 2: readjustment", async ({ page, member, open }) => {
   const notice = noticeOn(page, "Budget adjusted");
   await expect(notice).toContainText("from your estimate of $4,000.00 to $5,000.00");
   await expect(notice).toContainText("March, April and May");
-  await page.getByRole("button", { name: /^This month's budget/ }).click();
-  await expect(page.getByText("Spendable").locator("../..")).toContainText("$4,000.00");
+  await page.getByRole("button", { name: /^Spent this month/ }).click();
+  await expect(page.getByText("Spendable", { exact: true }).locator("../..")).toContainText(
+    "$4,000.00",
+  );
 
   await page.getByRole("button", { name: "Back" }).click();
   await notice.getByRole("button", { name: "Dismiss" }).click();

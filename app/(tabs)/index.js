@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { RecentActivity, RemainingCard, TodayNotices } from "../../components/today";
-import { RoundButton, Screen } from "../../components/ui";
+import { Button, Inline, RoundButton, Screen } from "../../components/ui";
 import { useToday } from "../../hooks/store";
 import { longDate } from "../../utils/dateLabels.js";
 
@@ -10,12 +10,15 @@ export default function TodayRoute() {
       title="Today"
       subtitle={longDate(useToday())}
       action={
-        <RoundButton
-          icon="plus"
-          variant="secondary"
-          label="Add a transaction"
-          onPress={() => router.push("/transaction/new")}
-        />
+        <Inline>
+          <Button small variant="secondary" title="Budget" onPress={() => router.push("/budget")} />
+          <RoundButton
+            icon="plus"
+            variant="secondary"
+            label="Add a transaction"
+            onPress={() => router.push("/transaction/new")}
+          />
+        </Inline>
       }
     >
       <RemainingCard />

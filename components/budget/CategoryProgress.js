@@ -19,7 +19,7 @@ export const CategoryProgress = memo(function CategoryProgress({ book, today, bu
   return (
     <Section
       title="Categories"
-      subtitle="The mark shows an even pace for today"
+      subtitle="Allocations, with a mark at today's pace"
       action={
         <Button
           small

@@ -8,7 +8,7 @@ export function EstimateRow({ estimate, ...row }) {
   const [isEditing, setEditing] = useState(false);
   return (
     <>
-      <Row icon="edit" title="Change your estimate" onPress={() => setEditing(true)} {...row} />
+      <Row title="Change your estimate" onPress={() => setEditing(true)} {...row} />
       {isEditing && <EstimateSheet estimate={estimate} onClose={() => setEditing(false)} />}
     </>
   );

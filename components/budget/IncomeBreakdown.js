@@ -1,9 +1,10 @@
+import { router } from "expo-router";
 import { useMoney } from "../../hooks/store";
 import { useBudget } from "../../hooks/useBudget";
 import { basisSource } from "../../utils/budget/index.js";
 import { sumOf } from "../../utils/collections.js";
 import { countOf } from "../../utils/wording.js";
-import { Card, RowGroup, Text } from "../ui";
+import { Button, Card, RowGroup, Text } from "../ui";
 import { EstimateRow } from "./EstimateRow";
 import { IncomeMonth } from "./IncomeMonth";
 
@@ -15,7 +16,7 @@ export function IncomeBreakdown() {
   const received = money(sumOf(counted, ({ total }) => total));
   return (
     <>
-      <Card gap="xs">
+      <Card gap="sm">
         <Text variant="label" tone="muted">
           {basisSource(budget)}
         </Text>
@@ -25,6 +26,15 @@ export function IncomeBreakdown() {
             ? "Your real income takes over once your history covers one of these months in full."
             : `${received} over ${countOf(counted.length, "month")}. Switch off a one-off payment below to leave it out.`}
         </Text>
+        {budget.usesEstimate && (
+          <Button
+            small
+            variant="secondary"
+            icon="upload"
+            title="Import a statement"
+            onPress={() => router.push("/accounts")}
+          />
+        )}
       </Card>
       <RowGroup>
         <EstimateRow

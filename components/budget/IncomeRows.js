@@ -12,7 +12,6 @@ export function IncomeRows() {
   return (
     <RowGroup>
       <Row
-        icon="income"
         title="Income basis"
         subtitle={basisSource(budget)}
         value={money(budget.incomeBasis)}

@@ -28,7 +28,7 @@ export function CategorySheet({ category, onClose }) {
   });
 
   const removal = {
-    title: `Remove ${name}?`,
+    title: `Remove “${name}”?`,
     footer: (
       <>
         <Button title="Move and remove" variant="destructive" onPress={form.submit} />

@@ -82,12 +82,12 @@ function MonthBar({ budget: { spentSoFar, spendable, proRata, overspend } }) {
   const pace = lead > 0 ? `${money(lead)} over pace` : "On pace";
   return (
     <ShareRow
-      title="This month's budget"
+      title="Spent this month"
       value={money(spentSoFar)}
       share={spentSoFar / spendable}
       mark={proRata / spendable}
       tone={overspend ? "bad" : paceTone}
-      detail={`Spent of ${money(spendable)}`}
+      detail={`Budget of ${money(spendable)}`}
       endDetail={overspend ? "Over budget" : pace}
       onPress={() => router.push("/budget")}
     />
