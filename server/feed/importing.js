@@ -102,6 +102,7 @@ function summaryOf(book, statement) {
   return {
     format,
     mask: statement.mask,
+    accountType: statement.accountType,
     from: statement.from,
     through: statement.through,
     count: rows.length,

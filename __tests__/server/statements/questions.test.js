@@ -23,6 +23,11 @@ describe("day and month", () => {
     expect([byRow, byTitle]).toEqual(["2026-04-03 -500 Kiosk", "2026-04-03 -500 Kiosk"]);
   });
 
+  test("can be asked about again", async () => {
+    const answers = { dateOrder: "mdy", askAgain: "dateOrder" };
+    await expect(readSample(open, { answers })).rejects.toMatchObject({ field: "dateOrder" });
+  });
+
   test("written both ways are refused with both lines", async () => {
     const reading = readSample(table("13/04/2026,A,-5", "04/14/2026,B,-5"));
     await expect(reading).rejects.toThrow(/Line 2 puts the day first.*line 3/);
@@ -40,7 +45,7 @@ describe("the sign of a purchase", () => {
   test("is asked for a card, with a row to judge by", async () => {
     await expect(readSample(table("2026-03-14,Grocer,45"), card)).rejects.toMatchObject({
       field: "purchases",
-      details: { example: { descriptor: "Grocer", amount: 4500 } },
+      details: { example: { descriptor: "Grocer", amount: 45 } },
     });
   });
 

@@ -1,4 +1,5 @@
 import { FieldError } from "../../../utils/FieldError.js";
+import { toDecimal } from "../../../utils/money.js";
 import { currencyNamed, isCurrencyMark, isWrittenWhole } from "./currencies.js";
 import { quoted } from "./refusals.js";
 
@@ -74,11 +75,14 @@ export function decimalMarkOf(amounts, { currency, answers }, nearby = []) {
   const someAreWhole = amounts.some((amount) => amount && /^[1-9]\d*$/.test(amount.digits));
   if (someAreWhole || !open.digits.endsWith("0") || isWrittenWhole(currency)) return ",";
   if (answers.decimalMark) return answers.decimalMark === "comma" ? "," : ".";
-  const [small, large] = [Number(open.digits).toFixed(2), open.digits.replace(".", "")];
-  throw new FieldError("decimalMark", `Does ${quoted(open.digits)} mean ${small} or ${large}?`, [
-    "point",
-    "comma",
-  ]);
+  const readings = {
+    point: toDecimal(sizeOfAmount(open, ".")),
+    comma: toDecimal(sizeOfAmount(open, ",")),
+  };
+  const question = `How much is ${quoted(open.digits)}?`;
+  throw Object.assign(new FieldError("decimalMark", question, ["point", "comma"]), {
+    details: { readings },
+  });
 }
 
 /** The amount's size in hundredths. `decimalMark` decides only what the digits leave open. */

@@ -59,7 +59,8 @@ export function dateOrderOf(cells, { today, answers }, nearby = () => []) {
     .filter((date) => date?.separator === example.separator);
   // Dates with dots put the day first wherever they are in use.
   const usual = example.separator === "." ? "dmy" : null;
-  const order = provenOrder(others) ?? answers.dateOrder ?? usual;
+  const assumed = answers.askAgain === "dateOrder" ? null : (answers.dateOrder ?? usual);
+  const order = provenOrder(others) ?? assumed;
   if (order) return order;
   const question = `Which day is ${quoted(example.text)} on line ${example.line}?`;
   throw Object.assign(new FieldError("dateOrder", question, ["dmy", "mdy"]), {

@@ -110,6 +110,7 @@ export async function readStatement(
     format,
     currency: account.currency ?? entries[0]?.currency ?? null,
     mask: lastFourOf(account.number),
+    accountType: account.type ?? null,
     from: account.from ?? null,
     through: account.through ?? null,
     closingBalance: hasBalance ? account.closingBalance * balanceSign + 0 : null,

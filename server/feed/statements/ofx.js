@@ -7,6 +7,10 @@ import { faultIn, unreadable } from "./refusals.js";
 import { isBalanceText } from "./table/vocabulary.js";
 
 const STATEMENTS = ["STMTRS", "CCSTMTRS", "INVSTMTRS"];
+const ACCOUNT_TYPES = new Map([
+  ["CHECKING", "checking"],
+  ["SAVINGS", "savings"],
+]);
 const ROWS = ["STMTTRN", "STMTTRNP"];
 const CDATA_OR_BARE_ANGLE = /<!\[CDATA\[.{0,300}?\]\]>|<(?![?!]|\/?[A-Za-z][\w.:]*\s*\/?>|OFX\s)/g;
 const STAMP = /^(\d{8})(\d{4}(?:\d\d)?)?[^[]*(?:\[([-+]?\d+(?:\.\d+)?))?/;
@@ -87,6 +91,7 @@ function readAccount(node) {
   const currency = currencyNamed(fields.CURDEF ?? "");
   return {
     number: fields.ACCTID,
+    type: node.name === "CCSTMTRS" ? "credit" : ACCOUNT_TYPES.get(fields.ACCTTYPE),
     name: node.name === "CCSTMTRS" ? "Credit card" : fields.ACCTTYPE?.toLowerCase(),
     currency,
     from: readStamp(fields.DTSTART)?.date,

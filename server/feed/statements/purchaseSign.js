@@ -1,5 +1,6 @@
 import { sumOf } from "../../../utils/collections.js";
 import { FieldError } from "../../../utils/FieldError.js";
+import { toDecimal } from "../../../utils/money.js";
 import { foldText } from "../../../utils/wording.js";
 
 const CARD_PAYMENT =
@@ -36,13 +37,17 @@ export function orientationOf(rows, { accountType, answers }) {
   const isCard = accountType === "credit";
   const proven = isCard && cardEvidence(rows);
   if (proven) return proven;
-  if (answers.purchases) return answers.purchases === "positive" ? -1 : 1;
-  if (!isCard && !(accountType === "checking" && looksMirrored(rows))) return 1;
+  if (answers.askAgain !== "purchases") {
+    if (answers.purchases) return answers.purchases === "positive" ? -1 : 1;
+    if (!isCard && !(accountType === "checking" && looksMirrored(rows))) return 1;
+  }
 
   const usualSign = Math.sign(sumOf(rows, (row) => Math.sign(row.amount))) || -1;
   const { date, descriptor, amount } = rows.find((row) => Math.sign(row.amount) === usualSign);
   const question = "Does this file write purchases as negative or as positive amounts?";
   throw Object.assign(new FieldError("purchases", question, ["negative", "positive"]), {
-    details: { example: { date, descriptor: descriptor?.slice(0, 80) ?? "", amount } },
+    details: {
+      example: { date, descriptor: descriptor?.slice(0, 80) ?? "", amount: toDecimal(amount) },
+    },
   });
 }

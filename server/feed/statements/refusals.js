@@ -1,9 +1,10 @@
+import { LIMITS } from "../../../constants/limits.js";
 import { FieldError } from "../../../utils/FieldError.js";
 
 const MEGABYTE = 1024 * 1024;
 
 export const STATEMENT_LIMITS = {
-  bytes: 20 * MEGABYTE,
+  bytes: LIMITS.statementMegabytes * MEGABYTE,
   rows: 200_000,
   columns: 200,
   unzippedBytes: 100 * MEGABYTE,

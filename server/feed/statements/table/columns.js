@@ -125,6 +125,7 @@ export function layoutOf({ headings, body }, options) {
     options.answers,
   );
   const isComplete = layout.dates.length > 0 && (layout.amount || (layout.debit && layout.credit));
-  if (!isComplete || options.answers.chooseColumns) throw askForColumns(columns, sample, layout);
+  if (!isComplete || options.answers.askAgain === "columns")
+    throw askForColumns(columns, sample, layout);
   return layout;
 }

@@ -10,7 +10,7 @@ export function isBlankAmount(text) {
   return BLANK.test(text);
 }
 
-function holdsAmounts({ share, values }) {
+export function holdsAmounts({ share, values }) {
   return values.length === 0 || share((text) => isBlankAmount(text) || splitAmount(text)) >= 0.5;
 }
 

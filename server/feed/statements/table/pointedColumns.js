@@ -3,10 +3,15 @@ import { FieldError } from "../../../../utils/FieldError.js";
 import { splitAmount } from "../amounts.js";
 import { isDate } from "../dateSpellings.js";
 import { unreadable } from "../refusals.js";
+import { holdsAmounts } from "./moneyColumns.js";
 
 const SHOWN_ROWS = 4;
 const SHOWN_LENGTH = 60;
 const YEARLESS = /^(?:\d\d?[-/]\d\d?|\d\d\.\d\d\.|\d\d?[- ]\p{L}{3}|\p{L}{3} \d\d?)$/u;
+
+function holdsDates({ values }) {
+  return values.some(isDate);
+}
 
 /** An answer remembered from a file with another layout does not fit, and is passed over. */
 export function withPointedColumns(layout, columns, answers) {
@@ -19,8 +24,8 @@ export function withPointedColumns(layout, columns, answers) {
     "credit",
   ].map(pointed);
   const money = (debit && credit ? [debit, credit] : [amount]).filter(Boolean);
-  const holdsMoney = ({ share, values }) => values.length === 0 || share(splitAmount) >= 0.5;
-  if ((date && !date.values.some(isDate)) || !money.every(holdsMoney)) return layout;
+
+  if ((date && !holdsDates(date)) || !money.every(holdsAmounts)) return layout;
   const chosen = { ...layout };
   if (date) chosen.dates = [date];
   if (text) chosen.texts = [{ ...text, role: "party" }];
@@ -37,7 +42,7 @@ export function withPointedColumns(layout, columns, answers) {
 
 /** The question that shows the table's first rows, or a refusal if no answer could help. */
 export function askForColumns(columns, sample, layout) {
-  if (!columns.some(({ values }) => values.some(isDate))) {
+  if (!columns.some(holdsDates)) {
     const yearless = columns.find(({ share }) => share((text) => YEARLESS.test(text)) > 0.5);
     return unreadable(
       yearless
@@ -55,6 +60,8 @@ export function askForColumns(columns, sample, layout) {
     rows: sample
       .slice(0, SHOWN_ROWS)
       .map((_, row) => columns.map(({ cells }) => shorten(cells[row]))),
+    dateColumns: columns.filter(holdsDates).map(({ index }) => index),
+    moneyColumns: columns.filter(holdsAmounts).map(({ index }) => index),
     suggested: {
       dateColumn: layout.dates[0]?.index,
       descriptionColumn: layout.texts[0]?.index,

@@ -1,0 +1,5 @@
+import { AccountGate, FeedSetup } from "../../../components/accounts";
+
+export default function FeedRoute() {
+  return <AccountGate screen={FeedSetup} />;
+}

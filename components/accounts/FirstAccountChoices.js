@@ -1,0 +1,51 @@
+import { useState } from "react";
+import { useAccountList, useStatementImport } from "../../hooks/accounts";
+import { useToday } from "../../hooks/store";
+import { spanLabel } from "../../utils/ledger/accountStanding.js";
+import { Button, Card, Column, Icon, Row, RowGroup, Text } from "../ui";
+import { AccountTypeField } from "./AccountTypeField";
+import { ImportSheet } from "./importing";
+import { SampleBank } from "./SampleBank";
+
+/** For onboarding: imports a statement or links the sample bank without leaving the screen. */
+export function FirstAccountChoices() {
+  const today = useToday();
+  const [type, setType] = useState("checking");
+  const job = useStatementImport();
+  const { linked } = useAccountList();
+  const imported = linked.filter(({ sample, covered }) => !sample && covered.length > 0);
+
+  return (
+    <>
+      {imported.length > 0 && (
+        <RowGroup>
+          {imported.map(({ id, name, covered }) => (
+            <Row
+              key={id}
+              start={<Icon name="done" tone="good" />}
+              title={name}
+              value={spanLabel({ from: covered[0].from, through: covered.at(-1).through }, today)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      <Card>
+        <Column gap="xxs">
+          <Text variant="heading">
+            {imported.length > 0 ? "Add another account" : "Import a statement"}
+          </Text>
+          <Text tone="muted">A file from any bank: OFX, CSV, Excel, CAMT or QIF.</Text>
+        </Column>
+        <AccountTypeField value={type} onChange={setType} />
+        <Button
+          icon="upload"
+          title="Choose a file"
+          variant={linked.length > 0 ? "secondary" : "primary"}
+          onPress={() => job.start({ wanted: { type } })}
+        />
+      </Card>
+      {(imported.length === 0 || linked.some(({ sample }) => sample)) && <SampleBank />}
+      <ImportSheet job={job} />
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { outcomeLabel } from "./ImportResult";
+export { ImportSheet } from "./ImportSheet";

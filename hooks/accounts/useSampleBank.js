@@ -1,0 +1,27 @@
+import { useEffect, useState } from "react";
+import { recordsOf } from "../../utils/records/book.js";
+import { useBook, useServer } from "../store";
+import { useBankRequest } from "./useBankRequest";
+
+export function useSampleBank() {
+  const { http } = useServer();
+  const { send, busy, error } = useBankRequest();
+  const [offered, setOffered] = useState(false);
+
+  useEffect(() => {
+    // Without a connection it could not be linked, so it is not offered.
+    http.get("/sample-bank").then(
+      ({ data }) => setOffered(data.offered),
+      () => setOffered(false),
+    );
+  }, [http]);
+
+  return {
+    offered,
+    linked: recordsOf(useBook(), "linked-accounts").some((account) => account.sample),
+    busy,
+    error,
+    link: () => send("post", "/sample-bank"),
+    unlink: () => send("delete", "/sample-bank"),
+  };
+}
