@@ -30,7 +30,7 @@ export function useStatementImport(onClosed) {
 
   async function run(base, step, work) {
     const mine = ++attempt.current;
-    const show = (more) => attempt.current === mine && setJob({ ...base, ...more });
+    const show = (more) => attempt.current === mine && setJob({ ...base, error: null, ...more });
     show({ step });
     try {
       show(await work(show));
@@ -51,8 +51,8 @@ export function useStatementImport(onClosed) {
     return data;
   }
 
-  function preview({ account, wanted, file, answers }, askAgain) {
-    const base = { account, wanted, file, answers };
+  function preview({ account, wanted, wasSent, file, answers }, askAgain) {
+    const base = { account, wanted, wasSent, file, answers };
     return run(base, "reading", async (show) => {
       // The server may not have heard of an account that was only just made.
       await sync();
@@ -62,17 +62,23 @@ export function useStatementImport(onClosed) {
     });
   }
 
-  async function start({ account, wanted }) {
+  async function start({ account, wanted, wasSent }) {
     const file = await pickFile(LIMITS.statementMegabytes * 2 ** 20).catch(() => {
       const error = new FieldError("file", "That file could not be opened. Try saving it again.");
-      setJob({ account, wanted, step: "failed", error });
+      setJob({ account, wanted, wasSent, step: "failed", error });
     });
     if (file)
-      await preview({ account: account ?? newAccount.add(wanted), wanted, file, answers: {} });
+      await preview({
+        account: account ?? newAccount.add(wanted),
+        wanted,
+        wasSent,
+        file,
+        answers: {},
+      });
   }
 
   function confirm() {
-    return run(job, "importing", async (show) => {
+    return run({ ...job, wasSent: true }, "importing", async (show) => {
       const result = await upload(job, {}, (sent) => show({ step: "importing", sent }));
       show({ step: "updating" });
       return { step: "done", result, isOnPhone: await sync() };
@@ -83,7 +89,7 @@ export function useStatementImport(onClosed) {
     return run(job, "undoing", async () => {
       await http.post(`/imports/${job.result.importId}/undo`, {}, { timeout: BANK_TIMEOUT_MS });
       await sync();
-      return { step: "preview", result: null, error: null, isUndone: true };
+      return { step: "preview", result: null, wasSent: false, isUndone: true };
     });
   }
 
@@ -100,7 +106,7 @@ export function useStatementImport(onClosed) {
     setJob({ step: null });
     if (job.result) onClosed?.(job.account);
     // An import whose reply was lost may have gone through, so its account stays.
-    else if (job.wanted && job.account && !(job.step === "failed" && job.summary)) {
+    else if (job.wanted && job.account && !job.wasSent) {
       remove("linked-accounts", job.account.id);
     }
   }

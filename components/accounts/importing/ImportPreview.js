@@ -26,7 +26,7 @@ function BalanceCheck({ summary: { balancesChecked, balanceGapLine } }) {
   );
 }
 
-function TypeCheck({ job: { summary, account, wanted, changeType } }) {
+function TypeCheck({ job: { summary, account, wanted, wasSent, changeType } }) {
   const stated = summary.accountType;
   // Banks call many savings accounts checking, so only a card is sure to be a mistake.
   if (!stated || stated === account.type || (!wanted && ![stated, account.type].includes("credit")))
@@ -39,7 +39,7 @@ function TypeCheck({ job: { summary, account, wanted, changeType } }) {
       tone="warn"
       message={`This file is from a ${fileKind} account, and ${account.name} is a ${ownKind} account.`}
       actions={
-        wanted
+        wanted && !wasSent
           ? [
               {
                 title: `Make it a ${fileKind} account`,

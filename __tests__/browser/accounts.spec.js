@@ -1,0 +1,87 @@
+import { expect, expectAccessible, test, today } from "../../test/browser/fixtures.js";
+import { csvFile } from "../../test/statementFiles.js";
+
+test.use({ permissions: ["clipboard-read", "clipboard-write"] });
+
+const button = (page, name) => page.getByRole("button", { name, exact: true });
+
+async function copied(page, name) {
+  await button(page, `Copy ${name.toLowerCase()}`).click();
+  await expect(page.getByText(`${name} copied`)).toBeVisible();
+  return page.evaluate(() => navigator.clipboard.readText());
+}
+
+// Sends what the automation in the guide would, from what the copy buttons give.
+async function walletFrom(page) {
+  const address = await copied(page, "Address");
+  const headers = { authorization: await copied(page, "Key") };
+  return async (data) => (await page.request.post(address, { headers, data })).status();
+}
+
+test("a card tap arrives, and a revoked key is reconnected", async ({ page, member, open }) => {
+  await open("/accounts/new");
+  await page.getByRole("textbox", { name: "Name" }).fill("Phone card");
+  await page.getByRole("button", { name: /^Track automatically/ }).click();
+  await button(page, "Create a key").click();
+  await expect(page.getByText("Nothing yet")).toBeVisible();
+  await expectAccessible(page);
+
+  const tap = await walletFrom(page);
+  expect(await tap({ amount: "$12.50", merchant: "Elm Diner" })).toBe(200);
+  await expect(page.getByText(/^Today at \d\d:\d\d$/)).toBeVisible();
+  expect(await member.list("transactions")).toMatchObject([
+    { merchant: "Elm Diner", amount: -12.5, pending: true, timeKnown: true },
+  ]);
+
+  await button(page, "Revoke the key").click();
+  await button(page, "Revoke").click();
+  await expect(page.getByText("The key no longer works")).toBeVisible();
+  expect(await tap({ amount: "$3", merchant: "Tram" })).toBe(401);
+
+  await open("/accounts");
+  await page.getByRole("button", { name: /^Phone card.*Reconnect/s }).click();
+  await expect(page.getByText("$12.50", { exact: true })).toBeVisible();
+  await button(page, "Reconnect").click();
+  await page.waitForURL(/feed$/);
+  await button(page, "Reconnect").last().click();
+  const newTap = await walletFrom(page);
+  expect(await newTap({ amount: "$3", merchant: "Tram" })).toBe(200);
+  expect(await member.list("linked-accounts")).toMatchObject([{ status: "active" }]);
+});
+
+test("removal keeps the history, and deleting that is a second choice", async ({
+  page,
+  member,
+  open,
+}) => {
+  const { id } = await member.call("POST", "/linked-accounts", { name: "Old", type: "checking" });
+  const file = csvFile([{ date: today(), text: "Elm Diner", amount: -1250 }]);
+  await member.call("POST", `/linked-accounts/${id}/statements`, Buffer.from(file));
+  await open(`/accounts/${id}`);
+
+  await button(page, "Rename").click();
+  await page.getByRole("textbox", { name: "Name" }).fill("Student account");
+  await button(page, "Save").click();
+  await button(page, "Remove account").click();
+  await button(page, "Remove").click();
+  await expect
+    .poll(() => member.list("linked-accounts"))
+    .toMatchObject([{ name: "Student account", status: "removed" }]);
+  expect(await member.list("transactions")).toHaveLength(1);
+
+  await button(page, "Delete its history too").click();
+  await button(page, "Delete history").click();
+  await expect.poll(() => member.list("transactions")).toEqual([]);
+  await open("/accounts");
+  await expect(page.getByText("No accounts linked")).toBeVisible();
+});
+
+test("the sample bank is labelled, and goes without a trace", async ({ page, member, open }) => {
+  await open("/accounts");
+  await button(page, "Try the sample bank").click();
+  await expect(page.getByText("Sample", { exact: true })).toHaveCount(3, { timeout: 60_000 });
+  await button(page, "Remove the sample bank").click();
+  await button(page, "Remove sample data").click();
+  await expect(page.getByText("No accounts linked")).toBeVisible();
+  expect(await member.list("transactions")).toEqual([]);
+});

@@ -1,0 +1,142 @@
+import { expect, expectAccessible, test } from "../../test/browser/fixtures.js";
+import { csvFile, ofxFile } from "../../test/statementFiles.js";
+
+const MARCH = [
+  { date: "2025-03-14", text: "CORNER GROCER 0412", amount: -4250 },
+  { date: "2025-03-25", text: "ACME PAYROLL", amount: 245000 },
+];
+
+const button = (page, name) => page.getByRole("button", { name });
+
+async function chooseFile(page, buttonName, text) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    button(page, buttonName).click(),
+  ]);
+  await chooser.setFiles({
+    name: "statement.txt",
+    mimeType: "text/plain",
+    buffer: Buffer.from(text),
+  });
+}
+
+async function openAccount({ member, open }, firstFile) {
+  const { id } = await member.call("POST", "/linked-accounts", {
+    name: "Everyday",
+    type: "checking",
+  });
+  if (firstFile)
+    await member.call("POST", `/linked-accounts/${id}/statements`, Buffer.from(firstFile));
+  await open(`/accounts/${id}`);
+}
+
+async function storedRows(member) {
+  return (await member.list("transactions")).map(({ date, amount }) => `${date} ${amount}`).sort();
+}
+
+test("a statement is previewed, imported into a new account, and undone", async ({
+  page,
+  member,
+  open,
+}) => {
+  await open("/accounts/new");
+  await chooseFile(page, /^Import a statement/, ofxFile(MARCH));
+  const sheet = page.getByRole("dialog");
+  for (const text of ["2 new transactions", "14 Mar – 25 Mar 2025", "$2,450.00", "$42.50"]) {
+    await expect(sheet.getByText(text, { exact: true })).toBeVisible();
+  }
+  await expectAccessible(page);
+  expect(await storedRows(member)).toEqual([]);
+
+  await button(page, "Import 2 transactions").click();
+  await button(page, "Done").click();
+  await expect(page.getByText("Checking ending 3344")).toBeVisible();
+  expect(await storedRows(member)).toEqual(["2025-03-14 -42.5", "2025-03-25 2450"]);
+  await expectAccessible(page);
+
+  await button(page, /^Undo the import/).click();
+  await button(page, "Undo import").click();
+  await expect(page.getByText("2 transactions removed")).toBeVisible();
+  expect(await storedRows(member)).toEqual([]);
+});
+
+test("day and month are asked about once, and again after an undo", async ({
+  page,
+  member,
+  open,
+}) => {
+  await openAccount({ member, open });
+  await chooseFile(page, "Import a statement", csvFile([{ ...MARCH[0], date: "03/04/2025" }]));
+  await expect(page.getByText('Which day is "03/04/2025" on line 2?')).toBeVisible();
+  await button(page, /^3 April 2025/).click();
+  await button(page, "Import 1 transaction").click();
+  await button(page, "Done").click();
+
+  await chooseFile(page, "Import a statement", csvFile([{ ...MARCH[1], date: "05/06/2025" }]));
+  await button(page, "Import 1 transaction").click();
+  await expect(page.getByText("Everyday is updated")).toBeVisible();
+  expect(await storedRows(member)).toEqual(["2025-04-03 -42.5", "2025-06-05 2450"]);
+
+  await button(page, "Undo this import").click();
+  await expect(page.getByText("The import was undone.")).toBeVisible();
+  await button(page, "Day and month are swapped").click();
+  await expect(button(page, /^6 May 2025/)).toBeVisible();
+  expect(await storedRows(member)).toEqual(["2025-04-03 -42.5"]);
+});
+
+test("columns can be pointed out, and signs put right", async ({ page, member, open }) => {
+  await openAccount({ member, open });
+  await chooseFile(
+    page,
+    "Import a statement",
+    "2025-03-14,Tram,7.10,2.80,3.30\n2025-03-15,Baker,1.90,4.20,8.60",
+  );
+  await button(page, "Use these columns").click();
+  await expect(page.getByText("Choose a column.")).toBeVisible();
+  await button(page, /^Amount: Column 4/).click();
+  await button(page, "Use these columns").click();
+  await button(page, "Money in and out are swapped").click();
+  await button(page, /^Money out/).click();
+  await button(page, "Import 2 transactions").click();
+  await expect(page.getByText("2 added", { exact: true })).toBeVisible();
+  expect(await storedRows(member)).toEqual(["2025-03-14 -2.8", "2025-03-15 -4.2"]);
+});
+
+test("a file for another account is queried", async ({ page, member, open }) => {
+  await openAccount({ member, open }, ofxFile([MARCH[0]]));
+  await chooseFile(
+    page,
+    "Import a statement",
+    ofxFile([{ ...MARCH[1], id: "pay" }], { number: "55559876" }),
+  );
+  await expect(page.getByText(/account ending 9876, and Everyday ends 3344/)).toBeVisible();
+  await button(page, /^Yes, import it here/).click();
+  await expect(page.getByText("1 new transaction")).toBeVisible();
+});
+
+test("a file that cannot be read says why, and leaves no account behind", async ({
+  page,
+  member,
+  open,
+}) => {
+  await open("/accounts/new");
+  await chooseFile(page, /^Import a statement/, "%PDF-1.7");
+  await expect(page.getByText(/This file is a PDF/)).toBeVisible();
+  await button(page, "Close").click();
+  await expect.poll(() => member.list("linked-accounts")).toEqual([]);
+});
+
+test("Acceptance 4: deduplication", async ({ page, member, open }) => {
+  const row = { ...MARCH[0], id: "same-id" };
+  await openAccount({ member, open });
+  await chooseFile(page, "Import a statement", ofxFile([row, row]));
+  await button(page, "Import 1 transaction").click();
+  await button(page, "Done").click();
+
+  await chooseFile(page, "Import a statement", ofxFile([row]));
+  await expect(page.getByText("Nothing new")).toBeVisible();
+  await button(page, "Close").click();
+  await open("/activities");
+  await expect(page.getByRole("button", { name: /^Corner Grocer/ })).toHaveCount(1);
+  expect(await storedRows(member)).toEqual(["2025-03-14 -42.5"]);
+});
