@@ -124,7 +124,7 @@ test("the browser's storage holds nothing readable, and opens with the server do
 test("a session ended elsewhere returns to sign-in", async ({ page, member, open }) => {
   await open("/profile/sync");
   await member.call("DELETE", "/sessions");
-  await button(page, "Sync now").click();
+  await page.reload();
   await expect(page.getByText("Your session has ended")).toBeVisible();
 });
 

@@ -20,9 +20,6 @@ const READ_FIRST = [
 // Also after leading spaces, and on any line count, which Papa's own pattern misses.
 const STARTS_A_FORMULA = /^(\s*[=+\-@＝＋－＠]|[\t\r])/;
 
-// Importers, ours too, take a column headed "type" to say which way the money went.
-const HEADINGS = { transactions: { type: "budgetedAs" } };
-
 export function typesNeededFor(type) {
   return [type, ...TYPES_THAT_NAME, ...RECORD_TYPES[type].presentReads];
 }
@@ -58,6 +55,5 @@ export function csvOf(book, type) {
     const extra = { currency, ...namesIn(book, record) };
     return columns.map((column) => cellOf(record[column] ?? extra[column]));
   });
-  const headings = columns.map((column) => HEADINGS[type]?.[column] ?? column);
-  return `\uFEFF${Papa.unparse([headings, ...lines], { escapeFormulae: STARTS_A_FORMULA })}\r\n`;
+  return `\uFEFF${Papa.unparse([columns, ...lines], { escapeFormulae: STARTS_A_FORMULA })}\r\n`;
 }

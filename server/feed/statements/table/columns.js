@@ -4,7 +4,7 @@ import { splitAmount } from "../amounts.js";
 import { currencyNamed } from "../currencies.js";
 import { isDate, readTimeOfDay } from "../dateSpellings.js";
 import { STATEMENT_LIMITS, unreadable } from "../refusals.js";
-import { chooseMoneyColumns } from "./moneyColumns.js";
+import { chooseMoneyColumns, isNegative } from "./moneyColumns.js";
 import { askForColumns, withPointedColumns } from "./pointedColumns.js";
 import { looksLikeTransaction } from "./sections.js";
 import { DATE_ROLES, directionOf, plainWords, roleOfHeading } from "./vocabulary.js";
@@ -111,6 +111,7 @@ export function layoutOf({ headings, body }, options) {
       dates,
       time,
       direction,
+      isSigned: money.amount?.share(isNegative) > 0,
       texts,
       currency: currencies.find(({ index }) => Math.abs(index - moneyAt) === 1) ?? currencies[0],
       account: accountColumnOf(rest, texts),

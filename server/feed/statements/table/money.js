@@ -31,11 +31,12 @@ function fromTwoColumns({ debit, credit }) {
   });
 }
 
-function fromOneColumn({ written, values, mark }, directions) {
+function fromOneColumn({ written, values, mark }, directions, isSigned) {
   const has = (field, value) => written.some((amount) => amount?.[field] === value);
   const sizes = (signOf) =>
     written.map((amount, index) => amount && signOf(amount, index) * sizeOfAmount(amount, mark));
-  const isUnsigned = !has("sign", -1);
+  // One account of several may have had only money in, so the whole column has a say.
+  const isUnsigned = !isSigned && !has("sign", -1);
   if (has("side", 1) || has("side", -1)) {
     const unmarked = has("side", 1) && isUnsigned ? -1 : 1;
     return { amounts: sizes(({ side, sign }) => side || sign || unmarked), isProven: true };
@@ -76,7 +77,7 @@ export function readMoney(rows, layout, options) {
   const directions =
     layout.direction && rows.map(({ cells }) => sideOf(cells[layout.direction.index] ?? ""));
   const read = layout.amount
-    ? fromOneColumn(columns.amount, directions)
+    ? fromOneColumn(columns.amount, directions, layout.isSigned)
     : { amounts: fromTwoColumns(columns), isProven: !layout.sidesAreGuessed };
   const written = (columns.amount ?? columns.debit).written;
   const currencies = written.map((amount, at) => (amount ?? columns.credit?.written[at])?.currency);

@@ -36,7 +36,7 @@ function byHeadings(columns) {
   return { amount, balance, fee };
 }
 
-function isNegative(text) {
+export function isNegative(text) {
   return splitAmount(text)?.sign < 0;
 }
 
