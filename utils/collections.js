@@ -45,3 +45,13 @@ export function oncePerKey(compute) {
     return results.get(key);
   };
 }
+
+/** Computes once for each book and day, however many cards ask. */
+export function oncePerBookAndDay(compute) {
+  const resultsOf = oncePerObject(() => new Map());
+  return (book, today) => {
+    const results = resultsOf(book);
+    if (!results.has(today)) results.set(today, compute(book, today));
+    return results.get(today);
+  };
+}

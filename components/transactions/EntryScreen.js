@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet } from "react-native";
+import { KIND_OPTIONS } from "../../constants/categories.js";
 import { useBook } from "../../hooks/store";
 import { useEntryForm } from "../../hooks/transactions";
 import { SPACE } from "../../src/design";
@@ -17,12 +18,7 @@ import {
 } from "../ui";
 import { accountOptions } from "./labels";
 
-const ENTRY_KINDS = [
-  { value: "expense", label: "Expense" },
-  { value: "income", label: "Income" },
-  { value: "saving", label: "Saving" },
-  { value: "refund", label: "Refund" },
-];
+const ENTRY_KINDS = [...KIND_OPTIONS, { value: "refund", label: "Refund" }];
 const NAME_HINTS = {
   expense: "Where you spent it",
   income: "Who paid you",

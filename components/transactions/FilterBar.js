@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
+import { KIND_OPTIONS } from "../../constants/categories.js";
 import { useBook } from "../../hooks/store";
 import { SPACE } from "../../src/design";
 import { findCategory } from "../../utils/ledger/categories.js";
@@ -9,9 +10,7 @@ import { accountOptions } from "./labels";
 
 const TYPES = [
   { value: null, label: "All types" },
-  { value: "expense", label: "Expense" },
-  { value: "income", label: "Income" },
-  { value: "saving", label: "Saving" },
+  ...KIND_OPTIONS,
   { value: TRANSFER, label: "Transfer" },
 ];
 const ALL_CATEGORIES = [{ value: null, label: "All categories", icon: "list" }];

@@ -1,8 +1,7 @@
 import { shiftDay } from "../calendar.js";
-import { ascending } from "../collections.js";
+import { ascending, oncePerBookAndDay } from "../collections.js";
 import { CADENCES, cyclesAfter } from "./cadences.js";
 import { paymentsByMerchant, seenThrough } from "./payments.js";
-import { oncePerBookAndDay } from "./remember.js";
 import { nextDateOf } from "./rhythm.js";
 import { seriesAmong } from "./series.js";
 

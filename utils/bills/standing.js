@@ -1,12 +1,11 @@
 // Where each of the member's bills stands: what paid it, what is owed, and whether it has stopped.
 import { daysApart, lastDayOf, monthOf, shiftDay, shiftMonth } from "../calendar.js";
-import { ascending } from "../collections.js";
+import { ascending, oncePerBookAndDay } from "../collections.js";
 import { ruleOutcome } from "../ledger/merchantRules.js";
 import { recordsOf } from "../records/book.js";
 import { CADENCES, cycleLength, cyclesAfter, datesBetween } from "./cadences.js";
 import { matchPayments } from "./matching.js";
 import { paymentsByMerchant, seenThrough } from "./payments.js";
-import { oncePerBookAndDay } from "./remember.js";
 
 const MONTHS_MATCHED = 14;
 const UNSEEN_LAPSE_DAYS = 180;

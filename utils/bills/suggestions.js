@@ -1,10 +1,9 @@
 // Joins what was detected with what the member answered.
 import { lastDayOf, monthOf, shiftMonth } from "../calendar.js";
-import { groupBy } from "../collections.js";
+import { groupBy, oncePerBookAndDay } from "../collections.js";
 import { merchantKey } from "../ledger/merchantKey.js";
 import { datesBetween } from "./cadences.js";
 import { ratioOf } from "./payments.js";
-import { oncePerBookAndDay } from "./remember.js";
 import { allRepeats, MONTHS_SEARCHED } from "./repeats.js";
 import { billStandings } from "./standing.js";
 

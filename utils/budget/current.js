@@ -1,7 +1,6 @@
 import { billsInMonth } from "../bills/index.js";
-import { oncePerBookAndDay } from "../bills/remember.js";
 import { dayOfMonth, lengthOfMonth, monthOf } from "../calendar.js";
-import { sumOf } from "../collections.js";
+import { oncePerBookAndDay, sumOf } from "../collections.js";
 import { monthTotals } from "../ledger/monthTotals.js";
 import { roundHalfAway } from "../money.js";
 import { divideIncome, spendingShares } from "./allocations.js";

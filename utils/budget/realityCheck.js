@@ -1,7 +1,6 @@
 // Holds a savings percentage against what the member has really been doing.
 import { billStandings, CADENCES, suggestedBills } from "../bills/index.js";
-import { oncePerBookAndDay } from "../bills/remember.js";
-import { addTo, sumOf } from "../collections.js";
+import { addTo, oncePerBookAndDay, sumOf } from "../collections.js";
 import { findCategory } from "../ledger/categories.js";
 import { monthTotals, savedInMonth } from "../ledger/monthTotals.js";
 import { roundHalfAway } from "../money.js";

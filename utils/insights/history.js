@@ -1,5 +1,4 @@
 // Which days and months the insights can speak for.
-import { oncePerBookAndDay } from "../bills/remember.js";
 import { accountCoverage, coverageIn, coverageOf, coversDay, EDGE_DAYS } from "../budget/index.js";
 import {
   dayIn,
@@ -10,7 +9,7 @@ import {
   monthsEndingWith,
   shiftMonth,
 } from "../calendar.js";
-import { oncePerKey } from "../collections.js";
+import { oncePerBookAndDay, oncePerKey } from "../collections.js";
 import { monthTotals } from "../ledger/monthTotals.js";
 import { monthsOf, recordsIn } from "../records/book.js";
 

@@ -1,8 +1,7 @@
 // A scope narrows spending: `{ categoryId, accountId, merchant, everyday, throughDay }`, all optional.
 import { isBillPayment } from "../bills/index.js";
-import { oncePerBookAndDay } from "../bills/remember.js";
 import { dayOfMonth } from "../calendar.js";
-import { ascending, groupBy, oncePerObject, sumOf } from "../collections.js";
+import { ascending, groupBy, oncePerBookAndDay, oncePerObject, sumOf } from "../collections.js";
 import { partsOf, spentBy } from "../ledger/counting.js";
 import { merchantKey } from "../ledger/merchantKey.js";
 import { monthTotals } from "../ledger/monthTotals.js";

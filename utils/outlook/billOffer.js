@@ -1,7 +1,6 @@
 import { billFrom, billsInMonth, suggestedDue } from "../bills/index.js";
-import { oncePerBookAndDay } from "../bills/remember.js";
 import { budgetFor } from "../budget/index.js";
-import { sumOf } from "../collections.js";
+import { oncePerBookAndDay, sumOf } from "../collections.js";
 import { applyWrites, putting } from "../records/book.js";
 
 /**

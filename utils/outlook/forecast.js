@@ -1,8 +1,7 @@
 import { BILL_CATEGORIES, billsInMonth, isBillPayment, suggestedDue } from "../bills/index.js";
-import { oncePerBookAndDay } from "../bills/remember.js";
 import { budgetFor, coverageOf } from "../budget/index.js";
 import { dayIn, dayOfMonth, lengthOfMonth, monthOf } from "../calendar.js";
-import { addTo, sumOf } from "../collections.js";
+import { addTo, oncePerBookAndDay, sumOf } from "../collections.js";
 import { monthTotals } from "../ledger/monthTotals.js";
 import { roundHalfAway } from "../money.js";
 import { everydayRate, knownDays } from "./everydayRate.js";

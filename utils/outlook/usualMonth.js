@@ -1,8 +1,7 @@
 import { shiftedPayments } from "../bills/index.js";
-import { oncePerBookAndDay } from "../bills/remember.js";
 import { budgetFor, coverageIn, coverageOf, windowBefore } from "../budget/index.js";
 import { dayOfMonth, lengthOfMonth, monthOf } from "../calendar.js";
-import { sumOf } from "../collections.js";
+import { oncePerBookAndDay, sumOf } from "../collections.js";
 import { monthTotals } from "../ledger/monthTotals.js";
 import { roundHalfAway } from "../money.js";
 import { forecastFor } from "./forecast.js";
