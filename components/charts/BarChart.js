@@ -56,7 +56,10 @@ export function BarChart({
           const x = slot * (index + 0.5);
           const isSelected = index === selectedIndex;
           const text = { x, width, strong: isSelected };
-          const top = y(Math.max(0, bar.value ?? 0));
+          // A figure wider than its slot has to clear the bars beside it.
+          const reach = Math.ceil((textWidth(figures[index]) - slot) / slot);
+          const beneath = bars.slice(Math.max(0, index - reach), index + Math.max(0, reach) + 1);
+          const top = y(Math.max(0, ...beneath.map(({ value }) => value ?? 0)));
           const isMarkInTheWay = top - y(bar.mark) > -2 && top - y(bar.mark) < VALUE_BAND;
           return (
             <G key={bar.key}>

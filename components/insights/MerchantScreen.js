@@ -20,6 +20,7 @@ const YEARLY_BASES = {
   pace: "At your usual pace",
   price: "At its current price",
   spent: "Spent in these months",
+  soFar: "So far: too early to project",
 };
 
 function MonthsCard({ book, today, money, daysNeeded, profile, opensOn }) {
@@ -39,7 +40,7 @@ function MonthsCard({ book, today, money, daysNeeded, profile, opensOn }) {
   return (
     <EvidenceCard
       title="Twelve months"
-      subtitle={`${money(profile.spent)} to ${monthTitle(months.at(-1).month)}`}
+      subtitle={`${money(profile.spent)} in all`}
       daysNeeded={daysNeeded}
       promise="What you spend here each month, and what that comes to in a year."
     >

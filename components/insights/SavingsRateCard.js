@@ -6,7 +6,7 @@ import { monthTitle, shortMonthName } from "../../utils/dateLabels.js";
 import { incomeAndSpending, percentText } from "../../utils/insights/index.js";
 import { countOf } from "../../utils/wording.js";
 import { BarChart } from "../charts";
-import { Column, Divider, Inline, Text, Touchable } from "../ui";
+import { Column, Divider, Icon, Inline, Text, Touchable } from "../ui";
 import { EvidenceCard } from "./EvidenceCard";
 import { monthBar } from "./MonthChart";
 import { Footnote, useFirstOf } from "./parts";
@@ -24,10 +24,17 @@ function overallText({ count, rate, kept }, format) {
     : `You kept ${percentText(rate)} of your income over ${span}`;
 }
 
-function rateTone({ rate, target }) {
-  if (rate === null) return "muted";
-  if (rate < 0) return "bad";
-  return target !== null && Math.round(rate * 100) >= target ? "good" : "text";
+function Rate({ rate, target }) {
+  const isMet = rate !== null && target !== null && Math.round(rate * 100) >= target;
+  const tone = isMet ? "good" : rate < 0 ? "bad" : "text";
+  return (
+    <Inline gap="xxs" style={styles.rate}>
+      {isMet && <Icon name="check" tone={tone} size={SIZE.smallIcon} />}
+      <Text variant={rate <= -10 ? "caption" : "amount"} tone={rate === null ? "muted" : tone}>
+        {rate === null ? "–" : percentText(rate)}
+      </Text>
+    </Inline>
+  );
 }
 
 function Figure({ label, text, strong, onPress }) {
@@ -45,7 +52,7 @@ function Figure({ label, text, strong, onPress }) {
 }
 
 function MonthLine({ line, strong, format }) {
-  const { month, income, spent, rate } = line;
+  const { month, income, spent } = line;
   return (
     <>
       <Divider />
@@ -67,9 +74,7 @@ function MonthLine({ line, strong, format }) {
           {...{ strong, text: format(spent) }}
           onPress={() => openInsight("month", { month })}
         />
-        <Text variant="amount" align="right" tone={rateTone(line)} style={styles.rate}>
-          {rate === null ? "–" : percentText(rate)}
-        </Text>
+        <Rate {...line} />
       </Inline>
     </>
   );
@@ -121,7 +126,7 @@ export function SavingsRateCard({ book, today, money, daysNeeded, count }) {
       </Column>
       {more}
       <Footnote>
-        Kept is the share of a whole month’s income that you did not spend. It is green where it met
+        Kept is the share of a whole month’s income that you did not spend. A tick shows that it met
         your savings percentage.
       </Footnote>
     </EvidenceCard>
@@ -133,5 +138,5 @@ const styles = StyleSheet.create({
   month: { width: "20%" },
   grow: { flex: 1 },
   figure: { flex: 1, minHeight: SIZE.target, justifyContent: "center" },
-  rate: { width: "20%" },
+  rate: { width: "20%", justifyContent: "flex-end" },
 });

@@ -1,5 +1,6 @@
 import { useMemo, useState } from "react";
 import { openInsight } from "../../hooks/insights";
+import { planFor } from "../../utils/budget/index.js";
 import { monthTitle } from "../../utils/dateLabels.js";
 import {
   allowanceText,
@@ -9,7 +10,7 @@ import {
 } from "../../utils/insights/index.js";
 import { EvidenceCard } from "./EvidenceCard";
 import { MonthChart } from "./MonthChart";
-import { Readout } from "./parts";
+import { Footnote, Readout } from "./parts";
 
 /** The trend over `count` months, for all spending or one category or account. */
 export function TrendCard({
@@ -38,7 +39,11 @@ export function TrendCard({
   return (
     <EvidenceCard
       title="Spending trend"
-      subtitle={average !== null && `${money(average, { whole: true })} in an average month`}
+      subtitle={
+        average === null
+          ? "No whole month yet"
+          : `${money(average, { whole: true })} in an average month`
+      }
       {...{ action, daysNeeded }}
       promise="Each month's spending beside what your budget allowed."
     >
@@ -54,6 +59,9 @@ export function TrendCard({
         subtitle={[extentText(selected), allowanceText(selected, money)].filter(Boolean).join("\n")}
         {...(spent !== null && { value: money(spent), onPress: open })}
       />
+      {selected.allowance !== null && !planFor(book, month) && (
+        <Footnote>You had no budget here yet, so this month is held against today’s.</Footnote>
+      )}
     </EvidenceCard>
   );
 }

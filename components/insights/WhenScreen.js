@@ -24,7 +24,7 @@ const PATTERNS = {
     title: "By hour",
     promise: "The times of day at which you buy.",
     unknown:
-      "Your bank gives dates only. Purchases that you add as they happen, and card taps, carry their time.",
+      "No purchase has a time yet. Most statements give only dates; card taps and purchases that you add as they happen carry theirs.",
     note: "Only purchases whose time is known.",
     peakText: (name, high) => `Most goes from ${name}: ${high} on an average day.`,
   },

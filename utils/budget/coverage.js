@@ -1,6 +1,13 @@
 // Which days the member's history speaks for. On any other day, no rows means "unknown", not zero.
 import { HISTORY_MONTHS } from "../../constants/limits.js";
-import { dayIn, dayOfMonth, lengthOfMonth, monthOf, monthsEndingWith } from "../calendar.js";
+import {
+  dayIn,
+  dayOfMonth,
+  lastDayOf,
+  lengthOfMonth,
+  monthOf,
+  monthsEndingWith,
+} from "../calendar.js";
 import { oncePerObject } from "../collections.js";
 import { countsAs } from "../ledger/counting.js";
 import { recordsIn, recordsOf } from "../records/book.js";
@@ -96,6 +103,9 @@ function reachesBothEnds(days, month) {
  * "none", or "holed" where an account reaches past both ends with days missing between statements.
  */
 export function coverageIn(coverage, month) {
+  const all = { from: `${month}-01`, through: lastDayOf(month) };
+  const holdsAll = ({ from, through }) => from <= all.from && through >= all.through;
+  if (coverage.some((spans) => spans.some(holdsAll))) return { extent: "whole", ...all };
   const days = coveredDaysIn(coverage, month);
   if (days.length === 0) return { extent: "none", from: null, through: null };
   const range = { from: days[0], through: days.at(-1) };

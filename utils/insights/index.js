@@ -1,11 +1,11 @@
 export { monthForChanges, whatChanged } from "./changes.js";
 export { DAYS_NEEDED, daysStillNeeded, spendingDaysNeeded, standsApart } from "./evidence.js";
-export { coveredDays, latestMonth, monthExtent, monthsThrough } from "./history.js";
+export { coveredDays, latestMonth, monthExtent } from "./history.js";
 export { daysOfSaving, merchantProfile } from "./merchantProfile.js";
-export { categoryLabel, categoryRanking, lastMonthAlike, merchantRanking } from "./rankings.js";
+export { categoryLabel, categoryRanking, merchantRanking } from "./rankings.js";
 export * from "./sentences.js";
-export { byMerchant, spendingRows, spentIn, totalOf } from "./spending.js";
+export { spentIn, totalOf } from "./spending.js";
 export { repeatingCosts } from "./subscriptions.js";
 export { mergeCandidates, merchantsToReview } from "./tidying.js";
 export { spendingTimes } from "./timing.js";
-export { allowanceIn, incomeAndSpending, spendingTrend } from "./trend.js";
+export { incomeAndSpending, spendingTrend } from "./trend.js";

@@ -40,7 +40,9 @@ function yearlyCostOf(repeats, months, rows) {
   if (active >= Math.max(LEAST_MONTHS_FOR_PACE, amounts.length / 2)) {
     return { basis: "pace", amount: repeating + roundHalfAway(meanOf(amounts) * YEAR.months) };
   }
-  return { basis: repeats.length > 0 ? "price" : "spent", amount: repeating + totalOf(others) };
+  const amount = repeating + totalOf(others);
+  if (repeats.length > 0) return { basis: "price", amount };
+  return { basis: amounts.length < LEAST_MONTHS_FOR_PACE ? "soFar" : "spent", amount };
 }
 
 /** How many days of saving at the member's target an amount is, or null without a target. */

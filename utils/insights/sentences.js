@@ -46,7 +46,10 @@ export function allowanceText({ state, spent, allowance }, money) {
   const round = (amount) => money(amount, { whole: amount >= 100 });
   if (spent > allowance) return `${round(spent - allowance)} over ${round(allowance)}`;
   if (state === "part") return null;
-  return `${round(allowance - spent)} ${state === "running" ? "left of" : "under"} ${round(allowance)}`;
+  // What is left of a running month is the budget's to say: bills may be set aside from it.
+  if (state === "running")
+    return `${percentText(Math.max(0, spent) / (allowance || 1))} of ${round(allowance)}`;
+  return `${round(allowance - spent)} under ${round(allowance)}`;
 }
 
 export function billsLeftOutText(amount, money) {

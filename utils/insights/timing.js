@@ -1,5 +1,5 @@
 // When everyday spending happens. Each pattern is `{ buckets, peak }`, where a bucket holds its rows
-// and their total, and `peak` is the bucket that stands out from the rest, if any does.
+// and their total, and `peak` is `{ name, average, elsewhere }` for what stands out, if anything does.
 import { daysApart, monthsEndingWith, shiftMonth, wallClock, weekdayOf } from "../calendar.js";
 import { groupBy, medianOf, oncePerKey, oncePerObject, sumOf } from "../collections.js";
 import { clockTime, WEEKDAY_NAMES } from "../dateLabels.js";
@@ -25,14 +25,18 @@ const AFTER_PAYDAY = [
 
 const clocks = oncePerKey((zone) => oncePerObject((row) => wallClock(row.postedAt, zone)));
 
-function withPeak(buckets, restOf) {
-  const top = buckets.reduce((a, b) => (b.average > a.average ? b : a), buckets[0]);
-  const rest = top ? restOf(top) : [];
-  const standsOut = top?.spent > 0 && standsApart(top.daily, rest, ERRORS_FOR_A_PEAK);
-  return {
-    buckets,
-    peak: standsOut ? { ...top, elsewhere: roundHalfAway(meanOf(rest)) } : null,
-  };
+function peakOf(name, daily, rest, errors) {
+  const [average, elsewhere] = [daily, rest].map((each) => roundHalfAway(meanOf(each)));
+  const standsOut = average > Math.max(0, elsewhere) && standsApart(daily, rest, errors);
+  return standsOut ? { name, average, elsewhere } : null;
+}
+
+function dearestFirst(buckets) {
+  return [...buckets].sort((a, b) => b.average - a.average);
+}
+
+function dailyOf(buckets) {
+  return buckets.flatMap(({ daily }) => daily);
 }
 
 function bucketOf(naming, rowsByDay) {
@@ -47,7 +51,22 @@ function acrossDays(namings, days, rowsOn, indexOf) {
   const buckets = namings.flatMap(({ label, name }, key) =>
     grouped.has(key) ? bucketOf({ key, label, name }, grouped.get(key).map(rowsOn)) : [],
   );
-  return withPeak(buckets, (top) => buckets.flatMap((each) => (each === top ? [] : each.daily)));
+  const [top, ...rest] = dearestFirst(buckets);
+  return {
+    buckets,
+    peak: top ? peakOf(top.name, top.daily, dailyOf(rest), ERRORS_FOR_A_PEAK) : null,
+  };
+}
+
+// Two dear days hide each other from the test for one, so the weekend is tried as a whole first.
+function byWeekday(days, rowsOn) {
+  const namings = WEEKDAY_NAMES.map((name) => ({ label: name.slice(0, 3), name: `${name}s` }));
+  const { buckets, peak } = acrossDays(namings, days, rowsOn, weekdayOf);
+  const [first, second, ...rest] = dearestFirst(buckets);
+  const isWeekend =
+    second && first.key + second.key === 5 + 6 && second.average * 2 > first.average;
+  const weekend = isWeekend && peakOf("Weekend days", dailyOf([first, second]), dailyOf(rest));
+  return { buckets, peak: weekend || peak, daysNeeded: daysStillNeeded(days.length), known: true };
 }
 
 // Interest and small gifts are income too, but nobody waits for them.
@@ -87,26 +106,22 @@ function byHour(days, rowsOn, zone) {
     );
   });
   // Nearly any hour beats the night, so the peak has to beat the runner-up.
-  const runnerUp = (top) =>
-    buckets.filter((each) => each !== top).sort((a, b) => b.spent - a.spent)[0].daily;
-  const daysNeeded = daysStillNeeded(timed.length);
-  return { ...withPeak(buckets, runnerUp), daysNeeded, known: timed.length > 0 };
+  const [top, runnerUp] = dearestFirst(buckets);
+  const peak = peakOf(top.name, top.daily, runnerUp.daily);
+  return { buckets, peak, daysNeeded: daysStillNeeded(timed.length), known: timed.length > 0 };
 }
 
-/** `{ from, through, visits, weekday, payday, hour }` over the last six months with data. */
+/** `{ from, through, weekday, payday, hour }` over the last six months with data. */
 export function spendingTimes(book, today) {
   const months = monthsEndingWith(latestMonth(book, today), MONTHS_READ).reverse();
   const days = months.flatMap((month) => coveredDays(book, month, today).reverse());
   const rows = months.flatMap((month) => spendingRows(book, month, today, { everyday: true }));
   const rowsByDay = groupBy(rows, (row) => row.date);
   const rowsOn = (day) => rowsByDay.get(day) ?? [];
-  const weekdays = WEEKDAY_NAMES.map((name) => ({ label: name.slice(0, 3), name: `${name}s` }));
-  const daysNeeded = daysStillNeeded(days.length);
   return {
     from: days.at(-1) ?? null,
     through: days[0] ?? null,
-    visits: visitsOf(days.flatMap(rowsOn)),
-    weekday: { ...acrossDays(weekdays, days, rowsOn, weekdayOf), daysNeeded, known: true },
+    weekday: byWeekday(days, rowsOn),
     payday: byPayday(paydaysIn(book, [...months, shiftMonth(months.at(-1), -1)]), days, rowsOn),
     hour: byHour(days, rowsOn, profileOf(book).timezone),
   };
