@@ -76,12 +76,12 @@ test.describe("with the sample bank", () => {
     await shown(page.getByRole("radio", { name: "12 months" })).click();
     await expectAccessible(page);
     await button(page, "All categories").click();
-    await button(page, /^Groceries$/).click();
+    await button(page, /^Dining$/).click();
     await button(page, "All accounts").click();
     await page.getByRole("dialog").getByRole("button", { name: /card/i }).click();
     await button(page, new RegExp(`^${monthTitle(monthsAgo(9))}:`)).click();
-    const figure = await tapFigure(byId(page, "trend-readout"));
-    await expect(byId(page, "headline")).toHaveText(figure);
+    await expectTapOpens(page, byId(page, "trend-readout"), "headline");
+    await expectTapOpens(page, byId(page, "ranked-line").first(), "list-total");
   });
 
   test("a weekday opens its rows, and a subscription its merchant", async ({ page, open }) => {

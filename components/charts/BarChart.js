@@ -44,6 +44,12 @@ export function BarChart({
   const selectedIndex = bars.findIndex((bar) => bar.key === selectedKey);
   const figures = bars.map((bar) => (Number.isFinite(bar.value) ? format(bar.value) : ""));
 
+  function figureHeight(bar) {
+    const top = y(Math.max(0, bar.value));
+    const isMarkInTheWay = top - y(bar.mark) > -2 && top - y(bar.mark) < VALUE_BAND;
+    return (isMarkInTheWay ? y(bar.mark) : top) - 6;
+  }
+
   function draw(width) {
     const slot = width / bars.length;
     const figuresFit = figures.every((figure) => textWidth(figure) < slot);
@@ -56,11 +62,6 @@ export function BarChart({
           const x = slot * (index + 0.5);
           const isSelected = index === selectedIndex;
           const text = { x, width, strong: isSelected };
-          // A figure wider than its slot has to clear the bars beside it.
-          const reach = Math.ceil((textWidth(figures[index]) - slot) / slot);
-          const beneath = bars.slice(Math.max(0, index - reach), index + Math.max(0, reach) + 1);
-          const top = y(Math.max(0, ...beneath.map(({ value }) => value ?? 0)));
-          const isMarkInTheWay = top - y(bar.mark) > -2 && top - y(bar.mark) < VALUE_BAND;
           return (
             <G key={bar.key}>
               <Bar
@@ -68,8 +69,8 @@ export function BarChart({
                 series={toned}
                 faded={selectedIndex >= 0 && !isSelected}
               />
-              {(figuresFit || isSelected) && figures[index] !== "" && (
-                <ChartLabel {...text} y={(isMarkInTheWay ? y(bar.mark) : top) - 6}>
+              {figuresFit && figures[index] !== "" && (
+                <ChartLabel {...text} y={figureHeight(bar)}>
                   {figures[index]}
                 </ChartLabel>
               )}
@@ -86,6 +87,17 @@ export function BarChart({
             </G>
           );
         })}
+        {!figuresFit && Boolean(figures[selectedIndex]) && (
+          <ChartLabel
+            strong
+            backed
+            x={slot * (selectedIndex + 0.5)}
+            y={figureHeight(bars[selectedIndex])}
+            width={width}
+          >
+            {figures[selectedIndex]}
+          </ChartLabel>
+        )}
       </>
     );
   }

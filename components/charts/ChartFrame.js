@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
-import Svg, { Line, Text as SvgText } from "react-native-svg";
+import Svg, { Line, Rect, Text as SvgText } from "react-native-svg";
 import { useColors } from "../../context/theme";
 import { FONT, TYPE } from "../../src/design";
 import { Column, Inline, Text } from "../ui";
@@ -30,21 +30,34 @@ export function ChartFrame({ summary, height, legend, draw, overlay }) {
   );
 }
 
-/** Text centred on `x`, but kept inside the chart's `width`. */
-export function ChartLabel({ x, y, width, strong, children }) {
+/** Text centred on `x`, but kept inside the chart's `width`. `backed` keeps it legible over bars. */
+export function ChartLabel({ x, y, width, strong, backed, children }) {
   const colors = useColors();
-  const half = textWidth(children) / 2;
+  const half = textWidth(children) / 2 + (backed ? 3 : 0);
+  const centre = Math.min(Math.max(x, half), width - half);
   return (
-    <SvgText
-      x={Math.min(Math.max(x, half), width - half)}
-      y={y}
-      textAnchor="middle"
-      fontSize={TYPE.tab.fontSize}
-      fontFamily={strong ? FONT.semibold : FONT.medium}
-      fill={strong ? colors.text : colors.muted}
-    >
-      {children}
-    </SvgText>
+    <>
+      {backed && (
+        <Rect
+          x={centre - half}
+          y={y - 12}
+          width={2 * half}
+          height={16}
+          rx={5}
+          fill={colors.inset}
+        />
+      )}
+      <SvgText
+        x={centre}
+        y={y}
+        textAnchor="middle"
+        fontSize={TYPE.tab.fontSize}
+        fontFamily={strong ? FONT.semibold : FONT.medium}
+        fill={strong ? colors.text : colors.muted}
+      >
+        {children}
+      </SvgText>
+    </>
   );
 }
 

@@ -1,11 +1,5 @@
 import { useMemo, useState } from "react";
-import {
-  openInsight,
-  openRows,
-  useInsightParams,
-  useInsights,
-  useMonthChoice,
-} from "../../hooks/insights";
+import { openInsight, openRows, useMonthPage } from "../../hooks/insights";
 import {
   billsLeftOutText,
   categoryLabel,
@@ -19,12 +13,9 @@ import { EverydaySwitch } from "./parts";
 
 /** A month's merchants: all of them, or those of one category. */
 export function MerchantsScreen() {
-  const insights = useInsights();
-  const { book, today, money } = insights;
-  const { categoryId, accountId, ...params } = useInsightParams();
-  const stepper = useMonthChoice(insights, params.month);
-  const { month } = stepper;
-  const [everyday, setEveryday] = useState(params.everyday);
+  const page = useMonthPage();
+  const { book, today, money, month, stepper, subtitle, categoryId, accountId } = page;
+  const [everyday, setEveryday] = useState(page.everyday);
   const scope = useMemo(
     () => ({ categoryId, accountId, everyday }),
     [categoryId, accountId, everyday],
@@ -39,7 +30,7 @@ export function MerchantsScreen() {
     <Screen
       back="/insights"
       title={categoryId ? categoryLabel(book, categoryId) : "Merchants"}
-      subtitle={insights.accountName(accountId)}
+      subtitle={subtitle}
     >
       <MonthBreakdown
         {...{ stepper, ranking, money }}

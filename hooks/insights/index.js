@@ -1,3 +1,3 @@
 export { openInsight, openRows, useInsightParams } from "./links";
-export { useInsights, useMonthChoice } from "./useInsights";
+export { useInsights, useMonthChoice, useMonthPage } from "./useInsights";
 export { useMerchantRule } from "./useMerchantRule";

@@ -3,6 +3,7 @@ import { monthOf } from "../../utils/calendar.js";
 import { latestMonth, spendingDaysNeeded } from "../../utils/insights/index.js";
 import { findRecord, monthsOf } from "../../utils/records/book.js";
 import { useBook, useMoney, useToday } from "../store";
+import { useInsightParams } from "./links";
 
 /** What every insight starts from. */
 export function useInsights() {
@@ -23,4 +24,13 @@ export function useMonthChoice({ book, today }, opensOn) {
     last: monthOf(today),
     onChange,
   };
+}
+
+/** A level of the drill-down: its parameters, and the month that it shows. */
+export function useMonthPage() {
+  const insights = useInsights();
+  const params = useInsightParams();
+  const stepper = useMonthChoice(insights, params.month);
+  const subtitle = insights.accountName(params.accountId);
+  return { ...params, ...insights, stepper, month: stepper.month, subtitle };
 }

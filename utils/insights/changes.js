@@ -7,7 +7,7 @@ import { roundHalfAway } from "../money.js";
 import { meanOf, varianceOf } from "./evidence.js";
 import { comparisonFor, latestMonth, monthExtent } from "./history.js";
 import { categoryLabel } from "./rankings.js";
-import { byMerchant, spendingRows, spentIn, totalOf, visitsOf } from "./spending.js";
+import { averageVisit, byMerchant, spendingRows, spentIn, totalOf, visitsOf } from "./spending.js";
 import { priceRiseOf, runningRepeats } from "./subscriptions.js";
 
 const MOST_FINDINGS = 5;
@@ -31,9 +31,17 @@ function measure({ month, usualMonths }, rowsIn, categoryId = null) {
   });
   const earlier = history.slice(0, -1);
   const usualOf = (field) => roundHalfAway(medianOf(earlier.map((each) => each[field])) || 0);
-  const { spent, visits } = history.at(-1);
-  const usual = { spent: usualOf("spent"), visits: usualOf("visits") };
-  return { categoryId, history, spent, visits, usual, change: spent - usual.spent };
+  const { spent, visits, rows } = history.at(-1);
+  const price = averageVisit(rows, categoryId);
+  const usual = {
+    spent: usualOf("spent"),
+    visits: usualOf("visits"),
+    price: averageVisit(
+      earlier.flatMap((each) => each.rows),
+      categoryId,
+    ),
+  };
+  return { categoryId, history, spent, visits, price, usual, change: spent - usual.spent };
 }
 
 // A few months can agree by luck, so the spread is at least half of what chance visits would give.
@@ -50,11 +58,13 @@ function isMove({ history, spent, usual, change, categoryId }, { least, scale })
   return Math.abs(change) >= Math.max(least, usual.spent * LEAST_MOVE, SPREADS_FOR_A_MOVE * spread);
 }
 
-/** "visits" or "price", whichever explains more of the change, or null without both to compare. */
-function causeOf({ visits, usual, change }) {
+/** "visits" or "price", whichever moved further with the change, or null where neither did. */
+function causeOf({ visits, price, usual, change }) {
   if (visits === 0 || usual.visits === 0) return null;
-  const fromVisits = ((visits - usual.visits) * usual.spent) / usual.visits;
-  return fromVisits / change >= 0.5 ? "visits" : "price";
+  const along = (now, before) => Math.sign(change) * Math.log(now / before);
+  const [byVisits, byPrice] = [along(visits, usual.visits), along(price, usual.price)];
+  if (Math.max(byVisits, byPrice) <= 0) return null;
+  return byVisits >= byPrice ? "visits" : "price";
 }
 
 function mover(kind, key, name, measured) {

@@ -7,7 +7,7 @@ import { merchantKey } from "../ledger/merchantKey.js";
 import { ruleOutcome } from "../ledger/merchantRules.js";
 import { roundHalfAway } from "../money.js";
 import { meanOf } from "./evidence.js";
-import { spendingRows, totalOf, visitsOf } from "./spending.js";
+import { averageVisit, spendingRows, totalOf, visitsOf } from "./spending.js";
 import { spendingTrend } from "./trend.js";
 
 const YEAR = { months: 12, days: 365 };
@@ -67,7 +67,6 @@ export function merchantProfile(book, merchant, today, including) {
   );
   const visits = visitsOf(rows);
   const yearly = yearlyCostOf(repeats, months, rows);
-  const paid = totalOf(rows.filter((row) => row.amount < 0));
   return {
     name: rows[0]?.merchant ?? merchant,
     categoryId:
@@ -78,7 +77,7 @@ export function merchantProfile(book, merchant, today, including) {
     rows,
     spent: totalOf(rows),
     visits,
-    average: visits > 0 ? roundHalfAway(paid / visits) : null,
+    average: averageVisit(rows),
     weekday: usualWeekday(rows),
     yearly,
     savingDays: daysOfSaving(book, today, yearly.amount),

@@ -76,12 +76,13 @@ export function savingDaysText(days) {
   return days < 0.95 ? "Less than a day" : countOf(Math.round(days), "day");
 }
 
-function causeText({ cause, spent, visits, usual }, money) {
+function causeText({ cause, price, visits, usual }, money) {
   if (!cause) return "";
   if (cause === "visits") return ` ${countOf(visits, "visit")}, against a usual ${usual.visits}.`;
-  const each = (amount, count) => money(roundHalfAway(amount / count));
-  return ` ${each(spent, visits)} a visit, against a usual ${each(usual.spent, usual.visits)}.`;
+  return ` ${money(price)} a visit, against a usual ${money(usual.price)}.`;
 }
+
+const MERCHANT_RISES = { visits: "More visits to", price: "Dearer visits at" };
 
 const SENTENCES = {
   category: (finding, { round, against, money }) => ({
@@ -89,7 +90,7 @@ const SENTENCES = {
     detail: `${round(finding.spent)}${finding.hasBills ? " outside bills" : ""}${against}.${causeText(finding, money)}`,
   }),
   merchant: (finding, { round, against, money }) => ({
-    title: `${finding.cause === "visits" ? "More visits to" : "Dearer visits at"} ${finding.name}`,
+    title: `${MERCHANT_RISES[finding.cause] ?? "More spent at"} ${finding.name}`,
     detail: `${round(finding.spent)}${against}.${causeText(finding, money)}`,
   }),
   newMerchant: ({ name, spent, visits }, { round }) => ({

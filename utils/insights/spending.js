@@ -5,6 +5,7 @@ import { ascending, groupBy, oncePerBookAndDay, oncePerObject, sumOf } from "../
 import { partsOf, spentBy } from "../ledger/counting.js";
 import { merchantKey } from "../ledger/merchantKey.js";
 import { monthTotals } from "../ledger/monthTotals.js";
+import { roundHalfAway } from "../money.js";
 
 const billTests = oncePerBookAndDay(isBillPayment);
 
@@ -37,6 +38,14 @@ export function spentIn(book, month, today, scope = {}) {
 /** A refund is not a visit. */
 export function visitsOf(rows) {
   return sumOf(rows, (row) => Number(row.amount < 0));
+}
+
+/** The mean purchase, before any refunds, or null without one. */
+export function averageVisit(rows, categoryId = null) {
+  const purchases = rows.filter((row) => row.amount < 0);
+  return purchases.length > 0
+    ? roundHalfAway(totalOf(purchases, categoryId) / purchases.length)
+    : null;
 }
 
 export function biggestFirst(a, b) {

@@ -52,6 +52,15 @@ describe("what changed", () => {
     );
   });
 
+  test("a refund in earlier months does not make their visits look cheap", () => {
+    const shoes = MONTHS.slice(0, 5).flatMap((month, at) => [
+      buy(dayIn(month, 2 + ((at * 7) % 15)), 50_00 + at * 5_00, "Shoes", "Shopping"),
+      buy(dayIn(month, 19), -45_00, "Shoes", "Shopping"),
+    ]);
+    const book = steadyBook([...shoes, buy(june(6), 300_00, "Shoes", "Shopping")]);
+    expect(said(book)[0]).toContain("$300.00 a visit, against a usual $60.00");
+  });
+
   test("a fall, but not rent that is late", () => {
     const book = replacingJune((each) => (/Greenway|Oak/.test(each[2]) ? [] : [each]));
     expect(said(book)).toEqual([
