@@ -70,7 +70,7 @@ test("every record type is in the zip, and an unknown one is refused", async () 
 test("exported transactions import back to the same totals", async () => {
   const member = await standIn.onboard();
   await member.call("POST", "/sample-bank", {});
-  await member.call("POST", "/transactions", { amount: -5, date: "2026-03-04", merchant: "=1+2" });
+  await member.call("POST", "/transactions", { amount: -5, date: "2026-03-04", merchant: "=Shop" });
 
   const file = await download(member);
   const other = await standIn.onboard();
@@ -86,5 +86,5 @@ test("exported transactions import back to the same totals", async () => {
     await importInNewAccount(new URLSearchParams({ statementAccount }));
   }
   expect(await totalsOf(other)).toEqual(await totalsOf(member));
-  expect((await other.list("transactions")).map((row) => row.descriptor)).toContain("=1+2");
+  expect((await other.list("transactions")).map((row) => row.descriptor)).toContain("=Shop");
 });
