@@ -39,7 +39,7 @@ function SavingsCard({ budget, ...slider }) {
         <Column gap="none" grow>
           <Text variant="strong">Share of income to save</Text>
           <Text tabular variant="small" tone="muted">
-            Leaves {money(remainingToday)} a day this month
+            Leaves {money(remainingToday)} a day
           </Text>
         </Column>
         <Text variant="metric">{savingsPercent}%</Text>

@@ -95,7 +95,8 @@ function Cuts({ check: { usualSpending, shortfall, cuts }, percent, money }) {
       {hidden > 0 && (
         <Button
           small
-          variant="secondary"
+          variant="quiet"
+          icon="down"
           title={`Show ${countOf(hidden, "more category", "more categories")}`}
           onPress={() => setShowsAll(true)}
         />

@@ -1,10 +1,12 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { RADIUS, SIZE, SPACE } from "../../src/design";
 import { Icon } from "./Icon";
 import { Inline } from "./layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+
+const NARROW_PHONE = 360;
 
 /** A two-column grid of `Tile`s. */
 export function Tiles({ children }) {
@@ -18,6 +20,7 @@ export function Tiles({ children }) {
 /** A figure under its label. Inside a Card, pass `inset`. */
 export function Tile({ label, value, detail, tone, inset, onPress }) {
   const styles = useStyles();
+  const longestFigure = useWindowDimensions().width < NARROW_PHONE ? 7 : 11;
   const Frame = onPress ? Touchable : View;
   return (
     <Frame accessible onPress={onPress} style={[styles.tile, inset && styles.inset]}>
@@ -27,7 +30,7 @@ export function Tile({ label, value, detail, tone, inset, onPress }) {
         </Text>
         {onPress && <Icon name="next" tone="muted" size={SIZE.smallIcon} />}
       </Inline>
-      <Text variant={String(value).length > 11 ? "amount" : "figure"} tone={tone}>
+      <Text variant={String(value).length > longestFigure ? "amount" : "figure"} tone={tone}>
         {value}
       </Text>
       {detail ? (

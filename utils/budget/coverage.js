@@ -100,7 +100,7 @@ function reachesBothEnds(days, month) {
 
 /**
  * How far history covers a month, as `{ extent, from, through }`. The extent is "whole", "part",
- * "none", or "holed" where an account reaches past both ends with days missing between statements.
+ * "none", or "holed" where an account reaches past both ends but a statement between is missing.
  */
 export function coverageIn(coverage, month) {
   const all = { from: `${month}-01`, through: lastDayOf(month) };
@@ -114,8 +114,12 @@ export function coverageIn(coverage, month) {
   );
   if (unbroken && reachesBothEnds(days, month)) return { extent: "whole", ...range };
   const bridged = coverage.map((spans) => [{ from: spans[0].from, through: spans.at(-1).through }]);
-  const isHoled = reachesBothEnds(coveredDaysIn(bridged, month), month);
-  return { extent: isHoled ? "holed" : "part", ...range };
+  if (!reachesBothEnds(coveredDaysIn(bridged, month), month)) return { extent: "part", ...range };
+  // A quiet month's own file starts and ends inside it. A missing statement cuts across months.
+  const isCut = coverage
+    .flat()
+    .some(({ from, through }) => from.startsWith(month) !== through.startsWith(month));
+  return { extent: isCut ? "holed" : "whole", ...range };
 }
 
 /** The account in use whose data ends earliest, as `{ account, through }`, if before `day`. */

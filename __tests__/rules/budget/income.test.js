@@ -73,6 +73,12 @@ describe("the income basis", () => {
     expect(basisWith(bankAccount(SALARY, { spans }))).toBe(5200_00);
   });
 
+  test("counts a quiet month's own file as a month without income", () => {
+    const rows = [pay("2026-03-10", 3000_00), ["2026-04-12", -5_00], pay("2026-05-10", 6000_00)];
+    const spans = rows.map(([date]) => [date, date]);
+    expect(basisWith(bankAccount(rows, { spans }))).toBe(3000_00);
+  });
+
   test("does not read a missing statement as missing pay", () => {
     const spans = [
       ["2026-02-15", "2026-04-14"],
