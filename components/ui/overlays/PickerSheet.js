@@ -106,7 +106,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: "center",
     gap: SPACE.xs,
     minHeight: SIZE.row + SPACE.lg,
-    padding: SPACE.sm,
+    paddingVertical: SPACE.sm,
     borderRadius: RADIUS.card,
     backgroundColor: colors.card,
   },
