@@ -108,6 +108,9 @@ test("what changed opens its evidence", async ({ page, member, open }) => {
   await byId(page, "finding").click();
   await expect(byId(page, "evidence-readout")).toContainText("$160.00");
   await expect(shown(page.getByText("−$20.00"))).toHaveCount(8);
+  await shown(page.getByText("−$20.00")).first().click();
+  await button(page, "Spending here over time").click();
+  await expect(byId(page, "merchant-readout")).toContainText("$160.00");
 });
 
 test("a merchant is placed, renamed and merged, with one rule", async ({ page, member, open }) => {

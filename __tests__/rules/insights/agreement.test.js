@@ -8,6 +8,7 @@ import { budgetFor } from "../../../utils/budget/index.js";
 import { monthsEndingWith } from "../../../utils/calendar.js";
 import { sumOf } from "../../../utils/collections.js";
 import * as insights from "../../../utils/insights/index.js";
+import { filteredRows, totalsByKind } from "../../../utils/ledger/listing.js";
 import { recordsIn, recordsOf } from "../../../utils/records/book.js";
 
 const MONTHS = monthsEndingWith("2026-06", 5);
@@ -43,6 +44,26 @@ test("a month is its categories, a category its merchants, and a merchant its ro
         const { lines } = insights.merchantRanking(book, month, TODAY, { categoryId });
         expect(spentOn(lines)).toBe(spent);
         for (const line of lines) expect(insights.totalOf(line.rows, categoryId)).toBe(line.spent);
+      }
+    }
+  });
+});
+
+test("every merchant's figure is the total of the list that it opens", () => {
+  holdsForAnyBook((book) => {
+    const accountId = recordsOf(book, "linked-accounts")[0]?.id;
+    const scopes = [{}, { everyday: true }, { accountId }, { categoryId: CATEGORY.Health }];
+    for (const month of MONTHS) {
+      for (const scope of scopes) {
+        for (const { name, spent } of insights.merchantRanking(book, month, TODAY, scope).lines) {
+          const rows = filteredRows(book, TODAY, {
+            ...scope,
+            month,
+            type: "expense",
+            merchant: name,
+          });
+          expect(totalsByKind(book, rows, scope.categoryId).expense).toBe(spent);
+        }
       }
     }
   });

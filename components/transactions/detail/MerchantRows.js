@@ -1,7 +1,10 @@
 import { router } from "expo-router";
+import { openInsight } from "../../../hooks/insights";
 import { useBook } from "../../../hooks/store";
 import { useCorrection } from "../../../hooks/transactions";
+import { monthOf } from "../../../utils/calendar.js";
 import { findCategory } from "../../../utils/ledger/categories.js";
+import { countsAs } from "../../../utils/ledger/counting.js";
 import { canBecomeRule, choiceOf } from "../../../utils/ledger/corrections.js";
 import { ruleFor } from "../../../utils/ledger/merchantRules.js";
 import { Row, RowGroup } from "../../ui";
@@ -18,6 +21,13 @@ export function MerchantRows({ row }) {
         title="All transactions"
         onPress={() => router.push({ pathname: "/transactions", params: { merchant } })}
       />
+      {countsAs(row) === "expense" && (
+        <Row
+          icon="chart"
+          title="Spending here over time"
+          onPress={() => openInsight("merchant", { name: merchant, month: monthOf(row.date) })}
+        />
+      )}
       {canBecomeRule(book, row, choiceOf(row)) && (
         <Row
           icon="check"
