@@ -10,6 +10,7 @@ import {
 } from "../../utils/outlook/index.js";
 import { nextPercent } from "../../utils/outlook/review.js";
 import { bookOf, changed, row, written } from "../../test/books.js";
+import { bankAccount } from "../../test/budgetBooks.js";
 
 const plan = (periodStart = "2026-01-01") =>
   written("budget-plans", { periodStart, incomeEstimate: 4000_00, savingsPercent: 20 });
@@ -63,6 +64,15 @@ describe("the forecast", () => {
     expect(forecastFor(book, "2026-04-10").total).toBeLessThan(3200_00);
     const splurge = bookOf(plan("2026-04-01"), rent, april(120_00, 2));
     expect(forecastFor(splurge, "2026-04-02").runOut).toBeNull();
+  });
+
+  test("expects this month's rent alone when the statement is months behind", () => {
+    const rent = (month) => [`${month}-28`, -1500_00, "Oakwood", { category: "Housing" }];
+    const account = bankAccount(["2025-10", "2025-11", "2025-12"].map(rent));
+    expect(forecastFor(bookOf(plan(), account), "2026-04-03")).toMatchObject({
+      billsDue: 1500_00,
+      daysAhead: 30,
+    });
   });
 
   test("needs a budget", () => {

@@ -7,7 +7,7 @@ import { merchantKey } from "../../utils/ledger/merchantKey.js";
 import { Button, CategoryIcon, Row, RowGroup } from "../ui";
 
 function dueText(date, today) {
-  if (date < today) return `Due ${shortDate(date, today)}, not seen yet`;
+  if (date < today) return `Was due ${shortDate(date, today)}`;
   return ["Due today", "Due tomorrow"][daysApart(today, date)] ?? `Due ${shortDate(date, today)}`;
 }
 

@@ -16,13 +16,12 @@ function Suggestion({ repeat, book, today, answer }) {
         <Column gap="none" grow>
           <Text>{merchant}</Text>
           <Text variant="small" tone="muted">
-            {CADENCES[cadence].label} · next {shortDate(dueDate, today)} · paid {payments.length}{" "}
-            times
+            {CADENCES[cadence].label} · due {shortDate(dueDate, today)}
           </Text>
         </Column>
         <Text variant="amount">{money(amount)}</Text>
       </Inline>
-      <Inline wrap gap="md">
+      <Inline gap="md">
         <Button
           small
           haptic
@@ -38,6 +37,11 @@ function Suggestion({ repeat, book, today, answer }) {
           label={`Not a bill: ${subject}`}
           onPress={() => answer([repeat], "dismissed")}
         />
+        <Column grow align="flex-end">
+          <Text variant="caption" tone="muted">
+            Paid {payments.length} times
+          </Text>
+        </Column>
       </Inline>
     </Card>
   );

@@ -1,6 +1,6 @@
-import { shiftDay } from "../calendar.js";
+import { monthOf, shiftDay } from "../calendar.js";
 import { ascending, oncePerBookAndDay } from "../collections.js";
-import { CADENCES, cyclesAfter } from "./cadences.js";
+import { CADENCES, cyclesAfter, datesBetween } from "./cadences.js";
 import { paymentsByMerchant, seenThrough } from "./payments.js";
 import { nextDateOf } from "./rhythm.js";
 import { seriesAmong } from "./series.js";
@@ -27,9 +27,13 @@ function seriesOf(rows) {
 function repeatOf({ cadence, payments, nextDate }, book, today) {
   const last = payments.at(-1);
   const { grace, lapsesAfter, perYear } = CADENCES[cadence];
-  const overdueBefore = shiftDay(seenThrough(book, last, today), -grace);
-  let missed = 0;
-  while (cyclesAfter(nextDate, cadence, missed) < overdueBefore) missed += 1;
+  const datesBefore = (day) => datesBetween(nextDate, cadence, nextDate, shiftDay(day, -1)).length;
+  const missed = datesBefore(shiftDay(seenThrough(book, last, today), -grace));
+  // Where a statement is behind, earlier months' dates are not missed, but nor are they still to come.
+  const bygone = Math.min(
+    datesBefore(`${monthOf(today)}-01`),
+    datesBefore(shiftDay(today, -grace)),
+  );
   return {
     key: payments[0].id,
     merchant: last.merchant,
@@ -37,7 +41,7 @@ function repeatOf({ cadence, payments, nextDate }, book, today) {
     amount: -last.amount,
     yearlyCost: -last.amount * perYear,
     categoryId: last.categoryId,
-    dueDate: cyclesAfter(nextDate, cadence, missed),
+    dueDate: cyclesAfter(nextDate, cadence, Math.max(missed, bygone)),
     stopped: missed >= (payments.length > 2 ? lapsesAfter : 1),
     payments,
   };

@@ -32,13 +32,12 @@ export const suggestedBills = oncePerBookAndDay((book, today) =>
 
 /** What the suggestions still take this month, as `billsInMonth` lists it for bills set aside. */
 export function suggestedDue(book, today) {
-  return suggestedBills(book, today)
-    .flatMap((bill) =>
-      datesBetween(bill.dueDate, bill.cadence, bill.dueDate, lastDayOf(monthOf(today))).map(
-        (date) => ({ bill, date, amount: bill.amount }),
-      ),
-    )
-    .sort((a, b) => b.amount - a.amount);
+  const month = monthOf(today);
+  return suggestedBills(book, today).flatMap((bill) =>
+    datesBetween(bill.dueDate, bill.cadence, bill.dueDate, lastDayOf(month))
+      .filter((date) => monthOf(date) === month)
+      .map((date) => ({ bill, date, amount: bill.amount })),
+  );
 }
 
 /** The fields of the bill that answers a suggestion. */

@@ -13,6 +13,7 @@ import { lastDayOf, monthOf, shiftMonth } from "../calendar.js";
 import { addTo, ascending, sumOf } from "../collections.js";
 import { findCategory } from "../ledger/categories.js";
 import { monthTotals, savedInMonth } from "../ledger/monthTotals.js";
+import { roundHalfAway } from "../money.js";
 import { monthsOf } from "../records/book.js";
 
 const DIFFERENCES_SHOWN = 3;
@@ -78,7 +79,7 @@ function suggestionAfter(book, { budget }, today) {
     .filter(({ isWhole }) => isWhole);
   const income = sumOf(months, (each) => each.income);
   if (income <= 0) return null;
-  const achieved = Math.floor((100 * sumOf(months, (each) => each.leftOver)) / income);
+  const achieved = roundHalfAway((100 * sumOf(months, (each) => each.leftOver)) / income);
   const percent = nextPercent(budget.savingsPercent, achieved);
   const { savingsTarget, spendable } = budgetFor(book, today, { savingsPercent: percent });
   return {

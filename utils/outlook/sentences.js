@@ -15,7 +15,7 @@ export function billQuestion({ repeats, due, total, remainingToday, overspend },
   const [{ bill, date, amount }] = due;
   const dearest = `${bill.merchant} of ${exact(amount)} ${whenDue(date, today)}`;
   const others = countOf(due.length - 1, "more payment");
-  const rest = due.length > 1 ? `, with ${others} of ${exact(total - amount)} this month` : "";
+  const rest = due.length > 1 ? `, with ${exact(total - amount)} in ${others} this month` : "";
   const effect =
     overspend > 0
       ? `That puts the month ${money(overspend, WHOLE)} over.`

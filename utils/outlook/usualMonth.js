@@ -20,7 +20,7 @@ function runningTotals(book, month, today) {
 function projectionOf({ due, perDay, lastKnown }, running, month) {
   return running.slice(lastKnown).map((spent, ahead) => {
     const day = lastKnown + ahead;
-    const hasFallenDue = ({ date }) => monthOf(date) < month || dayOfMonth(date) <= day;
+    const hasFallenDue = ({ date }) => dayOfMonth(date) <= day;
     const bills = sumOf(due.filter(hasFallenDue), ({ amount }) => amount);
     const isStart = ahead === 0 && day < lengthOfMonth(month);
     return { day, total: isStart ? spent : spent + bills + roundHalfAway(perDay * ahead) };
