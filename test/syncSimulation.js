@@ -8,8 +8,8 @@ import { RECORD_TYPES } from "../utils/records/index.js";
 import { diceFor } from "./lives/dice.js";
 import { signedInPhone } from "./phone.js";
 
-const DAY_MS = 86_400_000;
-const CLOCK_ERRORS = [0, DAY_MS, -DAY_MS];
+const ONE_DAY = 86_400_000;
+const CLOCK_ERRORS = [0, ONE_DAY, -ONE_DAY];
 const MERCHANTS = ["Elm Diner", "Corner Shop", "City Tram"];
 const send = axios.getAdapter("http");
 

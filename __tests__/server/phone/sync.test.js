@@ -6,7 +6,7 @@ import { startStandIn } from "../../../test/standIn.js";
 import { simulateSync } from "../../../test/syncSimulation.js";
 
 const LUNCH = { amount: -1250, date: "2026-03-04", merchant: "Elm Diner" };
-const DAY_MS = 86_400_000;
+const ONE_DAY = 86_400_000;
 
 let standIn, member, phone;
 beforeAll(async () => (standIn = await startStandIn()));
@@ -43,7 +43,7 @@ test("a timeout leaves the cache and the session in place", async () => {
 });
 
 test("a change whose reply was lost is not applied over a later one", async () => {
-  const ahead = await signedInPhone(standIn, member.email, { now: () => Date.now() + DAY_MS });
+  const ahead = await signedInPhone(standIn, member.email, { now: () => Date.now() + ONE_DAY });
   const { id } = ahead.create("transactions", { ...LUNCH, note: "first" });
   standIn.switches.loseReply = true;
   await ahead.sync();
@@ -56,7 +56,7 @@ test("a change whose reply was lost is not applied over a later one", async () =
 
 test("a phone whose clock is a day behind still wins over what it read", async () => {
   const { id } = await member.call("POST", "/transactions", { ...LUNCH, amount: -5, note: "old" });
-  const behind = await signedInPhone(standIn, member.email, { now: () => Date.now() - DAY_MS });
+  const behind = await signedInPhone(standIn, member.email, { now: () => Date.now() - ONE_DAY });
   behind.edit("transactions", id, { note: "new" });
   await behind.sync();
   expect(await onServer("note")).toEqual(["new"]);
