@@ -1,12 +1,10 @@
 import { expect, expectAccessible } from "../../test/browser/fixtures.js";
-import { EARLIER_MONTHS, test } from "../../test/browser/spring.js";
-
-const button = (page, name) => page.getByRole("button", { name });
+import { button, EARLIER_MONTHS, receivePay, test } from "../../test/browser/spring.js";
 
 test.describe("with rent in the history", () => {
   test.beforeEach(async ({ spend }) => {
+    await receivePay(spend);
     for (const month of EARLIER_MONTHS) {
-      await spend(`${month}-01`, -4000, "Payroll", "Income");
       await spend(`${month}-28`, 1500, "Rent", "Housing");
     }
     await spend("2026-04-10", 1392, "Greenfield", "Groceries");

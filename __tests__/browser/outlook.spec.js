@@ -1,7 +1,5 @@
 import { expect, expectAccessible } from "../../test/browser/fixtures.js";
-import { EARLIER_MONTHS, test } from "../../test/browser/spring.js";
-
-const button = (page, name) => page.getByRole("button", { name });
+import { button, EARLIER_MONTHS, receivePay, test } from "../../test/browser/spring.js";
 
 test("a new member is told what the usual month and the review need", async ({
   page,
@@ -19,8 +17,8 @@ test("a new member is told what the usual month and the review need", async ({
 
 test.describe("after three months of spending 3,600", () => {
   test.beforeEach(async ({ spend }) => {
+    await receivePay(spend);
     for (const month of EARLIER_MONTHS) {
-      await spend(`${month}-01`, -4000, "Payroll", "Income");
       await spend(`${month}-02`, 1500, "Oakwood", "Housing");
       await spend(`${month}-06`, 700, "Greenfield", "Groceries");
       await spend(`${month}-16`, 800, `Market ${month}`, "Groceries");

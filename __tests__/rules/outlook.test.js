@@ -2,6 +2,8 @@ import { CATEGORY } from "../../constants/categories.js";
 import { planChange } from "../../utils/budget/index.js";
 import { dayIn, lengthOfMonth } from "../../utils/calendar.js";
 import {
+  billOfferFor,
+  billQuestion,
   closedMonths,
   forecastFor,
   monthAwaitingReview,
@@ -77,6 +79,35 @@ describe("the forecast", () => {
 
   test("needs a budget", () => {
     expect(usualMonthFor(bookOf(HISTORY), "2026-04-10")).toBeNull();
+  });
+});
+
+describe("the question about bills", () => {
+  const money = (amount) => String(Math.round(amount / 100));
+  const questionOn = (day, ...writes) => {
+    const offer = billOfferFor(bookOf(plan(), ...writes), day);
+    return offer && billQuestion(offer, day, money);
+  };
+  const rentOn = (...days) =>
+    days.map((day) => row(day, -1500_00, "Rent", { category: "Housing" }));
+
+  test("is one for all that are still due", () => {
+    const fibre = ["02", "03"].map((month) =>
+      row(`2026-${month}-20`, -50_00, "Fibre", { category: "Bills" }),
+    );
+    expect(questionOn("2026-04-01", HISTORY, fibre)).toBe(
+      "Oakwood of 1500 is due on the 28th, with 50 in 1 more payment this month. That leaves 55 a day. Set them aside?",
+    );
+  });
+
+  test("is asked about this month's rent when it was paid last month", () => {
+    expect(questionOn("2026-04-01", rentOn("2026-02-01", "2026-03-01", "2026-03-30"))).toBe(
+      "Rent of 1500 for April was paid on 30 Mar. That leaves 57 a day. Set it aside?",
+    );
+  });
+
+  test("is not asked once the month's spending holds the bill", () => {
+    expect(questionOn("2026-04-02", rentOn("2026-02-01", "2026-03-01", "2026-04-01"))).toBeNull();
   });
 });
 

@@ -4,7 +4,7 @@ import { billOfferFor, billQuestion } from "../../utils/outlook/index.js";
 import { Notice } from "../ui";
 import { useBillAnswers } from "./useBillAnswers";
 
-/** One question for all the detected bills still due this month, or nothing. */
+/** One question for all the detected bills that this month has yet to count, or nothing. */
 export function BillPrompt() {
   const today = useToday();
   const money = useMoney();

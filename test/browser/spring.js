@@ -27,3 +27,11 @@ export const test = base.extend({
       await page.clock.setSystemTime(`${day}T12:00:00Z`);
     }),
 });
+
+export async function receivePay(spend) {
+  for (const month of EARLIER_MONTHS) await spend(`${month}-01`, -4000, "Payroll", "Income");
+}
+
+export function button(page, name) {
+  return page.getByRole("button", { name });
+}

@@ -1,31 +1,35 @@
-import { billFrom, billsInMonth, suggestedDue } from "../bills/index.js";
+import { billFrom, billsInMonth, suggestedBills } from "../bills/index.js";
 import { budgetFor } from "../budget/index.js";
+import { monthOf } from "../calendar.js";
 import { oncePerBookAndDay, sumOf } from "../collections.js";
 import { applyWrites, putting } from "../records/book.js";
 
+function withSetAside(book, repeats) {
+  const asBill = (repeat) => ({ id: repeat.key, updatedAt: "", ...billFrom(repeat, "set_aside") });
+  return applyWrites(
+    book,
+    repeats.map((repeat) => putting("bills", asBill(repeat))),
+  );
+}
+
 /**
- * The suggestions still due this month and what setting them aside would do, or null with none:
- * `{ repeats, due, total, remainingToday, overspend }`. `due` is dearest first.
+ * The suggestions that today's figure does not count yet and what setting them aside would do, or
+ * null with none: `{ repeats, uncounted, total, remainingToday, overspend }`. `uncounted` is
+ * `[{ bill, date, amount, paidOn }]`, dearest first: those still due, and those paid last month.
  */
 export const billOfferFor = oncePerBookAndDay((book, today) => {
-  const repeats = [...new Set(suggestedDue(book, today).map(({ bill }) => bill))];
-  if (repeats.length === 0 || !budgetFor(book, today)) return null;
-  const asBill = (repeat) => ({ id: repeat.key, updatedAt: "", ...billFrom(repeat, "set_aside") });
-  const bills = repeats.map(asBill);
-  const tried = applyWrites(
-    book,
-    bills.map((bill) => putting("bills", bill)),
-  );
-  const due = billsInMonth(tried, today)
-    .due.filter(({ bill }) => bills.includes(bill))
+  const suggested = suggestedBills(book, today);
+  if (suggested.length === 0 || !budgetFor(book, today)) return null;
+  const { due, payments } = billsInMonth(withSetAside(book, suggested), today);
+  const paidAhead = payments
+    .filter(({ row }) => monthOf(row.date) < monthOf(today))
+    .map(({ bill, date, row }) => ({ bill, date, amount: -row.amount, paidOn: row.date }));
+  const uncounted = [...due, ...paidAhead]
+    .filter(({ bill }) => suggested.some(({ key }) => key === bill.id))
     .sort((a, b) => b.amount - a.amount);
-  if (due.length === 0) return null;
-  const { remainingToday, overspend } = budgetFor(tried, today);
-  return {
-    repeats: repeats.filter(({ key }) => due.some(({ bill }) => bill.id === key)),
-    due,
-    total: sumOf(due, ({ amount }) => amount),
-    remainingToday,
-    overspend,
-  };
+  if (uncounted.length === 0) return null;
+  const repeats = suggested.filter(({ key }) => uncounted.some(({ bill }) => bill.id === key));
+  const { remainingToday, overspend } = budgetFor(withSetAside(book, repeats), today);
+  const total = sumOf(uncounted, ({ amount }) => amount);
+  return { repeats, uncounted, total, remainingToday, overspend };
 });

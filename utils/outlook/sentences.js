@@ -1,21 +1,27 @@
 // `money` writes hundredths in the member's currency.
-import { ordinalDay } from "../dateLabels.js";
+import { monthName, ordinalDay, shortDate } from "../dateLabels.js";
 import { findCategory } from "../ledger/categories.js";
 import { countOf } from "../wording.js";
 
 const WHOLE = { whole: true };
 
-function whenDue(date, today) {
+function whenDue({ date, paidOn }, today) {
+  if (paidOn) return `for ${monthName(date)} was paid on ${shortDate(paidOn, today)}`;
   if (date === today) return "is due today";
   return `${date < today ? "was" : "is"} due on the ${ordinalDay(date)}`;
 }
 
-export function billQuestion({ repeats, due, total, remainingToday, overspend }, today, money) {
+export function billQuestion(
+  { repeats, uncounted, total, remainingToday, overspend },
+  today,
+  money,
+) {
   const exact = (amount) => money(amount, { whole: amount % 100 === 0 });
-  const [{ bill, date, amount }] = due;
-  const dearest = `${bill.merchant} of ${exact(amount)} ${whenDue(date, today)}`;
-  const others = countOf(due.length - 1, "more payment");
-  const rest = due.length > 1 ? `, with ${exact(total - amount)} in ${others} this month` : "";
+  const [{ bill, amount }] = uncounted;
+  const dearest = `${bill.merchant} of ${exact(amount)} ${whenDue(uncounted[0], today)}`;
+  const others = countOf(uncounted.length - 1, "more payment");
+  const rest =
+    uncounted.length > 1 ? `, with ${exact(total - amount)} in ${others} this month` : "";
   const effect =
     overspend > 0
       ? `That puts the month ${money(overspend, WHOLE)} over.`
