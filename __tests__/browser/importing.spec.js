@@ -67,7 +67,7 @@ test("day and month are asked about once, and again after an undo", async ({
 }) => {
   await openAccount({ member, open });
   await chooseFile(page, "Import a statement", csvFile([{ ...MARCH[0], date: "03/04/2025" }]));
-  await expect(page.getByText('Which day is "03/04/2025" on line 2?')).toBeVisible();
+  await expect(page.getByText('Which day is "03/04/2025"?')).toBeVisible();
   await button(page, /^3 April 2025/).click();
   await button(page, "Import 1 transaction").click();
   await button(page, "Done").click();

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useStatementImport } from "../../hooks/accounts";
 import { useMoney, useProfile, useToday } from "../../hooks/store";
-import { monthName, shortDate } from "../../utils/dateLabels.js";
+import { shortDate } from "../../utils/dateLabels.js";
 import { dataThrough, momentLabel } from "../../utils/ledger/accountStanding.js";
 import {
   Button,
@@ -80,7 +80,7 @@ function Standing({ account, openFeed }) {
   );
 }
 
-export function AccountDetail({ account, month, flow, imports }) {
+export function AccountDetail({ account, flow, imports }) {
   const money = useMoney();
   const job = useStatementImport();
   const [isRenaming, setRenaming] = useState(false);
@@ -110,11 +110,11 @@ export function AccountDetail({ account, month, flow, imports }) {
       <Balance account={account} />
       <Tiles>
         <Tile
-          label={`In, ${monthName(month)}`}
+          label="In this month"
           value={money(flow.moneyIn)}
           tone={flow.moneyIn > 0 ? "good" : "text"}
         />
-        <Tile label={`Out, ${monthName(month)}`} value={money(flow.moneyOut)} />
+        <Tile label="Out this month" value={money(flow.moneyOut)} />
       </Tiles>
       <Standing account={account} openFeed={openFeed} />
       {account.sample ? (

@@ -11,7 +11,7 @@ const linkAccount = () => router.push("/accounts/new");
 
 /** "Checking ending 1234" */
 export function accountCaption({ type, mask }) {
-  return `${ACCOUNT_KINDS[type].label}${mask ? ` ending ${mask}` : ""}`;
+  return `${ACCOUNT_KINDS[type].label} ${mask ? `ending ${mask}` : "account"}`;
 }
 
 export function StatusBadge({ account }) {
@@ -26,7 +26,7 @@ function AccountRow({ account }) {
   const through = dataThrough(account, today);
   const idle = account.lastFeedAt ? "Card taps only" : "No data yet";
   const reach = through
-    ? `Data through ${through === today ? "today" : shortDate(through, today)}`
+    ? `Through ${through === today ? "today" : shortDate(through, today)}`
     : idle;
   return (
     <Row

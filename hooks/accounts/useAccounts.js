@@ -20,7 +20,6 @@ export function useAccount(id) {
   const month = monthOf(useToday());
   return {
     account: findRecord(book, "linked-accounts", id),
-    month,
     flow: accountFlow(book, id, month),
     imports: recordsOf(book, "imports")
       .filter((record) => record.accountId === id)

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useServerAction } from "../member";
 import { useServer } from "../store";
 
 /** Years of history take longer to send and to match than any other request. */
@@ -10,22 +10,18 @@ export const BANK_TIMEOUT_MS = 5 * 60_000;
  */
 export function useBankRequest() {
   const { http, sync } = useServer();
-  const [state, setState] = useState({ busy: false });
+  const { run, ...state } = useServerAction();
 
   async function send(method, url) {
-    setState({ busy: true });
-    try {
+    let reply = null;
+    await run(async () => {
       // The server may not have heard of an account that was only just made.
       await sync();
-      const body = method === "post" ? {} : undefined;
-      const { data } = await http.request({ method, url, data: body, timeout: BANK_TIMEOUT_MS });
+      const data = method === "post" ? {} : undefined;
+      reply = (await http.request({ method, url, data, timeout: BANK_TIMEOUT_MS })).data;
       await sync();
-      setState({ busy: false });
-      return data;
-    } catch (error) {
-      setState({ busy: false, error: error.message });
-      return null;
-    }
+    });
+    return reply;
   }
 
   return { ...state, send };

@@ -30,6 +30,22 @@ describe("one ledger, as banks write it", () => {
       "only credits marked",
       "Date|Narrative|Amount\nMar 14, 2026|Café Olé|4.50\nMar 25, 2026|Acme|2,450.00 CR",
     ],
+    [
+      "a type that gives the sign",
+      "Date,Name,Type,Amount\n2026-03-14,Café Olé,POS Withdrawal,4.50\n2026-03-25,Acme,ACH Deposit,2450",
+    ],
+    [
+      "two cards of one account",
+      "Date,Name,Account #,Amount\n2026-03-14,Café Olé,-11001,-4.50\n2026-03-25,Acme,-11019,2450",
+    ],
+    [
+      "whole lines in quotes",
+      '"Date,Name,Amount"\n"2026-03-14,Café Olé,-4.50"\n"2026-03-25,Acme,""2,450.00"""',
+    ],
+    [
+      "dates with times",
+      'Date,Name,Amount\n"3/14/26, 9:30 PM",Café Olé,-4.50\n"3/25/26, 8:05 AM",Acme,2450',
+    ],
     ["brackets", "Date,Description,Amount\n3/14/26,Café Olé,($4.50)\n3/25/26,Acme,$2450.00"],
     [
       "a trailing minus",

@@ -1,11 +1,13 @@
 import Papa from "papaparse";
 import { sumOf } from "../../../utils/collections.js";
-import { STATEMENT_LIMITS, guardRowCount } from "./refusals.js";
+import { STATEMENT_LIMITS, guardRowCount, unreadable } from "./refusals.js";
 import { readTable } from "./table/index.js";
 import { headingScore, looksLikeTransaction } from "./table/sections.js";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const SAMPLE_LENGTH = 16_384;
+const LONGEST_LINE = 20_000;
+const WRAPPED = /^"(?:[^"]|"")*"$/;
 const SAMPLE_ROWS = 60;
 // Titles, headings and totals, which do not count toward the row limit.
 const SPARE_LINES = 1000;
@@ -13,20 +15,37 @@ const SPARE_LINES = 1000;
 // Spreadsheets guard text with ="…" or a leading apostrophe.
 function unguarded(cell) {
   const text = cell.trim();
-  if (text[0] === "'") return /^'[-+=@\d\t\r']/.test(text) ? text.slice(1).trim() : text;
+  if (text[0] === "'") return /^'[-+=@＝＋－＠\d\s'A-Z]/.test(text) ? text.slice(1).trim() : text;
   return text[0] === "=" ? text.replace(/^="(.*)"$/, "$1") : text;
 }
 
-function parse(text, delimiter, more) {
-  const preview = STATEMENT_LIMITS.rows * 2 + SPARE_LINES;
-  return Papa.parse(text, { delimiter, newline: "\n", preview, ...more });
+function parse(text, delimiter, preview) {
+  return Papa.parse(text, { delimiter, newline: "\n", preview });
+}
+
+// Before any parsing, so that the refusal is quick. A transaction may take two lines.
+function guardLines(text) {
+  for (let [line, start] = [1, 0]; start < text.length; line++) {
+    const next = text.indexOf("\n", start) + 1 || text.length;
+    if (next - start > LONGEST_LINE)
+      throw unreadable(`Line ${line} is too long for a table's row.`);
+    guardRowCount((line - SPARE_LINES) / 2);
+    start = next;
+  }
+}
+
+// A spreadsheet that expected another separator saves each whole line as one quoted cell.
+function unwrapped(text) {
+  const lines = text.slice(0, SAMPLE_LENGTH).split("\n").slice(0, SAMPLE_ROWS).filter(Boolean);
+  if (!lines.every((line) => WRAPPED.test(line))) return text;
+  return text.replace(/^"(.*)"$/gm, (_, inside) => inside.replaceAll('""', '"'));
 }
 
 // Titles above the table mislead a count of separators, so each is tried for what it yields.
 function bestDelimiter(text) {
   const sample = text.trimStart().slice(0, SAMPLE_LENGTH);
   const scores = DELIMITERS.map((delimiter) => {
-    const { data } = parse(withTightQuotes(sample, delimiter), delimiter, { preview: SAMPLE_ROWS });
+    const { data } = parse(withTightQuotes(sample, delimiter), delimiter, SAMPLE_ROWS);
     const rows = data.map((cells) => cells.slice(0, STATEMENT_LIMITS.columns).map(unguarded));
     const fit = sumOf(rows, (cells) =>
       Number(looksLikeTransaction(cells) || headingScore(cells) > 0),
@@ -42,8 +61,7 @@ function withTightQuotes(text, delimiter) {
 
 // A quote that never closes would swallow the lines below it, so each line is then read alone.
 function recordsOf(text, delimiter) {
-  const { data, errors, meta } = parse(text, delimiter);
-  if (meta.truncated) guardRowCount(Infinity);
+  const { data, errors } = parse(text, delimiter);
   const swallows = ({ row }) => data[row]?.some((cell) => cell.includes("\n"));
   if (!errors.some(swallows)) return data;
   const lines = text.split("\n");
@@ -55,7 +73,9 @@ function recordsOf(text, delimiter) {
   });
 }
 
-export function readCsv(text, options) {
+export function readCsv(written, options) {
+  guardLines(written);
+  const text = unwrapped(written);
   const delimiter = bestDelimiter(text);
   const rows = [];
   let line = 1;

@@ -62,7 +62,7 @@ export function dateOrderOf(cells, { today, answers }, nearby = () => []) {
   const assumed = answers.askAgain === "dateOrder" ? null : (answers.dateOrder ?? usual);
   const order = provenOrder(others) ?? assumed;
   if (order) return order;
-  const question = `Which day is ${quoted(example.text)} on line ${example.line}?`;
+  const question = `Which day is ${quoted(example.text)}?`;
   throw Object.assign(new FieldError("dateOrder", question, ["dmy", "mdy"]), {
     details: { readings: { dmy: dayInOrder(example, "dmy"), mdy: dayInOrder(example, "mdy") } },
   });

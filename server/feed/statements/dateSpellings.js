@@ -19,7 +19,7 @@ for (const language of LANGUAGES) {
 }
 
 const TIME =
-  /(?:^|[T\s,]+)(\d{1,2})[:h](\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(z|utc|gmt)?(?:([-+]\d\d?):?(\d\d)?)?(?:\s*\(?[a-z]{3,4}\)?(?![a-z]))?/i;
+  /(?:^|\s[-/]\s|[T\s,]+)(\d{1,2})[:h](\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(z|utc|gmt)?(?:([-+]\d\d?):?(\d\d)?)?(?:\s*\(?[a-z]{3,4}\)?(?![a-z]))?/i;
 const NUMERIC = /^(\d{1,4})\s*([-./:\s年])\s*(\d{1,2})\s*[-./:\s'月]\s*(\d{1,4})[.日]?$/;
 const ISO = /^(\d{4})-(\d\d)-(\d\d)(?:[T ](\d\d):(\d\d):(\d\d))?$/;
 const COMPACT = /^(\d{4})(\d\d)(\d\d)(?:T?(\d\d)(\d\d)(\d\d)(?:\.\d+)?)?(?:\[.*\])?$/;
@@ -42,6 +42,10 @@ export function readTimeOfDay(text) {
   return match && match[0].length === spelled.length ? timeFrom(match) : null;
 }
 
+export function withoutClock(text) {
+  return text.length > 10 && text.length <= LONGEST_DATE ? text.replace(TIME, " ").trim() : text;
+}
+
 function withMonthName(text) {
   const words = foldText(text.replace(WEEKDAY, ""))
     .replace(/(?<=\d)(?:st|nd|rd|th|er)\b|\b(?:de|of|at)\b/g, " ")
@@ -53,7 +57,7 @@ function withMonthName(text) {
   return { parts: [numbers[0], String(MONTH_BY_NAME.get(name)), numbers[1]], order };
 }
 
-function withoutTime(text) {
+function splitDay(text) {
   const numeric = NUMERIC.exec(text.replace(WEEKDAY, ""));
   if (!numeric) return withMonthName(text);
   const [, first, separator, second, third] = numeric;
@@ -73,7 +77,7 @@ export function splitDate(text) {
   }
   const plain = text.normalize("NFKC");
   const clock = TIME.exec(plain);
-  const date = withoutTime(clock ? plain.replace(clock[0], " ").trim() : plain);
+  const date = splitDay(withoutClock(plain));
   if (date) date.time = clock && timeFrom(clock);
   return date;
 }

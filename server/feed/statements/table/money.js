@@ -2,7 +2,7 @@
 import { oncePerKey, sumOf } from "../../../../utils/collections.js";
 import { decimalMarkOf, sizeOfAmount, splitAmount, valueOfAmount } from "../amounts.js";
 import { followBalances } from "./balances.js";
-import { directionOf } from "./vocabulary.js";
+import { directionOf, directionOfType } from "./vocabulary.js";
 
 const MONEY_COLUMNS = ["amount", "debit", "credit", "balance", "fee"];
 
@@ -29,6 +29,15 @@ function fromTwoColumns({ debit, credit }) {
     const received = credit.values[index];
     return paid === null && received === null ? null : received * into - paid * out;
   });
+}
+
+function directionsOf(rows, { direction, type }, { written }) {
+  const read = (column, sideOf) =>
+    rows.map(({ cells }) => cells[column.index] ?? "").map(oncePerKey(sideOf));
+  if (direction) return read(direction, directionOf);
+  if (!type || written.some((amount) => amount?.sign)) return null;
+  const sides = read(type, directionOfType);
+  return sides.filter(Boolean).length >= rows.length * 0.6 ? sides : null;
 }
 
 function fromOneColumn({ written, values, mark }, directions, isSigned) {
@@ -73,18 +82,18 @@ function signsFromBalances(rows, amounts, balances) {
  */
 export function readMoney(rows, layout, options) {
   const columns = readColumns(rows, layout, options);
-  const sideOf = oncePerKey(directionOf);
-  const directions =
-    layout.direction && rows.map(({ cells }) => sideOf(cells[layout.direction.index] ?? ""));
+  const directions = layout.amount && directionsOf(rows, layout, columns.amount);
   const read = layout.amount
     ? fromOneColumn(columns.amount, directions, layout.isSigned)
     : { amounts: fromTwoColumns(columns), isProven: !layout.sidesAreGuessed };
   const written = (columns.amount ?? columns.debit).written;
   const currencies = written.map((amount, at) => (amount ?? columns.credit?.written[at])?.currency);
   const result = { amounts: read.amounts, currencies, signsAreOpen: !read.isProven };
-  if (!columns.balance) return { ...result, signsAreGuessed: layout.sidesAreGuessed };
+  const balances = columns.balance?.values;
+  // Some banks repeat the day's balance on every row.
+  if (!balances || (rows.length > 1 && new Set(balances).size === 1 && balances[0] !== 0))
+    return result;
 
-  const balances = columns.balance.values;
   const follow = (amounts) => {
     const steps = rows
       .map(({ line, date }, at) => ({

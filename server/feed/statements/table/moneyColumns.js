@@ -18,6 +18,11 @@ function valuesOf({ cells }) {
   return cells.map(splitAmount).map((amount) => amount && valueOfAmount(amount, "."));
 }
 
+function takeTurns(first, second) {
+  const others = valuesOf(second);
+  return valuesOf(first).every((value, index) => !value !== !others[index]);
+}
+
 function byHeadings(columns) {
   const all = (role) => columns.filter((column) => column.role === role && holdsAmounts(column));
   // "Debit/Credit" heads a column of signed amounts as often as one of letters.
@@ -33,6 +38,9 @@ function byHeadings(columns) {
   const balance = all("balance").find(({ values }) => values.length > 0);
   const isSigned = amount?.values.length === amount?.cells.length && amount?.share(isNegative) > 0;
   if (debit && credit && !isSigned) return { debit, credit, balance };
+  if (amounts.length === 2 && !isSigned && takeTurns(...amounts)) {
+    return twoSides(...amounts.sort((a, b) => a.index - b.index), balance);
+  }
   return { amount, balance, fee };
 }
 
@@ -66,10 +74,7 @@ function byContents(columns, knownBalance) {
   if (money.length <= 1) return { amount: first, balance: knownBalance };
   if (money.length > MOST_CANDIDATES) return {};
 
-  const [left, right] = [valuesOf(first), valuesOf(second)];
-  if (left.every((value, index) => !value !== !right[index])) {
-    return twoSides(first, second, knownBalance ?? third);
-  }
+  if (takeTurns(first, second)) return twoSides(first, second, knownBalance ?? third);
   // Out, in and balance, for a period in which nothing came in.
   const between = numeric.find(
     ({ index }) => index === first.index + 1 && index === second.index - 1,

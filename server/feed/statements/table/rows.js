@@ -2,7 +2,7 @@
 import { oncePerKey } from "../../../../utils/collections.js";
 import { splitAmount } from "../amounts.js";
 import { dateOrderOf } from "../dateOrder.js";
-import { dayInOrder, readTimeOfDay, splitDate } from "../dateSpellings.js";
+import { dayInOrder, readTimeOfDay, splitDate, withoutClock } from "../dateSpellings.js";
 import { faultIn, unreadable } from "../refusals.js";
 import { isBlankAmount } from "./moneyColumns.js";
 import { NOT_CARRIED_OUT, PENDING, TOTAL_LINE, isBalanceText, plainWords } from "./vocabulary.js";
@@ -14,8 +14,7 @@ export function cellOf(row, column) {
 function dateReader(body, column, options, nearby) {
   const lineByText = new Map();
   for (const row of body) {
-    const text = cellOf(row, column);
-    const day = text.includes(":") ? text.split(/[ T](?=\d\d?:)/, 1)[0] : text;
+    const day = withoutClock(cellOf(row, column));
     if (!lineByText.has(day)) lineByText.set(day, row.line);
   }
   const cells = [...lineByText].map(([text, line]) => ({ text, line }));

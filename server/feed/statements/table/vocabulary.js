@@ -29,13 +29,13 @@ const OUT = anyOf(
   "debits?|debet|debito|debe|addebit[io]|withdrawals?|withdrawn|(?:paid|money|funds|amount) out|out",
   "outflow|spent|charges?|expenses?|soll|belastung(?:en)?|lastschrift|ausgang|ausgaben?|af|uscite",
   "cargos?|retiros?|retraits?|saidas?|uttag|ut|ut (?:av|fra) konto|haevet|obciazenia|terheles|dr|borc",
-  "расход|списание|出金|お?引出し?|お?支払|支出",
+  "расход|списание|出金|お?引出し?|お?支払い?|支出",
 );
 const IN = anyOf(
   "credits?|credito|kredit|haber|accredit[io]|deposits?|depositos?|(?:paid|money|funds|amount) in|in",
   "inflow|received|income|haben|gutschrift(?:en)?|eingang|einnahmen?|bij|entrate|abonos?|ingresos?",
   "depots?|entradas?|insattning|inn|inn pa konto|innskudd|indsat|uznania|jovairas|cr|alacak|lodgements?",
-  "приход|зачисление|入金|お?預入れ?|お?預り|收入",
+  "приход|зачисление|入金|お?預入れ?|お?預か?り|收入",
 );
 const OWN = "(?:transaction |billing |booking )?";
 const UNIT = "(?: ?amount| amt| ?金額)?(?: (?:in |en )?(?!cre|deb|out|bij)[a-z]{3}| euros?| r)?";
@@ -186,9 +186,7 @@ const ROLES = [
   ],
   [
     "details",
-    within(
-      "detail|detalle|dettagli|particulars|verwendungszweck|buchungstext|umsatztext|tytul|reszletek|назначение",
-    ),
+    within("detail|detalle|dettagli|particulars|verwendungszweck|text$|tytul|reszletek|назначение"),
   ],
   [
     "memo",
@@ -200,7 +198,7 @@ const ROLES = [
 
 /** What a column holds, going by its heading. Null for a heading that is not known. */
 export function roleOfHeading(heading) {
-  const words = plainWords(heading);
+  const words = plainWords(heading.replace(/#$/, " no"));
   return ROLES.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
 }
 
@@ -215,6 +213,13 @@ export function directionOf(text) {
   if (text === "-" || text === "+") return text === "-" ? -1 : 1;
   const words = plainWords(text);
   return IN_WORD.test(words) - OUT_WORD.test(words);
+}
+
+/** The same from a type such as "POS Withdrawal". Good only where amounts have no signs. */
+export function directionOfType(text) {
+  const words = plainWords(text);
+  if (/\b(?:deposit|refund|credit(?! card| transfer))\b/.test(words)) return 1;
+  return /\b(?:withdrawal|purchase|debit|fee|charge|check|atm|pos)\b/.test(words) ? -1 : 0;
 }
 
 export const PENDING = whole(
