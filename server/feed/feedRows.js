@@ -47,7 +47,7 @@ function checked(schema, value, name) {
 // A wallet writes what was paid, with no sign. A plus marks money coming back.
 function amountOf({ amount, date }, currency) {
   if (typeof amount === "number") return toHundredths(amount);
-  if (!/\d/.test(amount ?? "")) return 0;
+  if (!/[\p{L}\d]/u.test(amount ?? "")) return 0;
   const local = readLocalAmount(amount);
   if (!local) throw new FieldError("amount", "This cannot be read as an amount.");
   if (local.currency && local.currency !== currency) {

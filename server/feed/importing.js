@@ -13,6 +13,7 @@ import {
   receivingAccount,
   spanOf,
 } from "./accountState.js";
+import { withSafeIds } from "./reconcile/accountNumbers.js";
 import { deliver } from "./reconcile/deliver.js";
 import { reporter } from "./reconcile/reports.js";
 import { openDraft } from "./reconcile/stored.js";
@@ -127,7 +128,11 @@ async function tryStatement(ledger, accountId, statement) {
   const earlier = imports.find(({ id }) => id === importId);
   const outcome = earlier
     ? { counts: { added: 0, updated: 0, skipped: statement.rows.length } }
-    : await deliver(draft, account.id, { ...statement, importId });
+    : await deliver(draft, account.id, {
+        ...statement,
+        importId,
+        rows: withSafeIds(statement, (id) => ledger.keyedId(id)),
+      });
   const reply = { ...outcome.counts, ...summaryOf(draft.book, statement) };
   return { ...outcome, draft, account, imports, importId, earlier, reply };
 }

@@ -1,6 +1,7 @@
 // Every query on the `records` table. Each is written so that only one index fits it, which keeps
 // its cost from depending on the planner's statistics or on the length of a member's history.
 import { sql } from "kysely";
+import { oncePerKey } from "../../utils/collections.js";
 import { shelfOf, UNDATED } from "../../utils/records/book.js";
 import { RECORD_TYPES } from "../../utils/records/index.js";
 import { openEntry, sealEntry } from "./entries.js";
@@ -141,8 +142,9 @@ export function selectChanged(member, { since, limit }) {
 export async function upsertEntries(member, entries) {
   const { userId, keys, lastChange } = member;
   const sealed = entries.map((entry) => sealEntry(keys, entry));
+  const lookupIds = oncePerKey((type) => oncePerKey((value) => lookupId(member, type, value)));
   const lookupOf = ({ type, record }) =>
-    record && lookupId(member, type, RECORD_TYPES[type].lookup?.(record));
+    record && lookupIds(type)(RECORD_TYPES[type].lookup?.(record));
   // One binary value cut by offsets goes in much faster than an array, which travels as hex text.
   let end = 1;
   const starts = sealed.map(({ length }) => (end += length) - length);

@@ -78,7 +78,7 @@ async function dropStalePendings(draft, accountId, { through }, listed) {
  * the rows that it lists just as an earlier import did, by that import's id.
  */
 export async function deliver(draft, accountId, delivery) {
-  const toReport = reporter(draft.book, delivery);
+  const toReport = reporter(draft.book, delivery, draft.accountOf(accountId).type);
   const given = [];
   await draft.inTurns(delivery.rows, (row) => given.push(toReport(row)));
   const usable = withUsableIds(given);

@@ -7,17 +7,14 @@ import { oncePerKey } from "../../../utils/collections.js";
 import { categoriesOf } from "../../../utils/ledger/categories.js";
 import { foldText } from "../../../utils/wording.js";
 import { describeMerchant } from "../merchants/index.js";
+import { withoutAccountNumbers } from "./accountNumbers.js";
 
 export const MANUAL = "manual";
 export const FEED = "feed";
 
-// An IBAN, a card number in groups, or any run of digits as long as an account's number.
-const ACCOUNT_NUMBER =
-  /\b[A-Z]{2}\d{2}(?: ?[A-Z\d]{4}){1,2}(?: ?\d{4}){2,5}(?: ?\d{1,3})?\b|\b\d{4}(?:[ -]\d{4,6}){2,3}\b|\d{8,}/g;
-
-export function withoutAccountNumbers(text) {
-  return text.replace(ACCOUNT_NUMBER, (number) => `••${number.replace(/\W/g, "").slice(-4)}`);
-}
+// Such words on a purchase mean little, but money into a card under them is its bill being paid.
+const PAYING_A_CARD =
+  /\b(?:e?payment|auto ?pay|e?pay|py?mn?t|direct debit|zahlung|lastschrift|paiement|pago|pagamento|betaling)\b/i;
 
 function ownCategoryFinder(book) {
   const own = categoriesOf(book).filter(({ userId }) => userId !== null);
@@ -26,7 +23,7 @@ function ownCategoryFinder(book) {
 }
 
 /** A function from a source's rows to reports. It names each distinct text once. */
-export function reporter(book, { format, importId }) {
+export function reporter(book, { format, importId }, accountType) {
   const ownCategory = ownCategoryFinder(book);
   const described = new Map();
 
@@ -45,6 +42,10 @@ export function reporter(book, { format, importId }) {
     return described.get(key);
   }
 
+  function paysCard(row) {
+    return row.amount > 0 && !describe(row).hint && PAYING_A_CARD.test(row.descriptor);
+  }
+
   return (row) => ({
     format,
     importId,
@@ -54,6 +55,7 @@ export function reporter(book, { format, importId }) {
     amount: row.amount,
     pending: Boolean(row.pending),
     ...describe(row),
+    ...(accountType === "credit" && paysCard(row) && { hint: "cardPayment" }),
     ...(row.splits?.length > 0 && {
       splits: row.splits.map(({ amount, fileCategory }) => ({
         amount,

@@ -40,8 +40,9 @@ async function recallMerchants(draft, entries) {
   );
 }
 
-function movesAround(draft, touched, history) {
-  if (recordsOf(draft.book, "linked-accounts").length < 2) return new Map();
+/** The rows that could pair with a touched one, or with the partner that it leaves. */
+function openToPairing(draft, touched) {
+  if (recordsOf(draft.book, "linked-accounts").length < 2) return [];
   const sizes = new Set();
   for (const { row, stored } of touched) {
     sizes.add(Math.abs(row.amount)).add(Math.abs(stored?.row.amount));
@@ -51,7 +52,7 @@ function movesAround(draft, touched, history) {
     draft.accountOf(row.accountId) &&
     !row.transferUserSet &&
     (!row.pairId || draft.entries.has(row.pairId));
-  return findMoves(draft, draft.standing().filter(isOpen), history);
+  return draft.standing().filter(isOpen);
 }
 
 // A set that is added to while it is walked takes in the partners of partners too.
@@ -72,10 +73,11 @@ export async function settle(draft, touched) {
   await draft.inTurns(touched, (entry) => amend(entry, { merchant: outcomeOf(entry).merchant }));
   await draft.loadIds(touched.flatMap(({ row }) => row.pairId ?? []));
   const inDoubt = await inflowsInDoubt(draft, touched);
-  await recallMerchants(draft, touched.concat(inDoubt));
+  const open = openToPairing(draft, touched);
+  await recallMerchants(draft, touched.concat(inDoubt, open.filter(couldBeRefund)));
 
   const history = merchantHistory(draft);
-  const partners = await movesAround(draft, touched, history);
+  const partners = await findMoves(draft, open, history);
   const affected = withPartnersAffected(draft, touched, partners);
   const standing = [...affected, ...inDoubt].filter((entry) => !entry.dropped);
   // Purchases come first, since a refund takes its purchase's category.
