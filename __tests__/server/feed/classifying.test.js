@@ -28,9 +28,9 @@ describe("moves", () => {
       paired("transfer"),
     ],
     [
-      "a plainly worded one",
+      "a shop's own card",
       "checking",
-      "FIRST NATIONAL EPAY",
+      "TARGET CARD SRVC",
       "credit",
       "PAYMENT",
       1,
@@ -121,6 +121,9 @@ describe("moves", () => {
 
   test("a move to savings that are not linked is still saving", () =>
     expectInEitherOrder([["checking", [june(1), "TRANSFER TO SAVINGS", -6000]]], ["saving"]));
+
+  test("a withdrawal to an account that is not linked lowers savings", () =>
+    expectInEitherOrder([["savings", [june(1), "WITHDRAWAL", -6000]]], ["saving"]));
 
   test("the member's unpairing and pairing both stay", async () => {
     const [member, checking] = await withAccount();

@@ -30,7 +30,7 @@ export function readsAsMove(entry) {
   return MOVE_HINTS.has(bankView(entry).hint);
 }
 
-export function readsAsPay(entry) {
+function readsAsPay(entry) {
   return PAY_HINTS.has(bankView(entry).hint);
 }
 

@@ -4,7 +4,7 @@ import { dayNumber } from "../../../utils/calendar.js";
 import { ascending } from "../../../utils/collections.js";
 import { merchantKey } from "../../../utils/ledger/merchantKey.js";
 import { arePairable, isSavingsMove } from "../../../utils/ledger/pairing.js";
-import { bankView, readsAsMove, readsAsPay } from "./classify.js";
+import { bankView, readsAsMove } from "./classify.js";
 import { gapsFrom, poolOf } from "./pool.js";
 
 export const DAYS_TO_ARRIVE = 4;
@@ -13,20 +13,32 @@ const GAPS = gapsFrom(-DAYS_TO_ARRIVE, DAYS_TO_ARRIVE);
 /** Categories that say nothing against a move. */
 const VAGUE = new Set([CATEGORY.Other, CATEGORY.Bills, CATEGORY.Savings]);
 
+// A shop's own card is paid off under the shop's name.
+const CARD_BILL = /\be-?pay|py?mt\b|crd|\bcard s(?:rvc|erv)/i;
+
+function readsAsPurchase(entry) {
+  const isTypedInflow = entry.row.source === "manual" && entry.row.amount > 0;
+  return !readsAsMove(entry) && !VAGUE.has(bankView(entry).categoryId) && !isTypedInflow;
+}
+
+function isBill(entry) {
+  return bankView(entry).categoryId === CATEGORY.Bills;
+}
+
 function couldBeMove(draft, entry) {
   if (entry.row.splits.length > 0 || entry.row.amount === 0) return false;
   if (readsAsMove(entry)) return true;
-  const { hint, categoryId } = bankView(entry);
   const isCardPurchase =
     entry.row.amount < 0 && draft.accountOf(entry.row.accountId).type === "credit";
-  if (hint || readsAsPay(entry) || isCardPurchase) return false;
-  return VAGUE.has(categoryId) || (entry.row.source === "manual" && entry.row.amount > 0);
+  if (bankView(entry).hint || isCardPurchase) return false;
+  return !readsAsPurchase(entry) || (entry.row.amount < 0 && CARD_BILL.test(entry.row.descriptor));
 }
 
 function areOneMove(draft, history, out, into) {
   if (!arePairable(out.row, into.row)) return false;
   const [from, to] = [out, into].map(({ row }) => draft.accountOf(row.accountId));
   if (from.sample !== to.sample) return false;
+  if (readsAsPurchase(out)) return to.type === "credit" && readsAsMove(into);
   const keepsCategory = ({ row }) => row.categoryUserSet && row.type !== "saving";
   const legs = [out, into];
   if (legs.some(keepsCategory) && isSavingsMove(draft.book, out.row, into.row)) return false;
@@ -35,10 +47,6 @@ function areOneMove(draft, history, out, into) {
   }
   if (history.boughtInSameAccount(into.row)) return false;
   return readsAsMove(out) || !legs.some((leg) => leg.row.categoryUserSet || isBill(leg));
-}
-
-function isBill(entry) {
-  return bankView(entry).categoryId === CATEGORY.Bills;
 }
 
 // Sorted by what the bank said, so that the outcome does not depend on the order of arrival.

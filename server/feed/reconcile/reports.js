@@ -12,9 +12,16 @@ import { withoutAccountNumbers } from "./accountNumbers.js";
 export const MANUAL = "manual";
 export const FEED = "feed";
 
-// Such words on a purchase mean little, but money into a card under them is its bill being paid.
 const PAYING_A_CARD =
   /\b(?:e?payment|auto ?pay|e?pay|py?mn?t|direct debit|zahlung|lastschrift|paiement|pago|pagamento|betaling)\b/i;
+const MOVING_SAVINGS = /\b(?:withdrawal|checking|chequing|current account)\b/i;
+
+// Words that mean little by themselves say more in a certain kind of account.
+function hintIn(accountType, { amount, descriptor }) {
+  if (accountType === "credit" && amount > 0 && PAYING_A_CARD.test(descriptor))
+    return "cardPayment";
+  return accountType === "savings" && MOVING_SAVINGS.test(descriptor) ? "transfer" : null;
+}
 
 function ownCategoryFinder(book) {
   const own = categoriesOf(book).filter(({ userId }) => userId !== null);
@@ -42,27 +49,28 @@ export function reporter(book, { format, importId }, accountType) {
     return described.get(key);
   }
 
-  function paysCard(row) {
-    return row.amount > 0 && !describe(row).hint && PAYING_A_CARD.test(row.descriptor);
-  }
-
-  return (row) => ({
-    format,
-    importId,
-    externalId: row.externalId?.trim() || null,
-    date: row.date,
-    at: row.at ?? null,
-    amount: row.amount,
-    pending: Boolean(row.pending),
-    ...describe(row),
-    ...(accountType === "credit" && paysCard(row) && { hint: "cardPayment" }),
-    ...(row.splits?.length > 0 && {
-      splits: row.splits.map(({ amount, fileCategory }) => ({
-        amount,
-        categoryId: describe({ descriptor: "", fileCategory }).categoryId,
-      })),
-    }),
-  });
+  return function toReport(row) {
+    const { descriptor, merchant, categoryId, hint } = describe(row);
+    const report = {
+      format,
+      importId,
+      externalId: row.externalId?.trim() || null,
+      date: row.date,
+      at: row.at ?? null,
+      amount: row.amount,
+      pending: Boolean(row.pending),
+      descriptor,
+      merchant,
+      categoryId,
+      hint: hint ?? hintIn(accountType, row),
+    };
+    if (!row.splits) return report;
+    const splits = row.splits.map(({ amount, fileCategory }) => ({
+      amount,
+      categoryId: describe({ descriptor: "", fileCategory }).categoryId,
+    }));
+    return { ...report, splits };
+  };
 }
 
 /** What the member typed, as a report that the bank's can take over. */
