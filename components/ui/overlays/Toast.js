@@ -3,6 +3,7 @@ import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../../context/theme";
 import { RADIUS, SIZE, SPACE } from "../../../src/design";
+import { Icon } from "../Icon";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
 import { Arrival } from "./Arrival";
@@ -34,9 +35,14 @@ export function Toast({ toast, onHide }) {
             {toast.message}
           </Text>
           {toast.action && (
-            <Touchable onPress={act} style={styles.action}>
-              <Text variant="strong">{toast.action.title}</Text>
-            </Touchable>
+            <>
+              <Touchable onPress={act} style={styles.action}>
+                <Text variant="strong">{toast.action.title}</Text>
+              </Touchable>
+              <Touchable label="Hide message" onPress={onHide} style={styles.hide}>
+                <Icon name="close" tone="onAccent" />
+              </Touchable>
+            </>
           )}
         </Arrival>
       )}
@@ -63,6 +69,7 @@ const useStyles = themedStyles((colors) => ({
   },
   untouchable: { pointerEvents: "none" },
   message: { flex: 1, padding: SPACE.sm },
+  hide: { padding: SPACE.md, marginRight: -SPACE.xs },
   action: {
     minHeight: SIZE.target,
     justifyContent: "center",

@@ -1,0 +1,39 @@
+// The native modules that jest-expo does not stand in for.
+jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+
+jest.mock("expo-secure-store", () => {
+  const secrets = new Map();
+  return {
+    getItemAsync: async (key) => secrets.get(key) ?? null,
+    setItemAsync: async (key, value) => void secrets.set(key, value),
+    deleteItemAsync: async (key) => void secrets.delete(key),
+  };
+});
+
+// It does not encrypt. The browser tests run the real cipher.
+jest.mock("expo-crypto", () => {
+  const key = { encoded: async () => "00" };
+  return {
+    randomUUID: require("node:crypto").randomUUID,
+    AESEncryptionKey: { generate: async () => key, import: async () => key },
+    AESSealedData: { fromCombined: (text) => text },
+    aesEncryptAsync: async (bytes) => ({ combined: (form) => Buffer.from(bytes).toString(form) }),
+    aesDecryptAsync: async (text) => Buffer.from(text, "base64"),
+  };
+});
+
+jest.mock("expo-haptics", () => ({ selectionAsync: async () => {} }));
+
+jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
+
+// No request leaves a screen test: the phone is always out of signal.
+jest.mock("axios", () => {
+  const axios = jest.requireActual("axios");
+  axios.defaults.adapter = (config) =>
+    Promise.reject(new axios.AxiosError("No signal", "ERR_NETWORK", config));
+  return axios;
+});

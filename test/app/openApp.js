@@ -1,0 +1,29 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { renderRouter, screen } from "expo-router/testing-library";
+import { connect } from "../../api/connection.js";
+import { claimDevice } from "../../storage/device";
+import { createRecord } from "../../storage/edits.js";
+import { signedIn } from "../../storage/slices/member.js";
+
+const PLAN = [
+  "budget-plans",
+  { periodStart: "2020-01-01", incomeEstimate: 4000_00, savingsPercent: 20 },
+];
+
+/**
+ * Renders the whole app, as on an iPhone with no signal, for a member who has made `records`: each
+ * is `[type, fields]`. They are written through the real store, and the app reads them from its disk.
+ */
+export async function openApp(route, records = []) {
+  await AsyncStorage.clear();
+  const device = await claimDevice();
+  const { store, saveQueue } = await connect(device);
+  await device.secrets.set("session-token", "token");
+  store.dispatch(
+    signedIn({ userId: device.newId(), email: "member@example.test", deviceId: device.newId() }),
+  );
+  for (const record of [PLAN, ...records]) store.dispatch(createRecord(...record));
+  await saveQueue();
+  renderRouter("app", { initialUrl: route });
+  await screen.findAllByRole("heading", {}, { timeout: 30_000 });
+}
