@@ -37,3 +37,9 @@ jest.mock("axios", () => {
     Promise.reject(new axios.AxiosError("No signal", "ERR_NETWORK", config));
   return axios;
 });
+
+// The router's test library swaps in this mock, which lacks the hook.
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  useReducedMotion: () => false,
+}));
