@@ -140,3 +140,32 @@ test("Acceptance 4: deduplication", async ({ page, member, open }) => {
   await expect(page.getByRole("button", { name: /^Corner Grocer/ })).toHaveCount(1);
   expect(await storedRows(member)).toEqual(["2025-03-14 -42.5"]);
 });
+
+test("a card's file offers to correct the new account's type", async ({ page, member, open }) => {
+  await open("/accounts/new");
+  await chooseFile(
+    page,
+    /^Import a statement/,
+    ofxFile([MARCH[0]]).replaceAll("STMTRS", "CCSTMTRS"),
+  );
+  await button(page, "Make it a credit card account").click();
+  await expect(button(page, "Make it a credit card account")).toBeHidden();
+  await button(page, "Import 1 transaction").click();
+  await expect(page.getByText("Credit card is updated")).toBeVisible();
+  expect(await member.list("linked-accounts")).toMatchObject([{ type: "credit" }]);
+});
+
+test("a file chosen without a connection goes through on a retry", async ({
+  page,
+  context,
+  open,
+}) => {
+  await open("/accounts/new");
+  await expect(button(page, "Try the sample bank")).toBeVisible();
+  await context.setOffline(true);
+  await chooseFile(page, /^Import a statement/, csvFile(MARCH));
+  await expect(page.getByText(/The server can't be reached/)).toBeVisible();
+  await context.setOffline(false);
+  await button(page, "Try again").click();
+  await expect(page.getByText("2 new transactions")).toBeVisible();
+});

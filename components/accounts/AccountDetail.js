@@ -4,21 +4,10 @@ import { useStatementImport } from "../../hooks/accounts";
 import { useMoney, useProfile, useToday } from "../../hooks/store";
 import { shortDate } from "../../utils/dateLabels.js";
 import { dataThrough, momentLabel } from "../../utils/ledger/accountStanding.js";
-import {
-  Button,
-  Card,
-  leaveScreen,
-  Notice,
-  RoundButton,
-  Row,
-  RowGroup,
-  Screen,
-  Text,
-  Tile,
-  Tiles,
-} from "../ui";
+import { Button, Card, leaveScreen, Notice, RoundButton, Row, RowGroup, Screen, Text } from "../ui";
 import { accountCaption, StatusBadge } from "./AccountList";
 import { AccountRemoval } from "./AccountRemoval";
+import { FlowTiles } from "./FlowTiles";
 import { ImportHistory } from "./ImportHistory";
 import { ImportSheet } from "./importing";
 import { RenameSheet } from "./RenameSheet";
@@ -81,7 +70,6 @@ function Standing({ account, openFeed }) {
 }
 
 export function AccountDetail({ account, flow, imports }) {
-  const money = useMoney();
   const job = useStatementImport();
   const [isRenaming, setRenaming] = useState(false);
   const canImport = !account.sample && account.status !== "removed";
@@ -108,14 +96,7 @@ export function AccountDetail({ account, flow, imports }) {
         />
       )}
       <Balance account={account} />
-      <Tiles>
-        <Tile
-          label="In this month"
-          value={money(flow.moneyIn)}
-          tone={flow.moneyIn > 0 ? "good" : "text"}
-        />
-        <Tile label="Out this month" value={money(flow.moneyOut)} />
-      </Tiles>
+      <FlowTiles {...flow} period="this month" />
       <Standing account={account} openFeed={openFeed} />
       {account.sample ? (
         <SampleBank onRemoved={() => leaveScreen("/accounts")} />

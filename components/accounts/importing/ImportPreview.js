@@ -2,9 +2,10 @@ import { ACCOUNT_KINDS } from "../../../constants/accounts.js";
 import { useMoney, useToday } from "../../../hooks/store";
 import { shortDate } from "../../../utils/dateLabels.js";
 import { spanLabel } from "../../../utils/ledger/accountStanding.js";
-import { roundHalfAway } from "../../../utils/money.js";
+import { toHundredths } from "../../../utils/money.js";
 import { countOf } from "../../../utils/wording.js";
-import { Column, Notice, Row, RowGroup, Text, Tile, Tiles } from "../../ui";
+import { Column, Notice, Row, RowGroup, Text } from "../../ui";
+import { FlowTiles } from "../FlowTiles";
 import { SkippedLines } from "./ImportResult";
 
 const SHOWN_ROWS = 5;
@@ -58,7 +59,7 @@ export function ImportPreview({ job }) {
   const money = useMoney();
   const { summary } = job;
   const { count, added, updated, skipped, rows } = summary;
-  const shown = (decimal, options) => money(roundHalfAway(decimal * 100), options);
+
   const doubts = DOUBTS.filter(({ formats }) => formats.includes(summary.format));
   const known = [
     skipped > 0 && `${skipped.toLocaleString("en")} already here`,
@@ -79,14 +80,10 @@ export function ImportPreview({ job }) {
           {[spanLabel(summary, today), ...known].filter(Boolean).join(" · ")}
         </Text>
       </Column>
-      <Tiles>
-        <Tile
-          label="Money in"
-          value={shown(summary.moneyIn)}
-          tone={summary.moneyIn > 0 ? "good" : "text"}
-        />
-        <Tile label="Money out" value={shown(summary.moneyOut)} />
-      </Tiles>
+      <FlowTiles
+        moneyIn={toHundredths(summary.moneyIn)}
+        moneyOut={toHundredths(summary.moneyOut)}
+      />
       <TypeCheck job={job} />
       <BalanceCheck summary={summary} />
       <SkippedLines summary={summary} />
@@ -102,7 +99,7 @@ export function ImportPreview({ job }) {
             key={index}
             title={merchant}
             subtitle={`${shortDate(date, today)}${pending ? " · Pending" : ""}`}
-            value={shown(amount, { signed: true })}
+            value={money(toHundredths(amount), { signed: true })}
             valueTone={amount > 0 ? "good" : "text"}
           />
         ))}

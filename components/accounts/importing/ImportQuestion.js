@@ -1,7 +1,7 @@
 import { useMoney } from "../../../hooks/store";
 import { dayOfMonth } from "../../../utils/calendar.js";
 import { monthTitle } from "../../../utils/dateLabels.js";
-import { roundHalfAway } from "../../../utils/money.js";
+import { toHundredths } from "../../../utils/money.js";
 import { Row, RowGroup, Text } from "../../ui";
 
 const REMEMBERED = "The answer is remembered for this account.";
@@ -18,12 +18,12 @@ const WORDINGS = {
   decimalMark: ({ choices, readings }, { money }) => ({
     options: choices.map((choice) => ({
       choice,
-      title: money(roundHalfAway(readings[choice] * 100)),
+      title: money(toHundredths(readings[choice])),
     })),
   }),
   purchases({ example: { descriptor, amount } }, { money }) {
     const [spent, received] = amount < 0 ? ["negative", "positive"] : ["positive", "negative"];
-    const size = money(roundHalfAway(Math.abs(amount) * 100));
+    const size = money(toHundredths(Math.abs(amount)));
     return {
       question: `Was ${size}${descriptor && ` for "${descriptor}"`} money out or money in?`,
       options: [
