@@ -24,7 +24,10 @@ export function FirstAccountChoices() {
               key={id}
               start={<Icon name="done" tone="good" />}
               title={name}
-              value={spanLabel({ from: covered[0].from, through: covered.at(-1).through }, today)}
+              subtitle={spanLabel(
+                { from: covered[0].from, through: covered.at(-1).through },
+                today,
+              )}
             />
           ))}
         </RowGroup>
@@ -34,7 +37,7 @@ export function FirstAccountChoices() {
           <Text variant="heading">
             {imported.length > 0 ? "Add another account" : "Import a statement"}
           </Text>
-          <Text tone="muted">A file from any bank: OFX, CSV, Excel, CAMT or QIF.</Text>
+          <Text tone="muted">Download it from your bank as OFX, CSV, Excel, CAMT or QIF.</Text>
         </Column>
         <AccountTypeField value={type} onChange={setType} />
         <Button
