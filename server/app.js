@@ -49,7 +49,7 @@ async function api(app) {
     zlibOptions: { level: 1 },
     globalDecompression: false,
   });
-  app.decorateRequest("userId", null).decorateRequest("sessionId", null);
+  for (const name of ["userId", "sessionId", "lastChange"]) app.decorateRequest(name, null);
   app.addHook("onRequest", async (request, reply) => {
     reply.header("cache-control", "no-store");
     if (!request.routeOptions.config.withoutSession) await requireSession(app, request);
@@ -78,7 +78,8 @@ function acceptOnlyJson(app) {
  * - `readLedger` and `writeLedger`: see records/ledger.js.
  * - `openHooks`: push `(ledger) => {}` to run whenever a ledger is opened, before the request's work.
  * - `pullHooks`: push `{ reads, run(ledger) }` to run after a sync's edits and before its pull, with
- *   the types in `reads` loaded. It runs on every sync, so it must write only when something is due.
+ *   the types in `reads` loaded. It must write only when something is due. While nothing changes it
+ *   runs once a quarter hour, or from the ISO instant that it returns if that is sooner.
  *
  * `prepare(app)` runs before the routes are added, for hooks that must see them all.
  */

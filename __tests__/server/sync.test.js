@@ -223,6 +223,25 @@ describe("pulling", () => {
     expect(await versions()).toEqual(before);
   });
 
+  test("an idle sync still notices another writer, and a hook that has come due", async () => {
+    const dueAt = new Date(server.clock.now() + 60_000).toISOString();
+    const run = (ledger) => (ledger.now < dueAt ? dueAt : ledger.commit(history(1)));
+    server.app.pullHooks.push({ run });
+    let { cursor } = await sync();
+    async function received() {
+      const page = await sync({ cursor });
+      cursor = page.cursor;
+      return page.writes.length;
+    }
+    const counts = [await received()];
+    await commit(history(2));
+    counts.push(await received(), await received());
+    server.clock.advance(60_000);
+    counts.push(await received());
+    server.app.pullHooks.pop();
+    expect(counts).toEqual([0, 2, 0, 1]);
+  });
+
   test("a cursor that cannot be honoured starts a snapshot", async () => {
     const id = await purchase();
     const place = JSON.parse(Buffer.from((await sync()).cursor, "base64url"));

@@ -49,12 +49,12 @@ function noteSeen({ database, now }, { userId, hash }) {
   );
 }
 
-/** Sets `request.userId` and `request.sessionId`, or answers 401. */
+/** Sets the request's `userId`, `sessionId` and `lastChange`, or answers 401. */
 export async function requireSession(app, request) {
   const bearer = bearerOf(request);
   if (!bearer) throw signedOut();
   const { rows } = await sql`
-    select id, last_seen_at, ${hasExpired(app.now())} as expired
+    select id, last_seen_at, last_change, ${hasExpired(app.now())} as expired
     from find_session(${bearer.userId}, ${bearer.hash})`.execute(app.database.db);
   const [session] = rows;
   if (!session && wasIssuedHere(app.keyring, bearer.token)) throw signedOut({ deleted: true });
@@ -62,4 +62,5 @@ export async function requireSession(app, request) {
   if (app.now() - session.last_seen_at > HOUR) await noteSeen(app, bearer);
   request.userId = bearer.userId;
   request.sessionId = session.id;
+  request.lastChange = Number(session.last_change);
 }

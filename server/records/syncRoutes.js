@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { caughtUpCursors } from "./caughtUp.js";
 import { asWrite, pageOf, positionBefore, positionIn, writeCursor } from "./paging.js";
 import { placeOf, pull } from "./pull.js";
 import { CHANGE, push } from "./push.js";
@@ -64,16 +65,28 @@ const HISTORY = {
 };
 
 export async function syncRoutes(app) {
-  app.post("/sync", SYNC, ({ userId, body: { deviceId, cursor, changes } }) => {
-    const pushing = changes.length > 0;
-    return app[pushing ? "writeLedger" : "readLedger"](userId, async (ledger) => {
-      const from = placeOf(ledger, cursor, app.keyring.epoch);
-      const types = app.pullHooks.flatMap(({ reads = [] }) => reads);
-      const refused = pushing ? await push(ledger, { deviceId, changes }, types) : [];
-      await ledger.load({ types });
-      for (const { run } of app.pullHooks) await run(ledger);
-      return { ...(await pull(ledger, from)), refused };
-    });
+  const caughtUp = caughtUpCursors(app.now);
+
+  async function exchange(ledger, { deviceId, cursor, changes }) {
+    const from = placeOf(ledger, cursor, app.keyring.epoch);
+    const types = app.pullHooks.flatMap(({ reads = [] }) => reads);
+    const refused = changes.length > 0 ? await push(ledger, { deviceId, changes }, types) : [];
+    await ledger.load({ types });
+    const dueTimes = [];
+    for (const { run } of app.pullHooks) dueTimes.push(await run(ledger));
+    return { ledger, dueTimes, page: { ...(await pull(ledger, from)), refused } };
+  }
+
+  app.post("/sync", SYNC, async (request) => {
+    const { userId, body } = request;
+    const pushing = body.changes.length > 0;
+    if (!pushing && caughtUp.holds(request, body.cursor)) {
+      return { writes: [], cursor: body.cursor, more: false, remaining: 0, refused: [] };
+    }
+    const open = pushing ? app.writeLedger : app.readLedger;
+    const { ledger, dueTimes, page } = await open(userId, (opened) => exchange(opened, body));
+    if (!page.more) caughtUp.remember(ledger, page.cursor, dueTimes);
+    return page;
   });
 
   app.get("/sync/history", HISTORY, ({ userId, query }) =>

@@ -2,8 +2,10 @@
 // then find it by themselves.
 import * as members from "./001-members.js";
 import * as records from "./002-records.js";
+import * as sessionChange from "./003-session-change.js";
 
 export const MIGRATIONS = {
   "001-members": members,
   "002-records": records,
+  "003-session-change": sessionChange,
 };

@@ -39,12 +39,13 @@ async function catchUp(ledger, place, state) {
   }
   const dueAt = due.filter(Boolean).sort()[0];
   await ledger.commit([{ ...place, side: { ...state, from: today, dueAt } }]);
+  return dueAt;
 }
 
 async function catchUpIfDue(ledger) {
-  if (sampleAccountsOf(ledger.book).length === 0) return;
+  if (sampleAccountsOf(ledger.book).length === 0) return null;
   const { place, state } = await stateOf(ledger);
-  if (state?.dueAt <= ledger.now) await catchUp(ledger, place, state);
+  return state?.dueAt <= ledger.now ? catchUp(ledger, place, state) : state?.dueAt;
 }
 
 async function unlink(ledger) {
