@@ -4,7 +4,7 @@ export { CategoryField, CategoryIcon, CategoryPicker, iconOfCategory } from "./c
 export { Badge, Chip, toggleState } from "./Chip";
 export { ChoiceField } from "./fields/ChoiceField";
 export { DateField, TimeField } from "./fields/DateField";
-export { Field, FieldButton } from "./fields/Field";
+export { Field } from "./fields/Field";
 export { Slider } from "./fields/Slider";
 export { AmountField, SearchField, TextField } from "./fields/TextField";
 export { useRecordForm } from "./fields/useRecordForm";

@@ -24,19 +24,26 @@ export function Inline({ gap = "sm", align = "center", spread, wrap, grow, style
   return <View style={[row, grow && GROW, style]} {...props} />;
 }
 
+/** A heading over an optional quiet line. */
+export function Titles({ title, subtitle }) {
+  return (
+    <Column gap="xxs" grow>
+      <Text variant="heading">{title}</Text>
+      {subtitle ? (
+        <Text variant="small" tone="muted">
+          {subtitle}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
 /** A titled part of a screen. `action` sits at the title's right: usually a small quiet Button. */
 export function Section({ title, subtitle, action, children }) {
   return (
     <Column>
       <Inline spread>
-        <Column gap="xxs" grow>
-          <Text variant="heading">{title}</Text>
-          {subtitle ? (
-            <Text variant="small" tone="muted">
-              {subtitle}
-            </Text>
-          ) : null}
-        </Column>
+        <Titles title={title} subtitle={subtitle} />
         {action}
       </Inline>
       {children}

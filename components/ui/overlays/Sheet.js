@@ -6,8 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../../context/theme";
 import { RADIUS, SIZE, SPACE } from "../../../src/design";
 import { RoundButton } from "../Button";
-import { Column, Inline } from "../layout";
-import { Text } from "../Text";
+import { Inline, Titles } from "../layout";
 import { Arrival } from "./Arrival";
 import { OverlayOutlet } from "./Overlays";
 
@@ -50,14 +49,7 @@ function OpenSheet({ title, subtitle, onClose, footer, tall, scroll = true, chil
     >
       <GestureHandlerRootView style={styles.body}>
         <Inline style={styles.header}>
-          <Column gap="none" grow>
-            <Text variant="heading">{title}</Text>
-            {subtitle ? (
-              <Text variant="small" tone="muted">
-                {subtitle}
-              </Text>
-            ) : null}
-          </Column>
+          <Titles title={title} subtitle={subtitle} />
           <RoundButton icon="close" label="Close" onPress={close} />
         </Inline>
         <Arrival style={styles.body}>
