@@ -1,5 +1,6 @@
 import { useBook } from "../../hooks/store";
 import { monthsOf } from "../../utils/records/book.js";
+import { FirstAccountChoices } from "../accounts";
 import { Button } from "../ui";
 import { StepFrame } from "./StepFrame";
 
@@ -18,6 +19,8 @@ export function ConnectStep({ goBack, finish }) {
           onPress={finish}
         />
       }
-    ></StepFrame>
+    >
+      <FirstAccountChoices />
+    </StepFrame>
   );
 }
