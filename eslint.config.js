@@ -86,7 +86,11 @@ module.exports = defineConfig([
   {
     files: ["{server,scripts,test,__tests__,bench}/**", "*.{js,mjs}"],
     languageOptions: { globals: globals.node },
-    rules: { "react-hooks/rules-of-hooks": "off", "expo/no-dynamic-env-var": "off" },
+    rules: {
+      "react-hooks/rules-of-hooks": "off",
+      "expo/no-dynamic-env-var": "off",
+      "expo/no-env-var-destructuring": "off",
+    },
   },
   { files: ["{test,__tests__}/**"], languageOptions: { globals: globals.jest } },
 ]);
