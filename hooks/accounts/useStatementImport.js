@@ -79,7 +79,10 @@ export function useStatementImport(onClosed) {
 
   function confirm() {
     return run({ ...job, wasSent: true }, "importing", async (show) => {
-      const result = await upload(job, {}, (sent) => show({ step: "importing", sent }));
+      // The preview has named any row that cannot be read.
+      const result = await upload(job, { unreadableRows: "skip" }, (sent) =>
+        show({ step: "importing", sent }),
+      );
       show({ step: "updating" });
       return { step: "done", result, isOnPhone: await sync() };
     });

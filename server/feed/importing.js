@@ -80,6 +80,7 @@ export async function readFor(app, { userId, accountId, bytes, query }) {
       .update(JSON.stringify([answers, statement.rows.length]))
       .digest("hex"),
     anyAccount: query.otherAccount === "import",
+    withoutFaults: query.unreadableRows === "skip",
   };
 }
 
@@ -87,6 +88,13 @@ function guardSameAccount(account, imports, { mask, anyAccount }) {
   if (!mask || !account.mask || anyAccount || imports.some((each) => each.mask === mask)) return;
   const question = `This file is for the account ending ${mask}, and ${account.name} ends ${account.mask}. Import it here anyway?`;
   throw new FieldError("otherAccount", question, ["import"]);
+}
+
+function guardWhole({ firstFault, withoutFaults }) {
+  if (!firstFault || withoutFaults) return;
+  const { line, reason } = firstFault;
+  const question = `Line ${line}: ${reason} Nothing was imported. Mend the file, or import it without such rows.`;
+  throw new FieldError("unreadableRows", question, ["skip"]);
 }
 
 function summaryOf(book, statement) {
@@ -142,6 +150,7 @@ export async function previewStatement(ledger, accountId, statement) {
 }
 
 export async function importStatement(ledger, accountId, statement) {
+  guardWhole(statement);
   const tried = await tryStatement(ledger, accountId, statement);
   const { draft, account, imports, importId, counts, dropped, repeats } = tried;
   const writes = await draft.writes();

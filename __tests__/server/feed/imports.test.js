@@ -144,3 +144,13 @@ describe("undo", () => {
     expect(await snapshot()).toEqual(before);
   });
 });
+
+test("a row that cannot be read stops the import, unless it is to be skipped", async () => {
+  const [member, account] = await withAccount();
+  const file = csv(PAY, ["2026-02-30", "GYM", -100], KIOSK);
+  const route = `/linked-accounts/${account.id}/statements`;
+  const { status, body } = await member.attempt("POST", route, Buffer.from(file));
+  expect([status, body.field, await member.rows()]).toEqual([422, "unreadableRows", []]);
+  expect(body.message).toMatch(/^Line 3: "2026-02-30"/);
+  expect(await account.upload(file, "unreadableRows=skip")).toMatchObject({ added: 2 });
+});

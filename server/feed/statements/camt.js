@@ -52,7 +52,8 @@ function readEntry(entry) {
   const stamp = purchaseStamp(entry, details);
   const amount = signedAmount(entry);
   const status = textAt(entry, "Sts/Cd", "Sts");
-  if (status === "INFO") return { line, reason: "The bank lists it for information only." };
+  if (status === "INFO")
+    return { line, reason: "The bank lists it for information only.", isVoid: true };
   if (!stamp) return { line, reason: faultIn("date", textAt(entry, "BookgDt/Dt")) };
   if (amount === null) return { line, reason: faultIn("amount", textAt(entry, "Amt")) };
 

@@ -92,10 +92,14 @@ export async function readStatement(
   guardCurrency(account, currency);
 
   const [entries, skippedLines] = [[], []];
+  let firstFault = null;
   for (const entry of account.entries) {
     const reason = reasonToSkip(entry, currency);
     if (reason) skippedLines.push({ line: entry.line, reason });
     else if (entry.amount !== 0) entries.push(entry);
+    // A declined row, or one in another currency, was never part of this account's total.
+    const belongs = !entry.isVoid && (entry.currency ?? currency) === currency;
+    if (reason && belongs) firstFault ??= skippedLines.at(-1);
   }
   if (entries.length === 0 && skippedLines.length > 0) {
     const [{ line, reason }] = skippedLines;
@@ -119,5 +123,6 @@ export async function readStatement(
     balanceGapLine: account.balanceGapLine ?? null,
     rows: entries.map((entry) => finishedRow(entry, instantOf(entry), orientation)),
     skippedLines,
+    firstFault,
   };
 }

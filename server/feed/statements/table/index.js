@@ -42,7 +42,7 @@ function readAccount(rows, layout, options) {
     const { line, date, time, pending } = row;
     const amount = amounts[index];
     if (row.isBalance) return null;
-    if (row.isVoid) return { line, reason: "The bank did not carry it out." };
+    if (row.isVoid) return { line, reason: "The bank did not carry it out.", isVoid: true };
     if (Number.isNaN(amount)) return { line, reason: "Nothing says whether it went in or out." };
     if (amount === null) {
       const written = moneyColumns.map((column) => cellOf(row, column));
