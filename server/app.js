@@ -11,6 +11,7 @@ import { requireSession } from "./auth/sessions.js";
 import { signInRoutes } from "./auth/signInRoutes.js";
 import { budgetRoutes } from "./budget/routes.js";
 import { feedRoutes } from "./feed/routes.js";
+import { reserveRoutes } from "./habits/routes.js";
 import { answerError, loggedError } from "./http/answerErrors.js";
 import { healthRoutes } from "./http/healthRoutes.js";
 import { describeApi } from "./http/openApi.js";
@@ -35,6 +36,7 @@ const ROUTES = [
   syncRoutes,
   budgetRoutes,
   feedRoutes,
+  reserveRoutes,
 ];
 
 const WEB_BUILD = fileURLToPath(new URL("../dist", import.meta.url));

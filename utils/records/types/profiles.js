@@ -2,7 +2,7 @@ import { z } from "zod";
 import { LIMITS } from "../../../constants/limits.js";
 import { isTimeZone, wallClock } from "../../calendar.js";
 import { FieldError } from "../../FieldError.js";
-import { monthsOf, recordsOf } from "../book.js";
+import { monthsOf, recordsOf, removing } from "../book.js";
 import { declareType } from "../declare.js";
 import { flag, text, wholeNumber } from "../fields.js";
 
@@ -27,12 +27,21 @@ export const profiles = declareType({
   },
   actions: ["create", "edit"],
   naturalKey: () => "member",
-  reads: ({ fields }) => (fields?.currency ? ["transactions"] : []),
+  reads: ({ fields }) => [
+    ...(fields?.currency ? ["transactions"] : []),
+    ...(fields?.sleepConnected === false ? ["sleep-nights"] : []),
+  ],
   guard({ currency }, { book }) {
     if (currency !== profileOf(book).currency && monthsOf(book, "transactions").length > 0) {
       throw new FieldError("currency", "The currency is fixed once there are transactions.");
     }
   },
+  followUps: ({ sleepConnected }, { book, before }) =>
+    before?.sleepConnected && !sleepConnected
+      ? recordsOf(book, "sleep-nights")
+          .filter(({ sample }) => !sample)
+          .map((night) => removing("sleep-nights", night))
+      : [],
 });
 
 const BLANK_PROFILE = profiles.schema.parse({});
