@@ -4,6 +4,7 @@ import { deepEqual, equal, ok } from "node:assert/strict";
 import axios, { AxiosError } from "axios";
 import { BUILT_IN_CATEGORIES } from "../constants/categories.js";
 import { FieldError } from "../utils/FieldError.js";
+import { reserveBalance } from "../utils/habits/index.js";
 import { RECORD_TYPES } from "../utils/records/index.js";
 import { diceFor } from "./lives/dice.js";
 import { signedInPhone } from "./phone.js";
@@ -11,6 +12,7 @@ import { signedInPhone } from "./phone.js";
 const ONE_DAY = 86_400_000;
 const CLOCK_ERRORS = [0, ONE_DAY, -ONE_DAY];
 const MERCHANTS = ["Elm Diner", "Corner Shop", "City Tram"];
+const REWARD = 15_00;
 const send = axios.getAdapter("http");
 
 function badNetwork(random, conditions) {
@@ -26,7 +28,7 @@ function badNetwork(random, conditions) {
 
 // `promised` holds what must be there at the end. Each phone writes only its own field of the
 // `shared` rows, so all of those must survive; the other rows are fought over.
-function editsOf({ random, pick, promised }) {
+function editsOf({ random, pick, promised, contributed }) {
   const someDay = () => `2026-0${1 + Math.floor(random() * 4)}-1${Math.floor(random() * 9)}`;
   const someAmount = () => -1 - Math.floor(random() * 9000);
   const spending = (phone) =>
@@ -56,6 +58,13 @@ function editsOf({ random, pick, promised }) {
       phone.edit("transactions", id, fields);
       Object.assign(promised.get(id), fields);
     });
+  const cashIn = (phone) => {
+    const day = {
+      habitId: phone.records("habits")[0].id,
+      date: pick(["2026-03-02", "2026-03-03"]),
+    };
+    phone.create("reward-payouts", { habitLogId: phone.create("habit-logs", day).id });
+  };
   return [
     newRow,
     (phone) => promised.set(newRow(phone).id, {}),
@@ -79,6 +88,17 @@ function editsOf({ random, pick, promised }) {
         categoryId: pick(spending(phone)).id,
       }),
     (phone) => phone.create("profiles", { name: `Name ${random()}` }),
+    (phone) => {
+      const goalId = phone.records("goals")[0].id;
+      contributed.push(phone.create("goal-contributions", { goalId, amount: -someAmount() }).id);
+    },
+    cashIn,
+    cashIn,
+    (phone) => phone.create("reserve-entries", { amount: REWARD }),
+    (phone) => {
+      const entry = pick(phone.records("reserve-entries"));
+      if (entry) phone.remove("reserve-entries", entry.id);
+    },
   ];
 }
 
@@ -91,9 +111,13 @@ export async function simulateSync(standIn, seed, steps = 60) {
   const { whole, pick } = diceFor(seed);
   const random = () => whole(0, 999_999) / 1_000_000;
   const promised = new Map();
-  const edits = editsOf({ random, pick, promised });
+  const contributed = [];
+  const edits = editsOf({ random, pick, promised, contributed });
   const conditions = { isBad: false };
-  const { email } = await standIn.onboard();
+  const { email, call } = await standIn.onboard();
+  await call("POST", "/goals", { name: "Bike", target: 500 });
+  await call("POST", "/habits", { name: "Cook", rewardAmount: REWARD / 100 });
+  await call("POST", "/reserve-entries", { amount: 20 });
   const phones = [];
   for (const error of CLOCK_ERRORS) {
     const options = { adapter: badNetwork(random, conditions), now: () => Date.now() + error };
@@ -127,5 +151,10 @@ export async function simulateSync(standIn, seed, steps = 60) {
     const row = witness.records("transactions").find((each) => each.id === id);
     deepEqual(row, { ...row, id, ...fields }, `seed ${seed}: a write is missing`);
   }
+  const idsOf = (type, field = "id") => witness.records(type).map((record) => record[field]);
+  const paid = idsOf("reward-payouts", "habitLogId");
+  deepEqual(idsOf("goal-contributions").sort(), contributed.sort(), `seed ${seed}: a goal is off`);
+  equal(new Set(paid).size, paid.length, `seed ${seed}: a reward was paid twice`);
+  ok(reserveBalance(witness.book()) >= 0, `seed ${seed}: the reserve is overdrawn`);
   return promised.size;
 }

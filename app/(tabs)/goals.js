@@ -1,5 +1,5 @@
-import { Screen } from "../../components/ui";
+import { GoalsScreen } from "../../components/goals";
 
 export default function GoalsRoute() {
-  return <Screen title="Goals" />;
+  return <GoalsScreen />;
 }

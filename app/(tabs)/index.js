@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { PullButton, ReadinessCard } from "../../components/habits";
 import { RecentActivity, RemainingCard, TodayNotices } from "../../components/today";
 import { Button, Inline, RoundButton, Screen } from "../../components/ui";
 import { useToday } from "../../hooks/store";
@@ -21,8 +22,11 @@ export default function TodayRoute() {
         </Inline>
       }
     >
+      <PullButton leading />
       <RemainingCard />
+      <PullButton />
       <TodayNotices />
+      <ReadinessCard />
       <RecentActivity />
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { AccountRows } from "../../components/accounts";
+import { NudgeRows, SleepRows } from "../../components/habits";
 import { AppearanceChoice, BudgetRows, DataRows, MemberRows } from "../../components/profile";
 import { Screen } from "../../components/ui";
 import { useProfile } from "../../hooks/store";
@@ -8,6 +9,8 @@ export default function ProfileTab() {
     <Screen title="Profile" subtitle={useProfile().name || "Accounts, settings and privacy"}>
       <AccountRows />
       <BudgetRows />
+      <SleepRows />
+      <NudgeRows />
       <MemberRows />
       <AppearanceChoice />
       <DataRows />

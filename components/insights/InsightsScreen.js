@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { openInsight, useInsights } from "../../hooks/insights";
 import { Notice, Screen } from "../ui";
+import { HabitCards } from "./HabitCards";
 import { LookCloser } from "./LookCloser";
 import { CardLink } from "./parts";
 import { TopMerchantsCard } from "./TopMerchantsCard";
@@ -25,6 +26,7 @@ export function InsightsScreen() {
           actions={[{ title: "Go to accounts", onPress: () => router.push("/accounts") }]}
         />
       )}
+      <HabitCards {...insights} />
       <LookCloser {...insights} />
     </Screen>
   );

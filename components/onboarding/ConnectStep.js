@@ -1,6 +1,7 @@
 import { useBook } from "../../hooks/store";
 import { monthsOf } from "../../utils/records/book.js";
 import { FirstAccountChoices } from "../accounts";
+import { SleepRows } from "../habits";
 import { Button } from "../ui";
 import { StepFrame } from "./StepFrame";
 
@@ -21,6 +22,7 @@ export function ConnectStep({ goBack, finish }) {
       }
     >
       <FirstAccountChoices />
+      <SleepRows />
     </StepFrame>
   );
 }

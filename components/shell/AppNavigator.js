@@ -1,6 +1,7 @@
 import { SplashScreen, Stack, useSitemap } from "expo-router";
 import { useEffect } from "react";
 import { useAppearance, useStage } from "../../hooks/store";
+import { HabitKeeper } from "../habits";
 import { RefusalToasts } from "../sync";
 import { KitProvider } from "../ui";
 
@@ -41,6 +42,7 @@ export function AppNavigator() {
         </Stack.Protected>
       </Stack>
       <RefusalToasts />
+      <HabitKeeper />
     </KitProvider>
   );
 }

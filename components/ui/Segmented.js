@@ -4,7 +4,7 @@ import { RADIUS, SIZE, SPACE } from "../../src/design";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-/** One of two to five `options`, each `{ value, label }`. `label` names the group. */
+/** One of two to seven `options`, each `{ value, label }`. `label` names the group. */
 export function Segmented({ label, options, value, onChange }) {
   const styles = useStyles();
   return (

@@ -4,7 +4,11 @@ import { createSlice } from "@reduxjs/toolkit";
 export const preferences = createSlice({
   name: "preferences",
   initialState: { appearance: "system" },
-  reducers: { appearanceChosen: (state, { payload }) => ({ ...state, appearance: payload }) },
+  reducers: {
+    appearanceChosen: (state, { payload }) => ({ ...state, appearance: payload }),
+    /** `nudges` is `{ times, asked }`: the last sent and those scheduled, and whether permission was asked. */
+    nudgesChanged: (state, { payload }) => ({ ...state, nudges: { ...state.nudges, ...payload } }),
+  },
 });
 
 export const clock = createSlice({
@@ -13,5 +17,5 @@ export const clock = createSlice({
   reducers: { clockTicked: (_, { payload }) => payload },
 });
 
-export const { appearanceChosen } = preferences.actions;
+export const { appearanceChosen, nudgesChanged } = preferences.actions;
 export const { clockTicked } = clock.actions;

@@ -14,6 +14,8 @@ export const status = createSlice({
     queueUnsaved: false,
     queueUnreadable: false,
     onboarding: false,
+    sleepDenied: false,
+    nudgeAccess: null,
   },
   reducers: {
     statusChanged: (state, { payload }) => void Object.assign(state, payload),

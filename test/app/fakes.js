@@ -26,6 +26,10 @@ jest.mock("expo-crypto", () => {
   };
 });
 
+jest.mock("expo-notifications", () => require("../fakeNotifications.js").fakeNotifications());
+
+jest.mock("@kingstinct/react-native-healthkit", () => require("../fakeHealth.js").fakeHealthKit());
+
 jest.mock("expo-haptics", () => ({ selectionAsync: async () => {} }));
 
 jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));

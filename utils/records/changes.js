@@ -92,3 +92,10 @@ export function writesFor(book, change) {
     ...(record ? [] : dependentsOf(declaration, id, book)),
   ];
 }
+
+/** The fields that differ from the record's, so that saving a form undoes no other phone's edit. */
+export function changedFields(record, fields) {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([name, value]) => value !== record[name]),
+  );
+}

@@ -1,7 +1,9 @@
 import { useState } from "react";
+import { MOOD_NAMES } from "../../../constants/checkIns.js";
 import { useBook, useProfile, useRecordActions } from "../../../hooks/store";
 import { wallClock, weekdayOf } from "../../../utils/calendar.js";
 import { clockTime, shortDate, WEEKDAY_NAMES } from "../../../utils/dateLabels.js";
+import { linkedCheckIn } from "../../../utils/habits/index.js";
 import { findCategory } from "../../../utils/ledger/categories.js";
 import { Button, Notice, Row, RowGroup, Sheet, TextField, useRecordForm } from "../../ui";
 import { CorrectionPicker } from "../CorrectionPicker";
@@ -14,6 +16,7 @@ export function Facts({ row }) {
   const close = () => setOpenSheet(null);
   const day = `${WEEKDAY_NAMES[weekdayOf(row.date)].slice(0, 3)} ${shortDate(row.date)}`;
   const time = row.timeKnown ? `, ${clockTime(wallClock(row.postedAt, timezone).minutes)}` : "";
+  const checkIn = row.type === "expense" && linkedCheckIn(book, row);
   return (
     <>
       <RowGroup>
@@ -25,6 +28,15 @@ export function Facts({ row }) {
         />
         <Row title="Date" value={day + time} />
         <Row title="Account" value={accountLabel(book, row)} />
+        {checkIn ? (
+          <Row
+            title="Mood"
+            subtitle={`Checked in at ${clockTime(wallClock(checkIn.at, timezone).minutes)}${checkIn.sample ? " (sample)" : ""}`}
+            value={[`${MOOD_NAMES[checkIn.mood - 1]} (${checkIn.mood} of 5)`, ...checkIn.tags].join(
+              ", ",
+            )}
+          />
+        ) : null}
         <Row
           title="Note"
           subtitle={row.note}

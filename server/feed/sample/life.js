@@ -16,7 +16,7 @@ import { CARD_PAYMENT, MONTHLY, PRICE_LEVELS, PURCHASES, SAVINGS_MOVE } from "./
 const DAYS_TO_REFUND = 9;
 
 /** Numbers from 0 up to 1, the same for the same day and stream. */
-function randomOn(day, stream = 0) {
+export function randomOn(day, stream = 0) {
   let state = Math.imul(dayNumber(day), 0x9e3779b1) ^ stream;
   return () => {
     state = (state + 0x6d2b79f5) | 0;

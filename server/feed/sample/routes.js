@@ -7,6 +7,7 @@ import { Refusal } from "../../errors.js";
 import { ACCOUNTS } from "../accountState.js";
 import { bankPart, sampleAccountsOf } from "./bank.js";
 import { instantOn } from "./life.js";
+import { trainingPart } from "./training.js";
 
 /**
  * Each part of the sample life is `{ name, link, catchUp, unlink }`:
@@ -16,7 +17,7 @@ import { instantOn } from "./life.js";
  *   `from` on, and may return the instant at which it next has something to add.
  * - `unlink(ledger, remembered)` removes all that it added.
  */
-const PARTS = [bankPart];
+const PARTS = [bankPart, trainingPart];
 
 const FULL_MONTHS = 12;
 const STATE = "sample-bank";

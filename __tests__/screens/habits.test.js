@@ -1,0 +1,35 @@
+import * as healthKit from "@kingstinct/react-native-healthkit";
+import * as notifications from "expo-notifications";
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { openApp } from "../../test/app/openApp.js";
+
+const HOUR = 3_600_000;
+const SLOW = { timeout: 30_000 };
+
+function lateNight(daysAgo) {
+  const date = new Date(Date.now() - daysAgo * 24 * HOUR).toISOString().slice(0, 10);
+  const time = { postedAt: `${date}T22:00:00Z`, timeKnown: true };
+  return ["transactions", { date, amount: -9_00, merchant: "Kiosk", ...time }];
+}
+
+test("a phone schedules nudges, opens the modal from one, and cancels them on signing out", async () => {
+  await openApp("/profile", [lateNight(2), lateNight(3)]);
+  await waitFor(() => expect(notifications.scheduled.length).toBeGreaterThan(0), SLOW);
+
+  act(() => notifications.tap());
+  expect(screen).toHavePathname("/impulse");
+  fireEvent.press(screen.getByLabelText("Close"));
+
+  fireEvent.press(await screen.findByText("Sign out"));
+  fireEvent.press(await screen.findByLabelText("Sign out anyway", {}, SLOW));
+  await waitFor(() => expect(notifications.scheduled).toEqual([]), SLOW);
+});
+
+test("connecting sleep brings last night into the score", async () => {
+  const midnight = Date.parse(new Date().toISOString().slice(0, 10));
+  healthKit.samples.push([midnight, midnight + 3.5 * HOUR, 1]);
+  await openApp("/profile");
+  fireEvent.press(screen.getByText("Connect sleep"));
+  fireEvent.press(screen.getByRole("tab", { name: "Today" }));
+  expect(await screen.findByLabelText("Readiness 71 of 100, ready", {}, SLOW)).toBeTruthy();
+});

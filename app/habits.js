@@ -1,0 +1,5 @@
+import { HabitsScreen } from "../components/habits";
+
+export default function HabitsRoute() {
+  return <HabitsScreen />;
+}

@@ -1,0 +1,5 @@
+import { ImpulseScreen } from "../components/habits";
+
+export default function ImpulseRoute() {
+  return <ImpulseScreen />;
+}

@@ -1,0 +1,56 @@
+import { useImpulse } from "../../hooks/habits";
+import { useMoney } from "../../hooks/store";
+import { AmountField, Button, ChoiceField, Inline, Notice, Screen, TextField } from "../ui";
+import { shownName } from "./labels";
+import { MoodField } from "./MoodField";
+
+export function ImpulseScreen() {
+  const { form, goals, goal, finish } = useImpulse();
+  const money = useMoney();
+  return (
+    <Screen
+      modal
+      back="/"
+      title="Feeling the pull?"
+      subtitle="The same money could go to something you want more."
+      footer={
+        <>
+          <Button haptic title="Move to goal" onPress={() => finish("redirected")} />
+          <Inline>
+            <Button
+              grow
+              variant="secondary"
+              title="Bought it anyway"
+              onPress={() => finish("purchased")}
+            />
+            <Button
+              grow
+              variant="secondary"
+              title="It passed"
+              onPress={() => finish("dismissed")}
+            />
+          </Inline>
+        </>
+      }
+    >
+      <AmountField large label="Amount (optional)" {...form.field("amount")} />
+      <TextField label="Note (optional)" placeholder="What is calling?" {...form.field("note")} />
+      <MoodField {...form.field("mood")} />
+      {goal ? (
+        <ChoiceField
+          label="Goal"
+          hint={`${money(goal.saved)} of ${money(goal.target)} so far`}
+          options={goals.map((each) => ({ value: each.id, label: shownName(each) }))}
+          {...form.field("goalId")}
+          value={goal.id}
+        />
+      ) : (
+        <Inline gap="md" align="flex-start">
+          <TextField grow label="Name a goal" placeholder="A new bike" {...form.field("name")} />
+          <AmountField grow label="Target" {...form.field("target")} />
+        </Inline>
+      )}
+      <Notice tone="bad" message={form.error} />
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+export { HabitKeeper } from "./HabitKeeper";
+export { HabitsScreen } from "./HabitsScreen";
+export { ImpulseScreen } from "./ImpulseScreen";
+export { PullButton } from "./PullButton";
+export { ReadinessCard } from "./ReadinessCard";
+export { NudgeRows, SleepRows } from "./SettingRows";

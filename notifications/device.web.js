@@ -1,0 +1,3 @@
+import { localNudgeSender } from "./senders.js";
+
+export const nudgeSender = localNudgeSender();

@@ -1,0 +1,32 @@
+import { billStandings } from "../bills/index.js";
+import { monthOf } from "../calendar.js";
+import { groupBy, oncePerBookAndDay, oncePerObject } from "../collections.js";
+import { countsAs } from "../ledger/counting.js";
+import { recordsIn } from "../records/book.js";
+
+const byDay = oncePerObject((records) => groupBy(records, ({ date }) => date));
+
+/** One day's records of a dated type, newest first. */
+export function recordsOn(book, type, day) {
+  return byDay(recordsIn(book, type, monthOf(day))).get(day) ?? [];
+}
+
+export function purchasesOn(book, day) {
+  return recordsOn(book, "transactions", day).filter(
+    (row) => countsAs(row) === "expense" && row.amount < 0,
+  );
+}
+
+export function impulsesOn(book, day, outcome) {
+  return recordsOn(book, "impulse-events", day).filter((event) => event.outcome === outcome);
+}
+
+/** The payments of bills that are set aside say nothing of mood, sleep or habit. */
+export const billPaymentIds = oncePerBookAndDay(
+  (book, today) =>
+    new Set(
+      billStandings(book, today)
+        .filter(({ bill }) => bill.status === "set_aside")
+        .flatMap(({ payments }) => payments.map(({ id }) => id)),
+    ),
+);
