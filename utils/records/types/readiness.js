@@ -24,5 +24,6 @@ export const readinessScores = declareType({
   serverOnly: ["band"],
   fixed: ["date"],
   naturalKey: ({ date }) => date,
-  complete: (input) => ("score" in input ? { ...input, band: bandOf(input.score) } : input),
+  complete: (input) =>
+    typeof input.score === "number" ? { ...input, band: bandOf(input.score) } : input,
 });
