@@ -57,6 +57,11 @@ function savedRecord(declaration, { id, fields, updatedAt }, context) {
   return record;
 }
 
+// A record's time never goes back, or a phone whose clock is behind would lose its next edit to it.
+function touched(record, at) {
+  return record.updatedAt > at ? record : { ...record, updatedAt: at };
+}
+
 function dependentsOf({ removesWith }, id, book) {
   return Object.entries(removesWith).flatMap(([type, field]) =>
     recordsOf(book, type)
@@ -85,7 +90,7 @@ export function writesFor(book, change) {
   declaration.guard(record, context);
   const followUps = declaration
     .followUps(record, context)
-    .map((write) => (write.record ? putting(write.type, { ...write.record, updatedAt }) : write));
+    .map((write) => (write.record ? putting(write.type, touched(write.record, updatedAt)) : write));
   return [
     { type, id, record },
     ...followUps,

@@ -113,6 +113,16 @@ test("a second phone with queued writes brings nothing back after deletion", asy
   expect(await again.list("transactions")).toEqual([]);
 });
 
+test("a phone that is behind keeps an edit made after a rule of its own touched the row", async () => {
+  const { id } = phone.create("transactions", LUNCH);
+  await phone.sync();
+  const behind = await signedInPhone(standIn, member.email, { now: () => Date.now() - ONE_DAY });
+  behind.create("merchant-rules", { merchant: LUNCH.merchant, categoryId: CATEGORY.Travel });
+  behind.edit("transactions", id, { amount: -900 });
+  await behind.sync();
+  expect(await onServer("amount")).toEqual([-9]);
+});
+
 test("retries back off from a second to a minute", () => {
   expect([1, 2, 3, 7, 50].map((failures) => retryDelay(failures, 1))).toEqual([
     1000, 2000, 4000, 60_000, 60_000,
