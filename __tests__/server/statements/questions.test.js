@@ -23,6 +23,10 @@ describe("day and month", () => {
     expect([byRow, byTitle]).toEqual(["2026-04-03 -500 Kiosk", "2026-04-03 -500 Kiosk"]);
   });
 
+  test("are settled when one reading lies months ahead", async () => {
+    expect(await sampleLines(table("06/11/2026,Kiosk,-5"))).toEqual(["2026-06-11 -500 Kiosk"]);
+  });
+
   test("can be asked about again", async () => {
     const answers = { dateOrder: "mdy", askAgain: "dateOrder" };
     await expect(readSample(open, { answers })).rejects.toMatchObject({ field: "dateOrder" });
@@ -47,6 +51,14 @@ describe("the sign of a purchase", () => {
       field: "purchases",
       details: { example: { descriptor: "Grocer", amount: 45 } },
     });
+  });
+
+  test.each([45, -45])("is plain when many shops on a card have %d", async (amount) => {
+    const file = table(
+      ...["Tram", "Grocer", "Cinema", "Baker"].map((name) => `2026-03-14,${name},${amount}`),
+    );
+    const { rows } = await readSample(file, card);
+    expect(rows.map((row) => row.amount)).toEqual([-4500, -4500, -4500, -4500]);
   });
 
   test("is proved by a card payment, whatever was answered before", async () => {

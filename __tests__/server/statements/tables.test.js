@@ -98,6 +98,31 @@ describe("one ledger, as banks write it", () => {
   );
 });
 
+describe("columns without headings", () => {
+  test("a card's payments may be negative in one column and its purchases in the next", async () => {
+    const file = ['19 Mar 26,"Payment, Thank You",-250.00,', "13 Mar 26,Baker,,20.00"];
+    expect(await sampleLines(file, { accountType: "credit" })).toEqual([
+      "2026-03-19 25000 Payment, Thank You",
+      "2026-03-13 -2000 Baker",
+    ]);
+  });
+
+  test("an empty column after the amounts means that nothing came in", async () => {
+    expect(await sampleLines(["2026-03-14,Baker,4.50,", "2026-03-15,Tram,2.80,"])).toEqual([
+      "2026-03-14 -450 Baker",
+      "2026-03-15 -280 Tram",
+    ]);
+  });
+});
+
+test("a date can say that its row is pending", async () => {
+  const file = ["Date,Name,Amount", "PENDING - 03/15/2026,Baker,- $4", "2026-03-14,Acme,+ $90"];
+  expect((await readSample(file)).rows).toMatchObject([
+    { date: "2026-03-15", amount: -400, pending: true },
+    { date: "2026-03-14", amount: 9000, pending: false },
+  ]);
+});
+
 describe("amounts", () => {
   const amountsOf = async (cells, options) => {
     const file = ["Date;Name;Amount", ...cells.map((cell) => `2026-03-14;Shop;${cell}`)];
@@ -167,6 +192,21 @@ describe("balances", () => {
       closingBalance: 8400,
       balanceDate: "2026-03-20",
     });
+  });
+
+  test("another currency's balance is not this account's", async () => {
+    const statement = await readSample([
+      "Date,Name,Amount,Currency,Balance",
+      "2026-03-14,Baker,-5,USD,95",
+      "2026-03-15,To euros,-50,USD,45",
+      "2026-03-15,From dollars,44,EUR,44",
+    ]);
+    expect(statement).toMatchObject({ balancesChecked: true, closingBalance: 4500 });
+  });
+
+  test("an overdraft limit below the rows is not a row", async () => {
+    const file = ["Date,Name,Amount", "2026-03-14,Baker,-5", "Overdraft limit,20/03/2026,100.00"];
+    expect((await readSample(file)).skippedLines).toEqual([]);
   });
 
   test("a missing row is pointed at", async () => {

@@ -4,6 +4,7 @@ import { dayInOrder, splitDate } from "./dateSpellings.js";
 import { quoted, unreadable } from "./refusals.js";
 
 const DATE_IN_TEXT = /\b\d{1,2}[-./]\d{1,2}[-./]\d{4}\b/g;
+const MOST_DAYS_AHEAD = 45;
 
 function readingsOf(dates, order) {
   const days = dates.map((date) => dayInOrder(date, order));
@@ -17,6 +18,13 @@ function isYearFirst(yearFirst, other, today) {
   if (yearFirst.count !== other.count) return yearFirst.count > other.count;
   if (yearFirst.count === 0 || yearFirst.last > today) return false;
   return yearFirst.span * 10 < other.span || daysApart(today, other.last) > 366;
+}
+
+// A statement may list a payment that is due soon, but none that is months away.
+function onlyPastOrder(readings, today) {
+  const past = readings.find(({ last }) => last <= today);
+  const isFarOff = ({ last }) => daysApart(today, last) > MOST_DAYS_AHEAD;
+  return past && readings.some(isFarOff) ? past.order : null;
 }
 
 function provenOrder(dates) {
@@ -58,7 +66,7 @@ export function dateOrderOf(cells, { today, answers }, nearby = () => []) {
     .map(splitDate)
     .filter((date) => date?.separator === example.separator);
   // Dates with dots put the day first wherever they are in use.
-  const usual = example.separator === "." ? "dmy" : null;
+  const usual = example.separator === "." ? "dmy" : onlyPastOrder([dmy, mdy], today);
   const assumed = answers.askAgain === "dateOrder" ? null : (answers.dateOrder ?? usual);
   const order = provenOrder(others) ?? assumed;
   if (order) return order;

@@ -94,7 +94,10 @@ export function layoutOf({ headings, body }, options) {
       (!role && share((text) => text.includes(":") && readTimeOfDay(text)) > 0.9),
   );
   const direction = directionColumnOf(rest);
-  const money = chooseMoneyColumns(rest.filter((column) => column !== time));
+  const money = chooseMoneyColumns(
+    rest.filter((column) => column !== time),
+    options.accountType,
+  );
   const moneyAt = (money.amount ?? money.debit)?.index;
   const currencies = rest.filter(
     ({ role, share, index }) =>

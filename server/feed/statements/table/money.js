@@ -1,7 +1,9 @@
 // Gives each row its signed amount, from whatever the table offers as evidence.
 import { oncePerKey, sumOf } from "../../../../utils/collections.js";
 import { decimalMarkOf, sizeOfAmount, splitAmount, valueOfAmount } from "../amounts.js";
+import { currencyNamed } from "../currencies.js";
 import { followBalances } from "./balances.js";
+import { cellOf } from "./rows.js";
 import { directionOf, directionOfType } from "./vocabulary.js";
 
 const MONEY_COLUMNS = ["amount", "debit", "credit", "balance", "fee"];
@@ -94,6 +96,12 @@ export function readMoney(rows, layout, options) {
   if (!balances || (rows.length > 1 && new Set(balances).size === 1 && balances[0] !== 0))
     return result;
 
+  // A wallet of several currencies has a balance in each.
+  const isForeign = oncePerKey(
+    (text) => (currencyNamed(text) ?? options.currency) !== options.currency,
+  );
+  const movesBalance = (row) =>
+    !row.pending && !row.isVoid && !isForeign(cellOf(row, layout.currency));
   const follow = (amounts) => {
     const steps = rows
       .map(({ line, date }, at) => ({
@@ -102,7 +110,7 @@ export function readMoney(rows, layout, options) {
         amount: amounts[at] || 0,
         balance: balances[at],
       }))
-      .filter((_, at) => !rows[at].pending && !rows[at].isVoid);
+      .filter((_, at) => movesBalance(rows[at]));
     return { amounts, ...followBalances(steps) };
   };
   const isCard = options.accountType === "credit";

@@ -63,24 +63,26 @@ function chainsWith(amounts, balance) {
 function twoSides(first, second, balance) {
   const isSwapped = second.share(isNegative) > 0.5 && first.share(isNegative) === 0;
   const [debit, credit] = isSwapped ? [second, first] : [first, second];
-  return { debit, credit, balance, sidesAreGuessed: debit.share(isNegative) === 0 };
+  return { debit, credit, balance, sidesAreGuessed: true };
 }
 
-function byContents(columns, knownBalance) {
+function byContents(columns, knownBalance, accountType) {
   const numeric = columns.filter((column) => !column.role && holdsAmounts(column));
   const nonZero = numeric.filter((column) => valuesOf(column).some(Boolean));
   const money = nonZero.some(looksLikeMoney) ? nonZero.filter(looksLikeMoney) : nonZero;
   const [first, second, third] = money;
+  // Out and in, with or without a balance, for a period in which nothing came in.
+  const unused = numeric.find(({ index, values }) => index - 1 === first?.index && !values.length);
+  const isOutOnly = unused && first.share(isNegative) === 0;
+  if (isOutOnly && money.length === 1 && accountType === "checking" && !first.heading) {
+    return twoSides(first, unused, knownBalance);
+  }
   if (money.length <= 1) return { amount: first, balance: knownBalance };
   if (money.length > MOST_CANDIDATES) return {};
 
   if (takeTurns(first, second)) return twoSides(first, second, knownBalance ?? third);
-  // Out, in and balance, for a period in which nothing came in.
-  const between = numeric.find(
-    ({ index }) => index === first.index + 1 && index === second.index - 1,
-  );
-  if (money.length === 2 && between?.values.length === 0 && first.share(isNegative) === 0) {
-    return twoSides(first, between, second);
+  if (isOutOnly && money.length === 2 && second.index === unused.index + 1) {
+    return twoSides(first, unused, second);
   }
   for (const amount of money) {
     const others = knownBalance ? [knownBalance] : money.filter((column) => column !== amount);
@@ -94,7 +96,7 @@ function byContents(columns, knownBalance) {
 }
 
 /** `{ amount }` or `{ debit, credit }`, with `balance` and `fee` where there are such columns. */
-export function chooseMoneyColumns(columns) {
+export function chooseMoneyColumns(columns, accountType) {
   const named = byHeadings(columns);
-  return named.amount || named.debit ? named : byContents(columns, named.balance);
+  return named.amount || named.debit ? named : byContents(columns, named.balance, accountType);
 }

@@ -52,10 +52,17 @@ function realigned(row, layout, moneyColumns) {
   );
 }
 
+// "Pending - 03/14/2026" is a status and a date in one cell.
+function withStatusApart(row, { dates: [column] }) {
+  const [, status, date] = /^(\p{L}{5,})[\s:–-]+(\d.*)$/u.exec(cellOf(row, column)) ?? [];
+  if (!status || !PENDING.test(plainWords(status))) return row;
+  return { ...row, pending: true, cells: row.cells.with(column.index, date) };
+}
+
 /** Rows with their `date`, `time` and `pending`, or with the `reason` that they cannot be taken. */
 export function datedRows(body, titleTexts, layout, options) {
   const moneyColumns = [layout.amount, layout.debit, layout.credit].filter(Boolean);
-  const aligned = body.map((row) => realigned(row, layout, moneyColumns));
+  const aligned = body.map((row) => withStatusApart(realigned(row, layout, moneyColumns), layout));
   const nearby = () => [
     ...titleTexts,
     ...layout.dates.flatMap((column) => aligned.map((row) => cellOf(row, column))),
@@ -88,7 +95,9 @@ export function datedRows(body, titleTexts, layout, options) {
     const pending = row.pending || states.some((state) => PENDING.test(state));
     // Only in the row's text: "Balance" is also where some wallets say that money came from.
     const isBalance = stamp
-      ? [layout.texts[0], layout.type].some((column) => isBalanceText(cellOf(row, column)))
+      ? [layout.texts.find((column) => cellOf(row, column)), layout.type].some((column) =>
+          isBalanceText(cellOf(row, column)),
+        )
       : cells.some(isBalanceText);
 
     if (stamp || (pending && hasMoney)) {

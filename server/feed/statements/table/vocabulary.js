@@ -75,7 +75,7 @@ const ROLES = [
   [
     "purchaseDate",
     within(
-      "(?:trans(?:action)?|txn|purchase|started|trade|authori[sz]ed) ?(?:date|time)|date of (?:transaction|purchase)",
+      "(?:trans(?:action)?|txn|purchase|started|trade|authori[sz](?:ed|ation)) ?(?:date|time)|date of (?:transaction|purchase)",
       "(?:date|data|fecha|f) (?:d |de |da |de l |de la |di )?(?:opera|trans|achat|compra)",
       "beleg ?datum|umsatz(?:tag|datum)|kaufdatum|trans(?:aktions|actie|aksjons) ?da|kopdatum|tranzakcio datuma|дата операции|利用日",
     ),
@@ -95,7 +95,7 @@ const ROLES = [
   [
     "balance",
     within(
-      "balance|\\bbal\\b|saldo|\\bsolde?\\b|kontostand|egyenleg|zustatek|bakiye|остаток|残高|余额|υπολοιπο|יתרה",
+      "balance|\\bbal\\b|running total|saldo|\\bsolde?\\b|kontostand|egyenleg|zustatek|bakiye|остаток|残高|余额|υπολοιπο|יתרה",
     ),
   ],
   [
@@ -180,7 +180,7 @@ const ROLES = [
   [
     "description",
     within(
-      "descri[pczt]|^desc$|beschreibung|omschrijving|libelle|concepto|historico|lancamento|narrati|beskrivelse|beskrivning|\\bopis\\b|popis|forklaring|aciklama|keterangan|causale|описание|摘要|内容|περιγραφη",
+      "descri[pczt]|^desc$|beschreibung|omschrijving|libelle|concepto|historico|lancamento|narrati|beskrivelse|beskrivning|\\bopis\\b|popis|forklaring|aciklama|paaiskinim|keterangan|causale|описание|摘要|内容|περιγραφη",
       "^(?:te[kx]s?t|title|titel|rubrik|label|transaction|transaktion|operation)$",
     ),
   ],
@@ -232,13 +232,14 @@ export const NOT_CARRIED_OUT = whole(
   "refuse|annule|rechazad[oa]|cancelad[oa]",
 );
 
-const MAY_BE_BALANCE = /bal|forward|s ?a ?l ?d ?o|solde|kontostand/i;
+const MAY_BE_BALANCE = /bal|forward|s ?a ?l ?d ?o|solde|kontostand|limit|likutis|apyvarta/i;
 const BALANCE_LINE = within(
   "^(?:opening|closing|beginning|ending|starting|previous|final|statement|ledger|available) (?:ledger )?balance(?: as (?:of|at).*|[ \\d]*)$",
   "^balance(?: (?:brought|carried) forward| b f| c f| forward)?[ \\d]*$|^(?:brought|carried) forward$",
   "^(?:anfangs|end|schluss|begin|eind)saldo|^(?:alter|neuer) (?:kontostand|saldo)|^kontostand",
   "^s ?a ?l ?d ?o(?: (?:anterior|inicial|final|iniziale|finale|(?:do )?dia|contabile).*)?$",
   "^(?:ancien|nouveau) solde|^solde (?:au|initial|final|precedent)\\b|^(?:in|ut)gaende saldo",
+  "^(?:arranged )?(?:overdraft|credit) limit$|^likutis (?:pradziai|pabaigai)$|^apyvarta$",
 );
 
 /** Whether a row's text says that it states a balance and moves no money. */
