@@ -206,7 +206,7 @@ describe("two sources", () => {
     expect(await member.amounts()).toEqual([-1, -3.1, -3.1, -2]);
   });
 
-  test("the bank takes over a manual entry in that account, and no other", async () => {
+  test("the bank takes over a manual entry in that account before one without", async () => {
     const [member, account] = await withAccount();
     const entry = { amount: -20, date: may(4), merchant: "Elm Diner", note: "lunch" };
     const { id } = await member.call("POST", "/transactions", { ...entry, accountId: account.id });
@@ -214,6 +214,27 @@ describe("two sources", () => {
     await account.upload(csv([may(6), "ELM DINER 0042", -2000]));
     const taken = { id, source: "feed", note: "lunch", merchant: "Elm Diner" };
     expect(await member.rows()).toMatchObject([{ source: "manual", accountId: null }, taken]);
+  });
+
+  test("what was typed before linking is not counted twice, and an undo gives it back", async () => {
+    const [member, account] = await withAccount();
+    const typed = { amount: -20, date: may(4), merchant: "Elm Diner" };
+    const { id } = await member.call("POST", "/transactions", typed);
+    const imported = await account.upload(csv([may(6), "ELM DINER 0042", -2000]));
+    expect(await member.rows()).toMatchObject([{ id, source: "feed", accountId: account.id }]);
+    await member.undo(imported);
+    expect(await member.rows()).toMatchObject([{ ...typed, source: "manual", accountId: null }]);
+  });
+
+  test("cash stays apart from the same purchase by card some days later", async () => {
+    const [member, account] = await withAccount();
+    await member.call("POST", "/transactions", {
+      amount: -20,
+      date: may(4),
+      merchant: "Elm Diner",
+    });
+    await account.upload(csv([may(10), "ELM DINER 0042", -2000]));
+    expect(await member.amounts()).toEqual([-20, -20]);
   });
 
   test("thousands of equal amounts on one day match one to one", async () => {

@@ -107,7 +107,7 @@ export async function deliver(draft, accountId, delivery) {
       if (said?.importId) (repeats[said.importId] ??= []).push(entry.row.id);
       if (!said) {
         entry.reports = [...entry.reports, report];
-        amend(entry, bankFields(entry.row.id, entry.reports));
+        amend(entry, { ...bankFields(entry.row.id, entry.reports), accountId });
         revised.push(entry);
       }
     }

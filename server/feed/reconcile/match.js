@@ -12,10 +12,12 @@ function byTime(a, b) {
  * Gives the reports, less the ids that proved unusable, and a map from report to entry.
  */
 export async function matchReports(draft, accountId, delivery, given) {
+  // What a member types before linking an account, or without choosing one, may be in any.
+  const takesTyped = !draft.accountOf(accountId).sample;
   const entries = draft
     .standing()
-    .filter(({ row }) => row.accountId === accountId)
-    .sort((a, b) => byTime(a.reports[0], b.reports[0]));
+    .filter(({ row }) => row.accountId === accountId || (takesTyped && row.accountId === null))
+    .sort((a, b) => !a.row.accountId - !b.row.accountId || byTime(a.reports[0], b.reports[0]));
   const { inTurns } = draft;
   const [matches, taken] = [new Map(), new Set()];
   function claim(report, entry) {

@@ -47,6 +47,7 @@ function sameness({ delivery, importOf, isOnlyOne }) {
     if (progress === 0) {
       return Math.abs(gap) <= DAYS_BETWEEN_SOURCES && isDatedOtherwise(report, entry, held);
     }
+    if (held.withoutAccount && gap > DAYS_BETWEEN_SOURCES) return false;
     if (held.format === MANUAL && report.format === FEED && report.pending) return false;
     return gap > 0 || (gap === -1 && listsWholly(delivery, held.date));
   }

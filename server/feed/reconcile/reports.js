@@ -13,7 +13,7 @@ export const MANUAL = "manual";
 export const FEED = "feed";
 
 const PAYING_A_CARD =
-  /\b(?:e?payment|auto ?pay|e?pay|py?mn?t|direct debit|zahlung|lastschrift|paiement|pago|pagamento|betaling)\b/i;
+  /\b(?:e?payment|(?:auto|direct) ?pay|e?pay|py?mn?t|direct debit|zahlung|lastschrift|paiement|pago|pagamento|betaling)\b/i;
 const MOVING_SAVINGS = /\b(?:withdrawal|checking|chequing|current account)\b/i;
 
 // Words that mean little by themselves say more in a certain kind of account.
@@ -74,10 +74,18 @@ export function reporter(book, { format, importId }, accountType) {
 }
 
 /** What the member typed, as a report that the bank's can take over. */
-export function manualReport({ date, amount, merchant, categoryId, postedAt, timeKnown }) {
+export function manualReport({
+  accountId,
+  date,
+  amount,
+  merchant,
+  categoryId,
+  postedAt,
+  timeKnown,
+}) {
   const typed = { date, amount, merchant, categoryId, at: timeKnown ? postedAt : null };
   const blank = { importId: null, externalId: null, descriptor: "", pending: false, hint: null };
-  return { format: MANUAL, ...blank, ...typed };
+  return { format: MANUAL, ...blank, ...typed, withoutAccount: accountId === null };
 }
 
 /** A purchase is typed, then tapped, then pending at the bank, then posted. */

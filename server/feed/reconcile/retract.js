@@ -30,6 +30,7 @@ export async function retract(draft, { id, from, through }, { heirs, restored })
     entry.reports = reports;
     const { pending, source } = entry.row;
     amend(entry, bankFields(entry.row.id, reports));
+    if (reports.every((report) => report.withoutAccount)) amend(entry, { accountId: null });
     counts[pending === entry.row.pending && source === entry.row.source ? "kept" : "restored"]++;
   });
   for (const { row, reports } of restored) {
