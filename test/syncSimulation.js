@@ -28,7 +28,7 @@ function badNetwork(random, conditions) {
 
 // `promised` holds what must be there at the end. Each phone writes only its own field of the
 // `shared` rows, so all of those must survive; the other rows are fought over.
-function editsOf({ random, pick, promised, contributed }) {
+function editsOf({ random, pick, promised, contributed, goalId, habitId }) {
   const someDay = () => `2026-0${1 + Math.floor(random() * 4)}-1${Math.floor(random() * 9)}`;
   const someAmount = () => -1 - Math.floor(random() * 9000);
   const spending = (phone) =>
@@ -60,7 +60,7 @@ function editsOf({ random, pick, promised, contributed }) {
     });
   const cashIn = (phone) => {
     const day = {
-      habitId: phone.records("habits")[0].id,
+      habitId,
       date: pick(["2026-03-02", "2026-03-03"]),
     };
     phone.create("reward-payouts", { habitLogId: phone.create("habit-logs", day).id });
@@ -89,7 +89,6 @@ function editsOf({ random, pick, promised, contributed }) {
       }),
     (phone) => phone.create("profiles", { name: `Name ${random()}` }),
     (phone) => {
-      const goalId = phone.records("goals")[0].id;
       contributed.push(phone.create("goal-contributions", { goalId, amount: -someAmount() }).id);
     },
     cashIn,
@@ -112,12 +111,15 @@ export async function simulateSync(standIn, seed, steps = 60) {
   const random = () => whole(0, 999_999) / 1_000_000;
   const promised = new Map();
   const contributed = [];
-  const edits = editsOf({ random, pick, promised, contributed });
   const conditions = { isBad: false };
   const { email, call } = await standIn.onboard();
-  await call("POST", "/goals", { name: "Bike", target: 500 });
-  await call("POST", "/habits", { name: "Cook", rewardAmount: REWARD / 100 });
+  const { id: goalId } = await call("POST", "/goals", { name: "Bike", target: 500 });
+  const { id: habitId } = await call("POST", "/habits", {
+    name: "Cook",
+    rewardAmount: REWARD / 100,
+  });
   await call("POST", "/reserve-entries", { amount: 20 });
+  const edits = editsOf({ random, pick, promised, contributed, goalId, habitId });
   const phones = [];
   for (const error of CLOCK_ERRORS) {
     const options = { adapter: badNetwork(random, conditions), now: () => Date.now() + error };

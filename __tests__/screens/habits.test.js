@@ -3,6 +3,9 @@ import * as notifications from "expo-notifications";
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { openApp } from "../../test/app/openApp.js";
 
+// The test preset poses as Expo Go, which has no health store.
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
+
 const HOUR = 3_600_000;
 const SLOW = { timeout: 30_000 };
 

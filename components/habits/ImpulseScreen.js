@@ -12,7 +12,7 @@ export function ImpulseScreen() {
       modal
       back="/"
       title="Feeling the pull?"
-      subtitle="The same money could go to something you want more."
+      subtitle="Put it toward something you want more."
       footer={
         <>
           <Button haptic title="Move to goal" onPress={() => finish("redirected")} />

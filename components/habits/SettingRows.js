@@ -12,7 +12,7 @@ export function SleepRows() {
         <ToggleRow
           icon="moon"
           title="Connect sleep"
-          subtitle="Reads how long you slept, and nothing else"
+          subtitle="Reads only how long you slept"
           value={isConnected}
           onChange={isConnected ? disconnect : connect}
         />

@@ -35,6 +35,11 @@ export function Segmented({ label, options, value, onChange }) {
 const useStyles = themedStyles((colors) => ({
   track: { flexDirection: "row", borderRadius: RADIUS.control, backgroundColor: colors.inset },
   target: { flex: 1, minHeight: SIZE.target, padding: SPACE.xs },
-  segment: { flexGrow: 1, justifyContent: "center", borderRadius: RADIUS.small },
+  segment: {
+    flexGrow: 1,
+    justifyContent: "center",
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.small,
+  },
   chosen: { backgroundColor: colors.accent },
 }));

@@ -7,7 +7,7 @@ import { statusChanged } from "../../storage/slices/status.js";
 import { shiftDay } from "../../utils/calendar.js";
 import { nightUpdates } from "../../utils/habits/index.js";
 import { recordsOf } from "../../utils/records/book.js";
-import { useProfile, useRecordActions, useSyncStatus, useToday } from "../store";
+import { useProfile, useRecordActions, useStage, useSyncStatus, useToday } from "../store";
 import { useReturns } from "./settled";
 
 // As far back as Health Connect lets an app read.
@@ -34,7 +34,7 @@ export function useSleepReading() {
   const { create, remove } = useRecordActions();
   const { sleepConnected, timezone } = useProfile();
   const isCaughtUp = useSyncStatus(({ caughtUp }) => caughtUp);
-  const isOn = isCaughtUp && sleepConnected;
+  const isOn = useStage() === "ready" && sleepConnected;
   const today = useToday();
   const returns = useReturns();
   const isDenied = useSleepDenied();

@@ -6,13 +6,14 @@ import { withProgress } from "./ledgers.js";
 const STATUS_ORDER = ["active", "reached", "archived"];
 const DAYS_A_MONTH = 365.25 / 12;
 
-/** With their progress. Open goals come first, the soonest due at the top. */
+/** With their progress. Open goals come first, the member's own and the soonest due at the top. */
 export function goalsOf(book) {
   return recordsOf(book, "goals")
     .map((goal) => withProgress(goal, book))
     .sort(
       (a, b) =>
         STATUS_ORDER.indexOf(a.status) - STATUS_ORDER.indexOf(b.status) ||
+        Number(a.sample) - Number(b.sample) ||
         ascending(a.dueDate ?? "never", b.dueDate ?? "never") ||
         a.name.localeCompare(b.name),
     );
