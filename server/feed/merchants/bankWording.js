@@ -70,7 +70,10 @@ export function nameStart(words) {
     } else if (opening) {
       const next = words[opening.end];
       const standsAlone = endsField(next) || (next.isNumber && endsField(words[opening.end + 1]));
-      const isBanks = OPENINGS.has(opening.value) || isOpen || standsAlone;
+      const isBanks =
+        opening.value === "Manner"
+          ? OPENINGS.has(phraseAt(openings(), words, opening.end)?.value)
+          : OPENINGS.has(opening.value) || isOpen || standsAlone;
       if (!isBanks || opening.value === "Account") break;
       [start, isOpen] = [opening.end, opening.value !== "Last link"];
     } else start += 1;
