@@ -1,11 +1,11 @@
 // What stands out in a month against the member's usual one. Every month is cut at the same day, and
 // bills are left out of the comparisons, since one paid a day late would look like news.
 import { dayOfMonth, monthOf, monthsEndingWith, shiftMonth } from "../calendar.js";
-import { ascending, medianOf, sumOf } from "../collections.js";
-import { partsOf, spentBy } from "../ledger/counting.js";
+import { ascending, medianOf } from "../collections.js";
+import { partsOf } from "../ledger/counting.js";
 import { roundHalfAway } from "../money.js";
-import { meanOf, varianceOf } from "./evidence.js";
 import { comparisonFor, latestMonth, monthExtent } from "./history.js";
+import { isMove } from "./moves.js";
 import { categoryLabel } from "./rankings.js";
 import { averageVisit, byMerchant, spendingRows, spentIn, totalOf, visitsOf } from "./spending.js";
 import { priceRiseOf, runningRepeats } from "./subscriptions.js";
@@ -15,19 +15,18 @@ const LEAST_DAYS = 7;
 const LEAST_USUAL_MONTHS = 2;
 // Shares of a usual month's everyday spending, so that they hold in any currency and for any means.
 const WORTH_SAYING = 0.03;
-const LARGE_MOVE = 0.1;
+const LARGE_RISE = 0.1;
 const SMALL_PURCHASE = 0.007;
 const SMALL_ONES_TOGETHER = 0.08;
 const LEAST_SMALL_PURCHASES = 10;
 const REGULAR_VISITS = 3;
-const LEAST_MOVE = 0.25;
-const SPREADS_FOR_A_MOVE = 3;
 
-/** One subject over the compared months. `rowsIn(month)` gives its rows. */
-function measure({ month, usualMonths }, rowsIn, categoryId = null) {
+/** One subject over the compared months. `rowsIn(month)` gives all its rows of a month. */
+function measure({ month, usualMonths, throughDay }, rowsIn, categoryId = null) {
   const history = [...usualMonths, month].map((each) => {
-    const rows = rowsIn(each);
-    return { month: each, rows, spent: totalOf(rows, categoryId), visits: visitsOf(rows) };
+    const allRows = rowsIn(each);
+    const rows = throughDay ? allRows.filter((row) => dayOfMonth(row.date) <= throughDay) : allRows;
+    return { month: each, allRows, rows, spent: totalOf(rows, categoryId), visits: visitsOf(rows) };
   });
   const earlier = history.slice(0, -1);
   const usualOf = (field) => roundHalfAway(medianOf(earlier.map((each) => each[field])) || 0);
@@ -42,20 +41,6 @@ function measure({ month, usualMonths }, rowsIn, categoryId = null) {
     ),
   };
   return { categoryId, history, spent, visits, price, usual, change: spent - usual.spent };
-}
-
-// A few months can agree by luck, so the spread is at least half of what chance visits would give.
-// That counts this month's own purchases, and so silences a single dear one, unless it is large.
-function isMove({ history, spent, usual, change, categoryId }, { least, scale }) {
-  const earlier = history.slice(0, -1);
-  const amounts = earlier.map((each) => each.spent);
-  if (spent <= Math.max(...amounts) && spent >= Math.min(...amounts)) return false;
-  const squaresOf = ({ rows }) => sumOf(rows, (row) => spentBy(row, categoryId) ** 2);
-  const before = meanOf(earlier.map(squaresOf));
-  const isLarge = change >= scale * LARGE_MOVE;
-  const byChance = isLarge ? before : (before + squaresOf(history.at(-1))) / 2;
-  const spread = Math.sqrt(Math.max(varianceOf(amounts), byChance / 4));
-  return Math.abs(change) >= Math.max(least, usual.spent * LEAST_MOVE, SPREADS_FOR_A_MOVE * spread);
 }
 
 /** "visits" or "price", whichever moved further with the change, or null where neither did. */
@@ -89,7 +74,7 @@ function categoryMovers(frame) {
 function merchantMovers(frame) {
   const { book, today, month, least, rowsIn } = frame;
   const yearBefore = monthsEndingWith(shiftMonth(month, -1), 12);
-  const worthALook = byMerchant(rowsIn(month)).filter(({ spent }) => spent >= least);
+  const worthALook = byMerchant(frame.soFar).filter(({ spent }) => spent >= least);
   return worthALook.flatMap(({ key, name }) => {
     const scope = { merchant: name };
     const measured = measure(frame, (each) => rowsIn(each, scope));
@@ -98,7 +83,7 @@ function merchantMovers(frame) {
     }
     // Among many merchants some always rise by chance, so it takes a regular or a large rise.
     const { change, usual } = measured;
-    const leastVisits = change >= frame.scale * LARGE_MOVE ? 1 : REGULAR_VISITS;
+    const leastVisits = change >= frame.scale * LARGE_RISE ? 1 : REGULAR_VISITS;
     const rose = change > 0 && usual.visits >= leastVisits && isMove(measured, frame);
     return rose ? mover("merchant", key, name, measured) : [];
   });
@@ -135,7 +120,7 @@ function smallPurchases(frame) {
   const under = roundFigure(frame.scale * SMALL_PURCHASE);
   const isSmall = (row) => row.amount < 0 && -row.amount < under;
   const measured = measure(frame, (each) => frame.rowsIn(each).filter(isSmall));
-  const addsUp = measured.spent >= totalOf(frame.rowsIn(frame.month)) * SMALL_ONES_TOGETHER;
+  const addsUp = measured.spent >= totalOf(frame.soFar) * SMALL_ONES_TOGETHER;
   if (measured.visits < LEAST_SMALL_PURCHASES || !addsUp) return [];
   if (frame.canCompare && !(measured.change > 0 && isMove(measured, frame))) return [];
   return [{ ...mover("small", "purchases", "Small purchases", measured), under }];
@@ -179,8 +164,9 @@ export function whatChanged(book, month, today) {
     canCompare,
     scale,
     least: Math.max(1, scale * WORTH_SAYING),
-    rowsIn: (each, scope) =>
-      spendingRows(book, each, today, { ...scope, everyday: true, throughDay }),
+    throughDay,
+    rowsIn: (each, scope) => spendingRows(book, each, today, { ...scope, everyday: true }),
+    soFar: spendingRows(book, month, today, { everyday: true, throughDay }),
     allSpentIn: (categoryId) => spentIn(book, month, today, { categoryId, throughDay }),
   };
   const movers = canCompare ? [...categoryMovers(frame), ...merchantMovers(frame)] : [];

@@ -82,11 +82,16 @@ function causeText({ cause, price, visits, usual }, money) {
   return ` ${money(price)} a visit, against a usual ${money(usual.price)}.`;
 }
 
+// The gap between the two rounded figures beside it, so that the three add up.
+function roundedGap({ spent, usual }) {
+  return Math.abs(roundHalfAway(spent / 100) - roundHalfAway(usual.spent / 100)) * 100;
+}
+
 const MERCHANT_RISES = { visits: "More visits to", price: "Dearer visits at" };
 
 const SENTENCES = {
   category: (finding, { round, against, money }) => ({
-    title: `${finding.name} is ${round(Math.abs(finding.change))} ${finding.change > 0 ? "above" : "below"} usual`,
+    title: `${finding.name} is ${round(roundedGap(finding))} ${finding.change > 0 ? "above" : "below"} usual`,
     detail: `${round(finding.spent)}${finding.hasBills ? " outside bills" : ""}${against}.${causeText(finding, money)}`,
   }),
   merchant: (finding, { round, against, money }) => ({

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { bookOf } from "../../../test/books.js";
 import { bankAccount, TODAY } from "../../../test/budgetBooks.js";
+import { diceFor } from "../../../test/lives/dice.js";
 import { buy, money, steadyBook, steadyMonth } from "../../../test/insightBooks.js";
 import { dayIn, monthsEndingWith, shiftDay, weekdayOf } from "../../../utils/calendar.js";
 import {
@@ -32,10 +33,10 @@ describe("what changed", () => {
 
   test("more visits, said once and not again for the category", () => {
     const book = steadyBook(
-      [5, 6, 10, 11].map((day) => buy(june(day), 20_00, "Elm Diner", "Dining")),
+      [5, 6, 10, 11, 15, 16].map((day) => buy(june(day), 20_00, "Elm Diner", "Dining")),
     );
     expect(said(book)).toEqual([
-      "More visits to Elm Diner: $160, where $80 is usual by this point. 8 visits, against a usual 4.",
+      "More visits to Elm Diner: $200, where $80 is usual by this point. 10 visits, against a usual 4.",
     ]);
   });
 
@@ -81,6 +82,49 @@ describe("what changed", () => {
       buy(june(at + 1), 4_00, `Kiosk ${at}`, ["Groceries", "Dining", "Shopping"][at % 3]),
     );
     expect(said(steadyBook(snacks)).join()).toContain("15 purchases under $5 came to $60");
+  });
+
+  describe("among purchases made at random", () => {
+    // Merchant, category, the chance of a visit on any day, the median price and its spread.
+    const SHOPS = [
+      ["Market", "Groceries", 0.16, 80_00, 0.35],
+      ["Corner", "Groceries", 0.25, 12_00, 0.6],
+      ["Cafe", "Dining", 0.45, 5_00, 0.25],
+      ["Noodles", "Dining", 0.12, 22_00, 0.4],
+      ["Anchor", "Dining", 0.08, 35_00, 0.5],
+      ["Depot", "Shopping", 0.14, 26_00, 0.9],
+      ["Fuel", "Transport", 0.07, 45_00, 0.2],
+      ["Metro", "Transport", 0.25, 3_00, 0.1],
+      ["Roxy", "Entertainment", 0.04, 20_00, 0.4],
+    ];
+    const DAYS = Array.from({ length: 202 }, (_, age) => shiftDay(TODAY, -age));
+
+    function purchasesOn(days, shops, dice) {
+      return days.flatMap((day) =>
+        shops
+          .filter(([, , chance]) => dice.chance(chance))
+          .map(([name, category, , median, spread]) =>
+            buy(day, Math.round(dice.around(median, spread)), name, category),
+          ),
+      );
+    }
+
+    function monthsInHundredWithNews(extraDays) {
+      const dining = SHOPS.filter(([, category]) => category === "Dining");
+      return Array.from({ length: 100 }, (_, seed) => diceFor(seed)).filter((dice) => {
+        const rows = [...purchasesOn(DAYS, SHOPS, dice), ...purchasesOn(extraDays, dining, dice)];
+        return said(bookOf(bankAccount(rows))).length > 0;
+      }).length;
+    }
+
+    test("seldom finds news", () => {
+      expect(monthsInHundredWithNews([])).toBeLessThanOrEqual(10);
+    });
+
+    test("still finds dining out three times as often", () => {
+      const thisMonth = DAYS.filter((day) => day >= june(1));
+      expect(monthsInHundredWithNews([...thisMonth, ...thisMonth])).toBeGreaterThanOrEqual(95);
+    });
   });
 
   test("nothing is new in a member's first months", () => {
