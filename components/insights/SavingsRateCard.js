@@ -16,6 +16,9 @@ const SERIES = [
   { name: "Spending", tone: "accent" },
 ];
 
+/** Four columns of figures have no room for more. */
+const TABLE_SCALE = 1.3;
+
 function overallText({ count, rate, kept }, format) {
   if (rate === null) return "A savings rate needs a whole month of income";
   const span = countOf(count, "whole month");
@@ -30,7 +33,11 @@ function Rate({ rate, target }) {
   return (
     <Inline gap="xxs" style={styles.rate}>
       {isMet && <Icon name="check" tone={tone} size={SIZE.smallIcon} />}
-      <Text variant={rate <= -10 ? "caption" : "amount"} tone={rate === null ? "muted" : tone}>
+      <Text
+        maxFontSizeMultiplier={TABLE_SCALE}
+        variant={rate <= -10 ? "caption" : "amount"}
+        tone={rate === null ? "muted" : tone}
+      >
         {rate === null ? "–" : percentText(rate)}
       </Text>
     </Inline>
@@ -42,6 +49,7 @@ function Figure({ label, text, strong, onPress }) {
     <Touchable label={`${label}: ${text}`} onPress={onPress} style={styles.figure}>
       <Text
         tabular
+        maxFontSizeMultiplier={TABLE_SCALE}
         align="right"
         variant={text.length > 9 ? "caption" : strong ? "strong" : "body"}
       >

@@ -3,7 +3,7 @@ import { lastDayOf, monthOf, shiftMonth } from "../calendar.js";
 import { groupBy, oncePerBookAndDay } from "../collections.js";
 import { merchantKey } from "../ledger/merchantKey.js";
 import { datesBetween } from "./cadences.js";
-import { ratioOf } from "./payments.js";
+import { BILL_CATEGORIES, ratioOf } from "./payments.js";
 import { allRepeats, MONTHS_SEARCHED } from "./repeats.js";
 import { billStandings } from "./standing.js";
 
@@ -40,6 +40,13 @@ export function suggestedDue(book, today) {
   );
 }
 
+/** The rows that paid a suggestion this month. */
+export function suggestedPaid(book, today) {
+  return suggestedBills(book, today).flatMap(({ payments }) =>
+    payments.filter(({ date }) => monthOf(date) === monthOf(today)),
+  );
+}
+
 /** The fields of the bill that answers a suggestion. */
 export function billFrom({ merchant, amount, cadence, dueDate, categoryId }, status) {
   return { merchant, amount, cadence, dueDate, categoryId, status, detected: true };
@@ -58,7 +65,7 @@ export function isBillPayment(book, today, { setAsideOnly = false } = {}) {
   ].filter(({ payments }) => payments.length > 0);
   const ids = new Set(series.flatMap(({ payments }) => payments.map((row) => row.id)));
 
-  // Months older than the search are judged by merchant and price alone.
+  // Months older than the search are judged by category, or by merchant and price.
   const searchedFrom = shiftMonth(monthOf(today), 1 - MONTHS_SEARCHED);
   const earliest = groupBy(
     series.map(({ payments }) => payments[0]),
@@ -66,8 +73,9 @@ export function isBillPayment(book, today, { setAsideOnly = false } = {}) {
   );
   const isOldPayment = (row) =>
     row.amount < 0 &&
-    (earliest.get(merchantKey(row.merchant)) ?? []).some(
-      (first) => ratioOf(first.amount, row.amount) <= OLD_PRICE,
-    );
+    ((!setAsideOnly && BILL_CATEGORIES.has(row.categoryId)) ||
+      (earliest.get(merchantKey(row.merchant)) ?? []).some(
+        (first) => ratioOf(first.amount, row.amount) <= OLD_PRICE,
+      ));
   return (row) => ids.has(row.id) || (row.date < searchedFrom && isOldPayment(row));
 }

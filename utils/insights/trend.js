@@ -1,5 +1,5 @@
 import { budgetFor, budgetOfMonth, coverageIn, coverageOf, planFor } from "../budget/index.js";
-import { monthOf, monthsEndingWith } from "../calendar.js";
+import { lastDayOf, monthOf, monthsEndingWith } from "../calendar.js";
 import { sumOf } from "../collections.js";
 import { monthTotals } from "../ledger/monthTotals.js";
 import { roundHalfAway } from "../money.js";
@@ -54,8 +54,11 @@ function flowOf(income, spent) {
  * of it, so only months whose income is wholly known have one.
  */
 export function incomeAndSpending(book, today, count = 6) {
-  const coverage = coverageOf(book, today, "income");
-  const months = chartMonths(book, today, count).map((month) => {
+  const shown = chartMonths(book, today, count);
+  // As of the chart's end, since a history that stopped years ago has no recent pay to go by.
+  const [asOf] = [today, lastDayOf(shown.at(-1))].sort();
+  const coverage = coverageOf(book, asOf, "income");
+  const months = shown.map((month) => {
     const { state } = monthExtent(book, month, today);
     const { income, incomeRows, spent } = monthTotals(book, month);
     const typedIn = incomeRows.some(({ source }) => source === "manual");

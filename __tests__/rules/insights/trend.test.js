@@ -106,3 +106,10 @@ describe("a merchant's page", () => {
     expect(merchantProfile(book, "Bakery", TODAY).weekday).toBe(5);
   });
 });
+
+test("a history that stopped years ago still has a savings rate, and rent is not everyday", () => {
+  const rows = monthsEndingWith("2022-04", 3).flatMap(steadyMonth);
+  const book = bookOf(plan(), bankAccount(rows));
+  expect(incomeAndSpending(book, TODAY).together).toMatchObject({ count: 3, kept: 6840_00 });
+  expect(spendingTrend(book, TODAY, { everyday: true }).average).toBe(520_00);
+});
