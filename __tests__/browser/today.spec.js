@@ -60,6 +60,17 @@ test("the figure shows the day, the pace and its own arithmetic", async ({
   await expectAccessible(page);
 });
 
+test("rent on the 2nd is not taken for overspending", async ({ page, member, open }) => {
+  const rent = ["04", "05", "06"].map((month) => [`2026-${month}-02`, "OAKWOOD RENT", -1500]);
+  await importRows(member, [...rent, ["2026-06-19", "CORNER SHOP", -900]]);
+  await open("/");
+  await expect(page.getByText("On pace without bills")).toBeVisible();
+  await page.getByText("$1,500.00 of that went on bills").click();
+  await page.getByRole("button", { name: /^Set aside/ }).click();
+  await page.getByRole("button", { name: "Back" }).click();
+  await expect(page.getByText("On pace", { exact: true })).toBeVisible();
+});
+
 test("an overspend stands beside a figure of zero", async ({ page, member, open }) => {
   await enter(member, "2026-06-02", -3325.5);
   await open("/");

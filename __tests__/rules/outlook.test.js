@@ -7,6 +7,7 @@ import {
   closedMonths,
   forecastFor,
   monthAwaitingReview,
+  paceFor,
   reviewOf,
   usualMonthFor,
 } from "../../utils/outlook/index.js";
@@ -82,6 +83,36 @@ describe("the forecast", () => {
   });
 });
 
+describe("the pace", () => {
+  const rent = ["01", "02", "03", "04"].map((month) =>
+    row(`2026-${month}-02`, -1500_00, "Rent", { category: "Housing" }),
+  );
+
+  test("tells a lead that early rent explains from one that it does not", () => {
+    // By the 6th an even pace is 640, and four fifths of the rent belongs to the days to come.
+    expect(paceFor(bookOf(plan(), rent, april(20_00, 6)), "2026-04-06")).toEqual({
+      state: "earlyBills",
+      lead: 1160_00,
+      earlyBills: 1500_00,
+    });
+    expect(paceFor(bookOf(plan(), rent, april(40_00, 6)), "2026-04-06").state).toBe("over");
+  });
+
+  test("claims nothing of a month that no statement has reached", () => {
+    const account = bankAccount([["2026-03-28", -20_00, "Corner Shop"]]);
+    expect(paceFor(bookOf(plan(), account), "2026-04-20").state).toBe("unknown");
+    expect(paceFor(bookOf(plan(), april(20_00)), "2026-04-10").state).toBe("onPace");
+  });
+});
+
+test("a month before the first budget with no income on record is not a loss", () => {
+  const book = bookOf(plan("2026-04-01"), daily("2026-03", 20_00, "Dining"));
+  expect(reviewOf(book, "2026-03", "2026-04-10")).toMatchObject({
+    usesBasis: true,
+    leftOver: 3380_00,
+  });
+});
+
 describe("the question about bills", () => {
   const money = (amount) => String(Math.round(amount / 100));
   const questionOn = (day, ...writes) => {
@@ -96,7 +127,7 @@ describe("the question about bills", () => {
       row(`2026-${month}-20`, -50_00, "Fibre", { category: "Bills" }),
     );
     expect(questionOn("2026-04-01", HISTORY, fibre)).toBe(
-      "Oakwood of 1500 is due on the 28th, with 50 in 1 more payment this month. That leaves 55 a day. Set them aside?",
+      "Oakwood of 1500 is due on the 28th, and one other payment is 50. That leaves 55 a day. Set them aside?",
     );
   });
 

@@ -14,14 +14,19 @@ function Suggestion({ repeat, book, today, answer }) {
       <Inline gap="md">
         <CategoryIcon category={findCategory(book, categoryId)} />
         <Column gap="none" grow>
-          <Text>{merchant}</Text>
+          <Inline spread align="flex-start">
+            <Column grow>
+              <Text>{merchant}</Text>
+            </Column>
+            <Text variant="amount">{money(amount)}</Text>
+          </Inline>
           <Text variant="small" tone="muted">
-            {CADENCES[cadence].label} · due {shortDate(dueDate, today)}
+            {CADENCES[cadence].label} · due {shortDate(dueDate, today)} · paid {payments.length}{" "}
+            times
           </Text>
         </Column>
-        <Text variant="amount">{money(amount)}</Text>
       </Inline>
-      <Inline gap="md">
+      <Inline wrap gap="md">
         <Button
           small
           haptic
@@ -37,11 +42,6 @@ function Suggestion({ repeat, book, today, answer }) {
           label={`Not a bill: ${subject}`}
           onPress={() => answer([repeat], "dismissed")}
         />
-        <Column grow align="flex-end">
-          <Text variant="caption" tone="muted">
-            Paid {payments.length} times
-          </Text>
-        </Column>
       </Inline>
     </Card>
   );

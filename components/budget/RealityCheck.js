@@ -47,8 +47,8 @@ function Saved({ saved, money }) {
     return (
       <Finding
         icon="clock"
-        title="No whole month of history yet"
-        detail="With one, you will see what you really saved, and what this percentage asks of you."
+        title="No whole month of income and spending yet"
+        detail="Import a statement from the account that you are paid into, to see what you really saved."
       />
     );
   }
@@ -67,11 +67,13 @@ function Saved({ saved, money }) {
   );
 }
 
-function Cuts({ check: { usualSpending, shortfall, cuts }, percent, money }) {
+function Cuts({ check: { usualSpending, shortfall, cuts, saved }, percent, money }) {
   const [showsAll, setShowsAll] = useState(false);
   if (usualSpending === 0) return null;
   const detail = `You usually spend ${money(usualSpending)} a month.`;
   if (shortfall === 0) {
+    // A card alone can show that a percentage is too high, but not that it fits.
+    if (!saved) return null;
     return (
       <Finding icon="done" tone="good" title={`${percent}% fits how you spend`} detail={detail} />
     );

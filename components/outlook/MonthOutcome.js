@@ -72,7 +72,7 @@ export function MonthOutcome({ review }) {
         <Tile
           label="Income"
           value={money(income, WHOLE)}
-          detail={usesBasis && "From your budget: none was recorded"}
+          detail={usesBasis && "Assumed, as none was recorded"}
           onPress={() => showRows(month, { type: "income" })}
         />
         <Tile
@@ -84,7 +84,7 @@ export function MonthOutcome({ review }) {
         <Tile
           label="Moved to savings"
           value={money(moved, WHOLE)}
-          detail={unmoved >= 100 && `${money(unmoved, WHOLE)} of what was left was not moved`}
+          detail={unmoved >= 100 && `${money(unmoved, WHOLE)} more could have been moved`}
           onPress={() => showRows(month, { type: "saving" })}
         />
       </Tiles>

@@ -30,8 +30,8 @@ export function JoiningOffer({ budget }) {
       icon="calendar"
       title="Starting mid-month?"
       message={
-        `There is no history for ${countOf(days.length, "day")} before you joined. ` +
-        `Counting an even ${money(amount)} as already spent leaves ${money(remainingToday)} a day.`
+        `Spending is missing for ${countOf(days.length, "day")} before you joined. ` +
+        `Counting ${money(amount)} as already spent, at an even pace, leaves ${money(remainingToday)} a day.`
       }
       actions={[
         { title: "Count it", onPress: () => choose({ beforeJoining: "counted" }) },

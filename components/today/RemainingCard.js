@@ -6,6 +6,7 @@ import { SIZE } from "../../src/design";
 import { accountBehind } from "../../utils/budget/index.js";
 import { shiftDay } from "../../utils/calendar.js";
 import { relativeDay } from "../../utils/dateLabels.js";
+import { paceFor } from "../../utils/outlook/index.js";
 import { countOf } from "../../utils/wording.js";
 import { Card, Column, Divider, Icon, Inline, ShareRow, Text, Touchable } from "../ui";
 import { ArithmeticSheet } from "./ArithmeticSheet";
@@ -17,13 +18,15 @@ export function RemainingCard() {
   const { book, today, budget } = useBudget();
   const [isExplaining, setExplaining] = useState(false);
   if (!budget) return null;
+  const pace = paceFor(book, today);
   const behind = accountBehind(book, today, shiftDay(today, -1));
   return (
     <Card gap="lg">
       <DailyFigure budget={budget} onPress={() => setExplaining(true)} />
       <Divider />
       <DayBar budget={budget} />
-      <MonthBar budget={budget} />
+      <MonthBar budget={budget} pace={pace} />
+      {pace.earlyBills > 0 && !budget.overspend && <EarlyBillsLine amount={pace.earlyBills} />}
       {behind && <StaleLine {...behind} today={today} />}
       {isExplaining && <ArithmeticSheet budget={budget} onClose={() => setExplaining(false)} />}
     </Card>
@@ -75,37 +78,66 @@ function DayBar({ budget: { spentToday, morningFigure } }) {
   );
 }
 
-function MonthBar({ budget: { spentSoFar, spendable, proRata, overspend } }) {
+function paceWords({ state, lead }, money) {
+  return {
+    onPace: { tone: "good", endDetail: "On pace" },
+    over: { tone: "warn", endDetail: `${money(lead)} over pace` },
+    earlyBills: { tone: "accent", endDetail: "On pace without bills" },
+    unknown: { tone: "accent" },
+  }[state];
+}
+
+function MonthBar({ budget: { spentSoFar, spendable, proRata, overspend }, pace }) {
   const money = useMoney();
-  const lead = spentSoFar - proRata;
-  const paceTone = lead > 0 ? "warn" : "good";
-  const pace = lead > 0 ? `${money(lead)} over pace` : "On pace";
   return (
     <ShareRow
       title="Spent this month"
       value={money(spentSoFar)}
       share={spentSoFar / spendable}
       mark={proRata / spendable}
-      tone={overspend ? "bad" : paceTone}
       detail={`Budget of ${money(spendable)}`}
-      endDetail={overspend ? "Over budget" : pace}
+      {...(overspend ? { tone: "bad", endDetail: "Over budget" } : paceWords(pace, money))}
       onPress={() => router.push("/budget")}
+    />
+  );
+}
+
+function EarlyBillsLine({ amount }) {
+  const money = useMoney();
+  return (
+    <Caveat
+      icon="bills"
+      title={`${money(amount)} of that went on bills`}
+      detail="Set them aside, and paying early will not count against your pace."
+      href="/budget/bills"
     />
   );
 }
 
 function StaleLine({ account, through, today }) {
   return (
+    <Caveat
+      icon="clock"
+      tone="warn"
+      title={`Data through ${relativeDay(through, today)}`}
+      detail={`Newer spending in ${account.name} is not counted yet.`}
+      href={`/accounts/${account.id}`}
+    />
+  );
+}
+
+function Caveat({ icon, tone = "muted", title, detail, href }) {
+  return (
     <Touchable
-      onPress={() => router.push(`/accounts/${account.id}`)}
+      onPress={() => router.push(href)}
       style={{ minHeight: SIZE.target, justifyContent: "center" }}
     >
       <Inline>
-        <Icon name="clock" tone="warn" />
+        <Icon name={icon} tone={tone} />
         <Column gap="none" grow>
-          <Text variant="label">Data through {relativeDay(through, today)}</Text>
+          <Text variant="label">{title}</Text>
           <Text variant="small" tone="muted">
-            Newer spending in {account.name} is not counted yet.
+            {detail}
           </Text>
         </Column>
         <Icon name="next" tone="muted" size={SIZE.smallIcon} />

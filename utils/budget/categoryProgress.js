@@ -1,4 +1,4 @@
-import { billsInMonth } from "../bills/index.js";
+import { billsInMonth, suggestedPaid } from "../bills/index.js";
 import { dayOfMonth, lengthOfMonth, monthOf } from "../calendar.js";
 import { sumOf } from "../collections.js";
 import { categoriesOf } from "../ledger/categories.js";
@@ -8,12 +8,14 @@ import { roundHalfAway } from "../money.js";
 
 /**
  * This month's spending against each allocation, overspent first. `proRata` is where spending would
- * stand today at an even pace. Categories with nothing to show are left out.
+ * stand today, with bills as paid and the rest at an even pace.
+ * Categories with nothing to show are left out.
  */
 export function categoryProgress(book, today, allocations) {
   const month = monthOf(today);
   const { spentByCategory } = monthTotals(book, month);
   const bills = billsInMonth(book, today);
+  const billRows = [...bills.payments.map(({ row }) => row), ...suggestedPaid(book, today)];
   const allocatedTo = new Map(allocations.map(({ categoryId, amount }) => [categoryId, amount]));
   const progressOf = (category) => {
     const allocated = allocatedTo.get(category.id) ?? 0;
@@ -21,7 +23,7 @@ export function categoryProgress(book, today, allocations) {
       row.categoryId === category.id ? amount : 0,
     );
     const spent = (spentByCategory.get(category.id) ?? 0) + shifted;
-    const paid = sumOf(bills.payments, ({ row }) => spentBy(row, category.id));
+    const paid = sumOf(billRows, (row) => spentBy(row, category.id));
     const due = sumOf(bills.due, (each) =>
       each.bill.categoryId === category.id ? each.amount : 0,
     );

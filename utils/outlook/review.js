@@ -30,8 +30,11 @@ function outcomeOf(book, month, today) {
   const spent = inMonth + shifted;
   const coveredFor = (subject) => coverageIn(coverageOf(book, lastDayOf(month), subject), month);
   const covered = coveredFor("spending");
-  const usesBasis = Boolean(budget) && received === 0 && coveredFor("income").extent !== "whole";
-  const income = usesBasis ? budget.incomeBasis : received;
+  // A month before the first budget borrows today's basis.
+  const basis = (budget ?? budgetFor(book, today))?.incomeBasis;
+  const usesBasis =
+    basis !== undefined && received === 0 && coveredFor("income").extent !== "whole";
+  const income = usesBasis ? basis : received;
   const isWhole = covered.extent === "whole";
   return {
     month,

@@ -1,7 +1,6 @@
 // `money` writes hundredths in the member's currency.
 import { monthName, ordinalDay, shortDate } from "../dateLabels.js";
 import { findCategory } from "../ledger/categories.js";
-import { countOf } from "../wording.js";
 
 const WHOLE = { whole: true };
 
@@ -19,9 +18,9 @@ export function billQuestion(
   const exact = (amount) => money(amount, { whole: amount % 100 === 0 });
   const [{ bill, amount }] = uncounted;
   const dearest = `${bill.merchant} of ${exact(amount)} ${whenDue(uncounted[0], today)}`;
-  const others = countOf(uncounted.length - 1, "more payment");
-  const rest =
-    uncounted.length > 1 ? `, with ${exact(total - amount)} in ${others} this month` : "";
+  const others = uncounted.length - 1;
+  const addUp = others > 1 ? `${others} other payments total` : "one other payment is";
+  const rest = others > 0 ? `, and ${addUp} ${exact(total - amount)}` : "";
   const effect =
     overspend > 0
       ? `That puts the month ${money(overspend, WHOLE)} over.`
