@@ -2,7 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import Svg, { Line, Rect, Text as SvgText } from "react-native-svg";
 import { useColors } from "../../context/theme";
-import { FONT, TYPE } from "../../src/design";
+import { FONT, SPACE, TYPE } from "../../src/design";
 import { Column, Inline, Text } from "../ui";
 
 export const LABEL_BAND = 22;
@@ -70,7 +70,7 @@ export function textWidth(text) {
 export function Legend({ items }) {
   const colors = useColors();
   return (
-    <Inline wrap gap="md">
+    <Inline wrap gap="md" style={{ rowGap: SPACE.xs }}>
       {items.map(({ name, tone, dashed, thin }) => (
         <Inline key={name} gap="xs">
           <Svg aria-hidden width={14} height={8}>

@@ -47,14 +47,14 @@ export function ShareRow({ title, value, detail, endDetail, start, share, mark, 
       {start}
       <Column gap="xs" grow>
         <Inline spread>
-          <Text lines={1} style={styles.shrink}>
+          <Text lines={2} style={styles.shrink}>
             {title}
           </Text>
           <Text variant="amount">{value}</Text>
         </Inline>
         <ProgressBar value={share} mark={mark} tone={tone} height={6} />
         {detail || endDetail ? (
-          <Inline spread align="flex-start">
+          <Inline spread wrap align="flex-start" style={{ rowGap: 0 }}>
             <Text variant="small" tone="muted" style={styles.shrink}>
               {detail}
             </Text>

@@ -7,8 +7,11 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 const NARROW_PHONE = 360;
+const LONGEST_FIGURE = 11;
+/** From this text scale on, half the width would break a figure in two. */
+const LARGE_TEXT = 1.3;
 
-/** A two-column grid of `Tile`s. */
+/** A grid of `Tile`s: two columns, or one with large text. */
 export function Tiles({ children }) {
   return (
     <Inline wrap gap="md" align="stretch">
@@ -20,17 +23,22 @@ export function Tiles({ children }) {
 /** A figure under its label. Inside a Card, pass `inset`. */
 export function Tile({ label, value, detail, tone, inset, onPress }) {
   const styles = useStyles();
-  const longestFigure = useWindowDimensions().width < NARROW_PHONE ? 7 : 11;
+  const { width, fontScale } = useWindowDimensions();
+  const isTight = width < NARROW_PHONE || String(value).length > LONGEST_FIGURE;
   const Frame = onPress ? Touchable : View;
   return (
-    <Frame accessible onPress={onPress} style={[styles.tile, inset && styles.inset]}>
+    <Frame
+      accessible
+      onPress={onPress}
+      style={[styles.tile, inset && styles.inset, fontScale >= LARGE_TEXT && styles.wide]}
+    >
       <Inline spread>
         <Text variant="label" tone="muted" style={styles.label}>
           {label}
         </Text>
         {onPress && <Icon name="next" tone="muted" size={SIZE.smallIcon} />}
       </Inline>
-      <Text variant={String(value).length > longestFigure ? "amount" : "figure"} tone={tone}>
+      <Text variant={isTight ? "amount" : "figure"} tone={tone}>
         {value}
       </Text>
       {detail ? (
@@ -51,6 +59,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.card,
   },
+  wide: { flexBasis: "100%" },
   inset: { padding: SPACE.md, borderRadius: RADIUS.control, backgroundColor: colors.inset },
   label: { flexShrink: 1 },
 }));
