@@ -9,14 +9,14 @@ const STROKE = SPACE.sm;
 const REACH = (SIDE - STROKE) / 2;
 const SWEEP = 1.5 * Math.PI;
 
-function pointAt(share) {
+function onRim(share) {
   const angle = (share - 0.5) * SWEEP;
   return `${SIDE / 2 + REACH * Math.sin(angle)} ${SIDE / 2 - REACH * Math.cos(angle)}`;
 }
 
 function Arc({ share, color }) {
   const isLong = Number(share * SWEEP > Math.PI);
-  const path = `M ${pointAt(0)} A ${REACH} ${REACH} 0 ${isLong} 1 ${pointAt(share)}`;
+  const path = `M ${onRim(0)} A ${REACH} ${REACH} 0 ${isLong} 1 ${onRim(share)}`;
   return <Path d={path} fill="none" stroke={color} strokeWidth={STROKE} strokeLinecap="round" />;
 }
 
