@@ -8,8 +8,9 @@ export class UnreadableValue extends Error {}
 /** JSON values, compressed and then encrypted, in AsyncStorage's interface. */
 export function sealedValues(keyValues, cipher) {
   return {
-    async seal(value) {
-      return cipher.encrypt(deflateSync(strToU8(JSON.stringify(value)), { level: 3 }));
+    /** A `loose` value takes about twice the room, and is several times quicker to write and read. */
+    async seal(value, { loose = false } = {}) {
+      return cipher.encrypt(deflateSync(strToU8(JSON.stringify(value)), { level: loose ? 0 : 3 }));
     },
     async read(key) {
       const sealed = await keyValues.getItem(PREFIX + key);

@@ -8,6 +8,7 @@ const INDEX_KEY = "cache";
 const SHELF_KEY_PREFIX = "shelf/";
 const CACHE_VERSION = 1;
 const RECORDS_PER_VALUE = 1500;
+const MOST_LOOSE_RECORDS = 750;
 /** Browsers hold about 5 million characters and Android 6 MB. The rest is left for the queue. */
 const CACHE_ROOM = 3_800_000;
 
@@ -20,6 +21,7 @@ function shelvesByPriority(book) {
 
 export function shelfFiles(values, { room = CACHE_ROOM, newId }) {
   let index = NO_INDEX;
+  let isRecent;
   const entryOfRecords = new WeakMap();
 
   async function readShelf(entry, book) {
@@ -35,10 +37,11 @@ export function shelfFiles(values, { room = CACHE_ROOM, newId }) {
     return { book, intact: results.every(({ status }) => status === "fulfilled") };
   }
 
-  async function sealShelf(records) {
+  async function sealShelf(records, options) {
     const parts = [];
     for (let start = 0; start < records.length; start += RECORDS_PER_VALUE) {
-      parts.push(await values.seal(toColumns(records.slice(start, start + RECORDS_PER_VALUE))));
+      const part = toColumns(records.slice(start, start + RECORDS_PER_VALUE));
+      parts.push(await values.seal(part, options));
     }
     return parts;
   }
@@ -46,8 +49,9 @@ export function shelfFiles(values, { room = CACHE_ROOM, newId }) {
   /** Null when the shelf needs more than the room that is left. */
   async function writeShelf(place, records, roomLeft) {
     const known = entryOfRecords.get(records);
-    if (index.shelves.includes(known)) return known.size <= roomLeft ? known : null;
-    const parts = await sealShelf(records);
+    const stands = index.shelves.includes(known) && (place.loose || !known.loose);
+    if (stands) return known.size <= roomLeft ? known : null;
+    const parts = await sealShelf(records, place);
     const size = parts.reduce((sum, part) => sum + part.length, 0);
     if (size > roomLeft) return null;
     const keys = parts.map(() => SHELF_KEY_PREFIX + newId());
@@ -68,7 +72,10 @@ export function shelfFiles(values, { room = CACHE_ROOM, newId }) {
     let used = 0;
     for (const place of shelvesByPriority(book)) {
       const roomLeft = place.type === "transactions" ? limit - used : Infinity;
-      const entry = await writeShelf(place, book[place.type][place.shelf], roomLeft);
+      const records = book[place.type][place.shelf];
+      // What a cold start waits for is left uncompressed, while it takes little of the room.
+      const loose = isRecent(place) && records.length <= MOST_LOOSE_RECORDS && used < limit / 4;
+      const entry = await writeShelf({ ...place, loose }, records, roomLeft);
       if (!entry) {
         next.missingBefore = shiftMonth(place.shelf, 1);
         break;
@@ -76,7 +83,7 @@ export function shelfFiles(values, { room = CACHE_ROOM, newId }) {
       next.shelves.push(entry);
       used += entry.size;
     }
-    await values.put(INDEX_KEY, await values.seal(next));
+    await values.put(INDEX_KEY, await values.seal(next, { loose: !next.missingBefore }));
     index = next;
   }
 
@@ -85,7 +92,7 @@ export function shelfFiles(values, { room = CACHE_ROOM, newId }) {
     async open(firstRecentMonth) {
       const stored = await values.read(INDEX_KEY).catch(() => null);
       index = stored?.version === CACHE_VERSION ? stored : NO_INDEX;
-      const isRecent = ({ shelf }) => shelf === UNDATED || shelf >= firstRecentMonth;
+      isRecent = ({ shelf }) => shelf === UNDATED || shelf >= firstRecentMonth;
       const { book, intact } = await readShelves(index.shelves.filter(isRecent));
       const { cursor, caughtUp, missingBefore } = index;
       return {

@@ -3,6 +3,8 @@
 import { UnreadableValue } from "./sealedValues.js";
 
 const STATE_KEY = "state";
+/** The queue is written after every edit, so it is compressed only once it has grown long. */
+const MOST_LOOSE_CHANGES = 100;
 
 /** Rejects when storage cannot be reached, since starting empty would then overwrite the queue. */
 export async function openStateFile(values, onSaved) {
@@ -20,7 +22,8 @@ export async function openStateFile(values, onSaved) {
     const state = latest;
     if (state === saved) return;
     try {
-      await values.put(STATE_KEY, await values.seal(state));
+      const loose = state.outbox?.changes.length <= MOST_LOOSE_CHANGES;
+      await values.put(STATE_KEY, await values.seal(state, { loose }));
       saved = state;
     } catch {
       // Reported through `onSaved`. The queue is still in memory, and is still sent.
