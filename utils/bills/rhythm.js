@@ -1,33 +1,45 @@
 // Whether payments keep time. Rows are oldest first throughout.
-import { daysApart, shiftDay } from "../calendar.js";
-import { groupBy, medianOf } from "../collections.js";
+import { dayNumber, daysApart, shiftDay } from "../calendar.js";
+import { groupBy, medianOf, oncePerKey } from "../collections.js";
 import { CADENCES, cycleLength, cyclesAfter, cyclesApart } from "./cadences.js";
 
 const MOST_SKIPPED = 2;
 const LEAST_FILLED = 0.7;
 const STRETCH = 6;
 
+// Indexed by the days between two payments. A search asks about every pair of a merchant's rows.
+const misstepsByGap = oncePerKey((cadence) => {
+  const length = cycleLength(cadence);
+  const allowed = Math.min(CADENCES[cadence].grace, 3.5 * CADENCES[cadence].drift);
+  return Array.from({ length: Math.ceil((MOST_SKIPPED + 1.5) * length) }, (_, gap) => {
+    const cycles = Math.round(gap / length);
+    const off = Math.abs(gap - cycles * length);
+    return cycles < 1 || off > allowed ? Infinity : off + (cycles - 1) * allowed;
+  });
+});
+
 /** How many days `to` lies from whole cycles after `from`, with each skipped cycle as a penalty. */
 export function misstep(from, to, cadence) {
-  const cycles = cyclesApart(from.date, to.date, cadence);
-  if (cycles < 1 || cycles > MOST_SKIPPED + 1) return Infinity;
-  const off = Math.abs(daysApart(from.date, to.date) - cycles * cycleLength(cadence));
-  const allowed = Math.min(CADENCES[cadence].grace, 3.5 * CADENCES[cadence].drift);
-  return off > allowed ? Infinity : off + (cycles - 1) * allowed;
+  return misstepsByGap(cadence)[daysApart(from.date, to.date)] ?? Infinity;
 }
 
 /** Deals the rows into runs whose steps are whole cycles. */
 export function runsOf(rows, cadence) {
+  const missteps = misstepsByGap(cadence);
   const runs = [];
+  const lastDays = [];
   for (const row of rows) {
-    let best = null;
+    const day = dayNumber(row.date);
+    let best = runs.length;
     let least = Infinity;
-    for (const run of runs) {
-      const off = misstep(run.at(-1), row, cadence);
-      if (off < least) [best, least] = [run, off];
+    for (let index = 0; index < runs.length; index += 1) {
+      const gap = day - lastDays[index];
+      if (gap >= missteps.length || missteps[gap] >= least) continue;
+      best = index;
+      least = missteps[gap];
     }
-    if (best) best.push(row);
-    else runs.push([row]);
+    (runs[best] ??= []).push(row);
+    lastDays[best] = day;
   }
   return runs;
 }
