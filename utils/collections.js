@@ -8,7 +8,8 @@ export function groupBy(items, keyOf) {
   const groups = new Map();
   for (const item of items) {
     const key = keyOf(item);
-    if (groups.has(key)) groups.get(key).push(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
     else groups.set(key, [item]);
   }
   return groups;
@@ -41,8 +42,9 @@ export function oncePerObject(compute) {
 export function oncePerKey(compute) {
   const results = new Map();
   return (key) => {
-    if (!results.has(key)) results.set(key, compute(key));
-    return results.get(key);
+    const known = results.get(key);
+    if (known !== undefined || results.has(key)) return known;
+    return results.set(key, compute(key)).get(key);
   };
 }
 

@@ -1,6 +1,6 @@
 import { budgetFor, budgetOfMonth, coverageIn, coverageOf, planFor } from "../budget/index.js";
 import { lastDayOf, monthOf, monthsEndingWith } from "../calendar.js";
-import { sumOf } from "../collections.js";
+import { oncePerBookAndDay, sumOf } from "../collections.js";
 import { monthTotals } from "../ledger/monthTotals.js";
 import { roundHalfAway } from "../money.js";
 import { meanOf } from "./evidence.js";
@@ -15,9 +15,11 @@ function chartMonths(book, today, count, endsWith) {
   return count === "all" ? monthsThrough(book, last) : monthsEndingWith(last, count);
 }
 
+const todaysBudget = oncePerBookAndDay(budgetFor);
+
 // Months from before the member's first budget are held against today's.
 function yardstickFor(book, month, today) {
-  return budgetOfMonth(book, month, today) ?? budgetFor(book, today);
+  return budgetOfMonth(book, month, today) ?? todaysBudget(book, today);
 }
 
 /** What the budget allowed: the spendable amount, or a category's allocation. */
@@ -63,7 +65,7 @@ export function incomeAndSpending(book, today, count = 6) {
     const { income, incomeRows, spent } = monthTotals(book, month);
     const typedIn = incomeRows.some(({ source }) => source === "manual");
     const known = state === "whole" && (typedIn || coverageIn(coverage, month).extent === "whole");
-    const target = (planFor(book, month) ?? budgetFor(book, today))?.savingsPercent ?? null;
+    const target = (planFor(book, month) ?? todaysBudget(book, today))?.savingsPercent ?? null;
     return { month, state, known, target, ...flowOf(income, spent), ...(!known && { rate: null }) };
   });
   const whole = months.filter(({ known }) => known);

@@ -5,9 +5,11 @@ const keys = new Map();
 
 /** The same for names that differ only in case, accents, spaces or punctuation. */
 export function merchantKey(name) {
-  if (!keys.has(name)) {
+  let key = keys.get(name);
+  if (key === undefined) {
     if (keys.size >= MOST_REMEMBERED) keys.clear();
-    keys.set(name, foldText(name).replace(/[\s!-/:-@[-`{-~’]/g, "") || name);
+    key = foldText(name).replace(/[\s!-/:-@[-`{-~’]/g, "") || name;
+    keys.set(name, key);
   }
-  return keys.get(name);
+  return key;
 }

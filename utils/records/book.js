@@ -68,9 +68,14 @@ function holdsAny(records, written) {
 function reshelve(shelves, writes) {
   const written = new Map(writes.map(({ id, record }) => [id, record]));
   const next = { ...shelves };
-  for (const [shelf, records] of Object.entries(shelves)) {
+  // Most edits are to recent records, and then the older shelves are never looked into.
+  let unfound = written.size;
+  for (const shelf of shelfNames(shelves)) {
+    if (unfound === 0) break;
+    const records = shelves[shelf];
     if (!holdsAny(records, written)) continue;
     next[shelf] = records.filter(({ id }) => !written.has(id));
+    unfound -= records.length - next[shelf].length;
     if (next[shelf].length === 0) delete next[shelf];
   }
   for (const [shelf, records] of groupBy([...written.values()].filter(Boolean), shelfOf)) {
