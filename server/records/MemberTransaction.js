@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { sql } from "kysely";
 import { signedOut } from "../errors.js";
-import { forgetUndo, keepUndo, undoUnfinished } from "./undo.js";
+import { forgetUndo, keepUndo, skipFlush, undoUnfinished } from "./undo.js";
 
 /** PostgreSQL's own code for a write in a read-only transaction. */
 export const NEEDS_WRITING = "25006";
@@ -54,6 +54,7 @@ export class MemberTransaction {
   async pause() {
     const releasing =
       this.#database.embedded && (this.#undoable || this.lastChange === this.#firstChange);
+    if (releasing && this.#undoable) await skipFlush(this);
     if (releasing) await this.#end("commit");
     await nextTurn();
     if (!releasing) return;

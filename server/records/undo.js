@@ -12,6 +12,11 @@ export async function keepUndo({ db, userId }, after) {
   );
 }
 
+/** For every slice but the last. The log is written in order, so the last one's flush covers them. */
+export async function skipFlush({ db }) {
+  await sql`set local synchronous_commit = off`.execute(db);
+}
+
 export async function forgetUndo({ db, userId }) {
   await sql`
     with forgotten as (delete from replaced_records where user_id = ${userId})
