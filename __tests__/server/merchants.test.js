@@ -39,6 +39,8 @@ describe("names and categories", () => {
     ["SCHEDULED PAYMENT TO OAK LETTINGS", "Oak Lettings", "Housing"],
     ["ELECTRONIC DEBIT RIVER TELECOM", "River Telecom", "Bills"],
     ["AUTOMATIC SLIMS BAR", "Automatic Slims Bar", "Dining"],
+    ["FASTER PAYMENT TO PAUL", "Paul", "Other"],
+    ["ZELLE PAYMENT TO COMCAST", "Comcast", "Bills"],
     ["RENT MARCH 2026", "Rent", "Housing"],
     ["MONTHLY SERVICE FEE", "Monthly Service Fee", "Bills"],
     ["ATM WITHDRAWAL 0042 12 MILL RD", "ATM", "Other"],

@@ -1,10 +1,10 @@
 import { startsLongBrand } from "./brands.js";
 import { hintOf } from "./hints.js";
-import { lazily, phraseAt, phraseTree, readList } from "./lists.js";
+import { lazily, phraseAt, phrasesIn, phraseTree, readList } from "./lists.js";
 import { isRegionWord } from "./places.js";
 import { sureTradeOf } from "./trades.js";
 
-const OPENINGS = new Set(["Opening", "Loose opening"]);
+const OPENINGS = new Set(["Opening", "Loose opening", "Personal opening"]);
 const LONGEST_PROCESSOR_CODE = 3;
 
 // Formats that label the other party somewhere inside the text.
@@ -84,6 +84,11 @@ export function nameStart(words) {
 /** Whether the first word is the bank's only sometimes, as in "Visa Office". */
 export function opensLoosely(words) {
   return phraseAt(openings(), words, 0)?.value === "Loose opening";
+}
+
+/** Whether the bank's words speak of money sent between people, as in "Zelle payment to". */
+export function opensPersonally(words) {
+  return phrasesIn(openings(), words).includes("Personal opening");
 }
 
 /** Whether a text names the member's own account and no merchant, as in "transfer to savings". */

@@ -1,4 +1,11 @@
-import { nameEnd, namesAnAccount, nameStart, opensLoosely, partyText } from "./bankWording.js";
+import {
+  nameEnd,
+  namesAnAccount,
+  nameStart,
+  opensLoosely,
+  opensPersonally,
+  partyText,
+} from "./bankWording.js";
 import { brandAmong, brandOf } from "./brands.js";
 import { inNameCase } from "./casing.js";
 import { endsInPlace, isRegionWord, partGluedCity, withoutPlace } from "./places.js";
@@ -71,6 +78,10 @@ export function partyOf(text, allWords) {
     const style = styleOf(party, words);
     if (start === 0) return identify(words, style, party);
     const found = identify(words.slice(start), BANK_STYLE);
+    const mayBeFirstName = found.words.length === 1 && found.brand?.isDistinctive === false;
+    if (mayBeFirstName && opensPersonally(words.slice(0, start))) {
+      return { words: found.words, name: inNameCase(textOfWords(found.words)) };
+    }
     if (found.brand) return found;
     if (start === 1 && style.isPlain && opensLoosely(words)) return identify(words, style, party);
     if (processor?.value !== "Seller") return { ...found, processor: processor?.value };
