@@ -21,7 +21,7 @@ export function CodeForm({ emailCode, confirmTitle, onConfirm }) {
   }
 
   return (
-    <Column>
+    <Column gap="lg">
       <Text tone="muted">
         {sent.delivery === "terminal"
           ? `This server sends no mail. The code for ${sent.email} is in the terminal that runs it.`

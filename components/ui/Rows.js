@@ -3,9 +3,10 @@ import { View } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { RADIUS, SIZE, SPACE } from "../../src/design";
 import { Icon } from "./Icon";
-import { Column, Divider } from "./layout";
+import { Column, Divider, Inline } from "./layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useRoom } from "./useRoom";
 
 /** Rows on one card, with lines between them, small capitals above and a `footnote` below. */
 export function RowGroup({ title, footnote, children }) {
@@ -53,23 +54,39 @@ export function Row({
   ...props
 }) {
   const styles = useStyles();
+  const { isNarrow, hasLargeText } = useRoom();
   const Frame = onPress ? Touchable : View;
+  const name = (
+    <Text tone={destructive ? "bad" : "text"} style={styles.title}>
+      {title}
+    </Text>
+  );
+  // With little room the value joins the title's line, and the subtitle runs under both.
+  const isStacked = (isNarrow || hasLargeText) && value !== undefined && Boolean(subtitle);
+  const figure = value !== undefined && (
+    <Text tabular tone={valueTone} align="right" style={isStacked ? null : styles.value}>
+      {value}
+    </Text>
+  );
   return (
     <Frame onPress={onPress} style={[styles.row, style]} {...props}>
       {icon ? <Icon name={icon} tone={destructive ? "bad" : "muted"} /> : start}
       <View style={styles.words}>
-        <Text tone={destructive ? "bad" : "text"}>{title}</Text>
+        {isStacked ? (
+          <Inline spread wrap style={{ rowGap: 0 }}>
+            {name}
+            {figure}
+          </Inline>
+        ) : (
+          name
+        )}
         {subtitle ? (
           <Text variant="small" tone="muted">
             {subtitle}
           </Text>
         ) : null}
       </View>
-      {value !== undefined && (
-        <Text tabular tone={valueTone} align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isStacked && figure}
       {end}
       {chevron && <Icon name="next" tone="muted" size={SIZE.smallIcon} />}
     </Frame>
@@ -111,6 +128,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: SPACE.md,
   },
   words: { flex: 1, minWidth: 0 },
+  title: { flexShrink: 1 },
   value: { maxWidth: "58%" },
   switch: {
     width: KNOB * 2 + SPACE.xs,

@@ -10,6 +10,9 @@ import { Column, Inline } from "./layout";
 import { OverlayOutlet } from "./overlays/Overlays";
 import { Text } from "./Text";
 
+// Without a stop of its own, a page of plain text cannot be scrolled by keyboard.
+const SCROLLER_TAB_INDEX = Platform.OS === "web" ? 0 : undefined;
+
 /** Goes back, or to `parent` when the screen was opened by a link and has nothing behind it. */
 export function leaveScreen(parent = "/") {
   if (router.canGoBack()) router.back();
@@ -73,7 +76,11 @@ export function Screen({ title, subtitle, back, modal, action, footer, scroll = 
       >
         {hasBar && <TopBar back={back} modal={modal} action={action} />}
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrolled}>
+          <ScrollView
+            tabIndex={SCROLLER_TAB_INDEX}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.scrolled}
+          >
             <View style={[top, styles.content]}>
               {heading}
               {children}

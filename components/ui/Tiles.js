@@ -1,15 +1,13 @@
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { RADIUS, SIZE, SPACE } from "../../src/design";
 import { Icon } from "./Icon";
 import { Inline } from "./layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useRoom } from "./useRoom";
 
-const NARROW_PHONE = 360;
 const LONGEST_FIGURE = 11;
-/** From this text scale on, half the width would break a figure in two. */
-const LARGE_TEXT = 1.3;
 
 /** A grid of `Tile`s: two columns, or one with large text. */
 export function Tiles({ children }) {
@@ -23,14 +21,14 @@ export function Tiles({ children }) {
 /** A figure under its label. Inside a Card, pass `inset`. */
 export function Tile({ label, value, detail, tone, inset, onPress }) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const isTight = width < NARROW_PHONE || String(value).length > LONGEST_FIGURE;
+  const { isNarrow, hasLargeText } = useRoom();
+  const isTight = isNarrow || String(value).length > LONGEST_FIGURE;
   const Frame = onPress ? Touchable : View;
   return (
     <Frame
       accessible
       onPress={onPress}
-      style={[styles.tile, inset && styles.inset, fontScale >= LARGE_TEXT && styles.wide]}
+      style={[styles.tile, inset && styles.inset, hasLargeText && styles.wide]}
     >
       <Inline spread>
         <Text variant="label" tone="muted" style={styles.label}>
