@@ -1,0 +1,90 @@
+// Every route under app/, found by listing the folder, so that a new screen is checked by itself.
+import { readdirSync } from "node:fs";
+import { expect, expectAccessible, signInOn, test, today } from "../../test/browser/fixtures.js";
+import { monthOf, shiftMonth } from "../../utils/calendar.js";
+
+const ROUTES = readdirSync(new URL("../../app", import.meta.url), { recursive: true })
+  .map((file) => `/${file.replaceAll("\\", "/")}`)
+  .filter((file) => file.endsWith(".js") && !file.endsWith("/_layout.js"))
+  .map((file) => file.replace(/\/\(\w+\)|(\/index)?\.js$/g, "").replace(/^(\/index)?$/, "/"))
+  .sort();
+const VISITOR_ROUTES = ["/sign-in", "/onboarding"];
+const MEMBER_ROUTES = ROUTES.filter((route) => !VISITOR_ROUTES.includes(route));
+// Each group shares one sign-in and one sample bank, which cost more than a screen does.
+const GROUP_SIZE = 10;
+
+test.use({ viewport: { width: 320, height: 640 } });
+
+/** The address that shows each route with something on it, where the bare route would not. */
+async function addressesFor(member) {
+  await member.call("POST", "/sample-bank", {});
+  const [account] = await member.list("linked-accounts");
+  const { id, merchant } = await member.call("POST", "/transactions", {
+    date: today(),
+    amount: -1234.56,
+    merchant: "The Extraordinarily Long-Named Neighbourhood Delicatessen",
+  });
+  const goal = await member.call("POST", "/goals", { name: "Bicycle", target: 900 });
+  return {
+    "/accounts/[id]": `/accounts/${account.id}`,
+    "/accounts/[id]/feed": `/accounts/${account.id}/feed`,
+    "/accounts/[id]/import": `/accounts/${account.id}/import`,
+    "/budget/review/[month]": `/budget/review/${shiftMonth(monthOf(today()), -1)}`,
+    "/goal/[id]": `/goal/${goal.id}`,
+    "/insights/merchant": `/insights/merchant?name=${encodeURIComponent(merchant)}`,
+    "/transaction/[id]": `/transaction/${id}`,
+    "/transaction/edit": `/transaction/edit?id=${id}`,
+  };
+}
+
+// Runs in the page. Text and controls may pass the edge only inside a strip that scrolls sideways.
+function pastTheEdge() {
+  const scrollsSideways = (element) =>
+    Boolean(element) &&
+    (window.getComputedStyle(element).overflowX === "auto" ||
+      scrollsSideways(element.parentElement));
+  return [...document.querySelectorAll("[dir=auto], [role=button], button, input, svg")]
+    .filter((element) => element.checkVisibility() && !element.closest("[aria-hidden=true]"))
+    .filter((element) => {
+      const { left, right } = element.getBoundingClientRect();
+      return (left < -1 || right > window.innerWidth + 1) && !scrollsSideways(element);
+    })
+    .map((element) => element.textContent || element.outerHTML.slice(0, 120));
+}
+
+async function expectSound(page, route) {
+  for (const colorScheme of ["dark", "light"]) {
+    await test.step(`${route}, ${colorScheme}`, async () => {
+      await page.emulateMedia({ colorScheme, reducedMotion: "reduce" });
+      await expect(page.getByRole("heading").first()).toBeVisible();
+      await expect.poll(() => page.evaluate(pastTheEdge)).toEqual([]);
+      // A screen that is still fading in has the wrong contrast.
+      await expect(() => expectAccessible(page)).toPass({ timeout: 10_000 });
+    });
+  }
+}
+
+test("sign-in and onboarding", async ({ page }) => {
+  await page.goto("/sign-in");
+  await expectSound(page, "/sign-in");
+  await signInOn(page, "newcomer@example.test");
+  await expect(page).toHaveURL("/onboarding");
+  await expectSound(page, "/onboarding");
+});
+
+for (let start = 0; start < MEMBER_ROUTES.length; start += GROUP_SIZE) {
+  const routes = MEMBER_ROUTES.slice(start, start + GROUP_SIZE);
+
+  test(`${routes[0]} to ${routes.at(-1)}`, async ({ page, member, open }) => {
+    test.slow();
+    const addresses = await addressesFor(member);
+    await open("/");
+    await expect(page.getByText("Recent activity")).toBeVisible();
+    for (const route of routes) {
+      const address = addresses[route] ?? route;
+      expect(address, "a route with a parameter needs an address above").not.toContain("[");
+      await open(address);
+      await expectSound(page, route);
+    }
+  });
+}
