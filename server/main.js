@@ -1,7 +1,7 @@
 import fs from "node:fs/promises";
 import os from "node:os";
+import { HOUR_MS } from "../utils/durations.js";
 import { buildApp } from "./app.js";
-import { HOUR } from "./auth/durations.js";
 import { sweepExpired } from "./auth/sweep.js";
 import { runCommand } from "./command.js";
 import { openDatabase } from "./database/index.js";
@@ -45,7 +45,7 @@ await runCommand(async () => {
   const app = await buildApp({ settings, database, keyring, https });
   const sweep = () => sweepExpired(app).catch((err) => app.log.error({ err }, "Sweeping failed"));
   await sweep();
-  setInterval(sweep, HOUR).unref();
+  setInterval(sweep, HOUR_MS).unref();
   await listen(app, settings);
   stopOnSignal(app, database.close);
   announce(app, settings);

@@ -1,13 +1,12 @@
 // A day is "YYYY-MM-DD" and a month is "YYYY-MM". Neither has a time zone, and both sort as text.
 import { oncePerKey } from "./collections.js";
-
-const DAY_LENGTH_MS = 86_400_000;
+import { DAY_MS } from "./durations.js";
 
 /** Days since 1970, for arithmetic. */
-export const dayNumber = oncePerKey((day) => Date.parse(day) / DAY_LENGTH_MS);
+export const dayNumber = oncePerKey((day) => Date.parse(day) / DAY_MS);
 
 export function shiftDay(day, count) {
-  return new Date((dayNumber(day) + count) * DAY_LENGTH_MS).toISOString().slice(0, 10);
+  return new Date((dayNumber(day) + count) * DAY_MS).toISOString().slice(0, 10);
 }
 
 /** Positive when `to` is later. */

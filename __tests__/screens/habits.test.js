@@ -2,15 +2,15 @@ import * as healthKit from "@kingstinct/react-native-healthkit";
 import * as notifications from "expo-notifications";
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { openApp } from "../../test/app/openApp.js";
+import { DAY_MS, HOUR_MS } from "../../utils/durations.js";
 
 // The test preset poses as Expo Go, which has no health store.
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
 
-const HOUR = 3_600_000;
 const SLOW = { timeout: 30_000 };
 
 function lateNight(daysAgo) {
-  const date = new Date(Date.now() - daysAgo * 24 * HOUR).toISOString().slice(0, 10);
+  const date = new Date(Date.now() - daysAgo * DAY_MS).toISOString().slice(0, 10);
   const time = { postedAt: `${date}T22:00:00Z`, timeKnown: true };
   return ["transactions", { date, amount: -9_00, merchant: "Kiosk", ...time }];
 }
@@ -30,7 +30,7 @@ test("a phone schedules nudges, opens the modal from one, and cancels them on si
 
 test("connecting sleep brings last night into the score", async () => {
   const midnight = Date.parse(new Date().toISOString().slice(0, 10));
-  healthKit.samples.push([midnight, midnight + 3.5 * HOUR, 1]);
+  healthKit.samples.push([midnight, midnight + 3.5 * HOUR_MS, 1]);
   await openApp("/profile");
   fireEvent.press(screen.getByText("Connect sleep"));
   fireEvent.press(screen.getByRole("tab", { name: "Today" }));

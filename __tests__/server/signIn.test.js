@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
 import { randomCode } from "../../server/auth/codes.js";
-import { DAY, HOUR, MINUTE } from "../../server/auth/durations.js";
 import { sweepExpired } from "../../server/auth/sweep.js";
 import { startStandIn } from "../../test/standIn.js";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../utils/durations.js";
 
 const SIGN_INS_PER_HOUR = 20;
 
@@ -17,7 +17,7 @@ beforeAll(async () => {
 });
 beforeEach(() => {
   email = `${randomUUID()}@example.test`;
-  server.clock.advance(HOUR);
+  server.clock.advance(HOUR_MS);
 });
 afterAll(() => server.close());
 
@@ -61,10 +61,10 @@ test("a code lasts ten minutes, gives way to a newer one, and suits no other ema
   await ask();
   expect((await verify(older)).status).toBe(422);
   expect((await verify(lastCode(), "else@example.test")).status).toBe(422);
-  server.clock.advance(10 * MINUTE);
+  server.clock.advance(10 * MINUTE_MS);
   expect((await verify()).body.message).toBe("That code is no longer valid. Ask for a new one.");
   await ask();
-  server.clock.advance(9 * MINUTE);
+  server.clock.advance(9 * MINUTE_MS);
   expect((await verify()).status).toBe(200);
 });
 
@@ -99,9 +99,9 @@ test("one email gets five codes in a quarter of an hour, and twelve in a day", a
   const { body, headers } = await ask();
   expect(body.message).toBe("Too many tries. Try again in 15 minutes.");
   expect(Number(headers.get("retry-after"))).toBeGreaterThan(800);
-  const hourly = await statusesOf(8, () => server.clock.advance(HOUR) && ask());
+  const hourly = await statusesOf(8, () => server.clock.advance(HOUR_MS) && ask());
   expect(hourly).toEqual([...Array(7).fill(200), 429]);
-  server.clock.advance(DAY);
+  server.clock.advance(DAY_MS);
   expect((await ask()).status).toBe(200);
 });
 
@@ -131,7 +131,7 @@ test("no code, token or email is stored as it is, and what has run out is swept 
   expect(stored).not.toMatch(new RegExp(`[(,]${lastCode()}[,)]|${email}|${token.split(".")[1]}`));
   expect(stored).not.toBe("");
 
-  server.clock.advance(31 * DAY);
+  server.clock.advance(31 * DAY_MS);
   await sweepExpired(server.app);
   expect(await everything()).toBe("");
 });

@@ -3,8 +3,8 @@ import { Provider } from "react-redux";
 import { connect } from "../../api/connection.js";
 import { claimDevice, watchForeground } from "../../storage/device";
 import { clockTicked } from "../../storage/slices/device.js";
+import { MINUTE_MS } from "../../utils/durations.js";
 
-const MINUTE_MS = 60_000;
 const DISPLACED = "The app is open in another tab. Everything you entered here is there too.";
 
 const ConnectionContext = createContext(null);

@@ -1,16 +1,16 @@
 // One-time codes. A subject, the keyed id of what the code proves, has one code at a time.
 import { randomInt } from "node:crypto";
 import { z } from "zod";
+import { DAY_MS, MINUTE_MS } from "../../utils/durations.js";
 import { FieldError } from "../../utils/FieldError.js";
-import { DAY, MINUTE } from "./durations.js";
 import { countAttempt, uncountAttempt } from "./limits.js";
 
 export const CODE_MINUTES = 10;
 const WRONG_TRIES = 5;
 // Signing in clears these, so they count only codes that went unanswered.
 const CODES_PER_EMAIL = [
-  { kind: "codes", most: 5, period: 15 * MINUTE },
-  { kind: "codes-a-day", most: 12, period: DAY },
+  { kind: "codes", most: 5, period: 15 * MINUTE_MS },
+  { kind: "codes-a-day", most: 12, period: DAY_MS },
 ];
 
 const SIX_DIGITS = "Enter the 6 digits of the code.";
@@ -40,7 +40,7 @@ export async function issueCode(app, { subject, emailId, send }) {
   const fresh = {
     code_hash: hashOf(app, subject, code),
     wrong_tries: 0,
-    expires_at: new Date(app.now() + CODE_MINUTES * MINUTE),
+    expires_at: new Date(app.now() + CODE_MINUTES * MINUTE_MS),
   };
   await app.database.inScope(subject, (db) =>
     db

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { DAY_MS } from "../../utils/durations.js";
 import { FieldError } from "../../utils/FieldError.js";
 import { profileOf, profiles } from "../../utils/records/types/profiles.js";
 import { enterScope } from "../database/rowSecurity.js";
@@ -6,12 +7,11 @@ import { signedOut } from "../errors.js";
 import { createFromBody } from "../records/rest.js";
 import { RECORD_BODY, shapesOf } from "../records/shapes.js";
 import { codeField, issueCode, redeemCode } from "./codes.js";
-import { DAY } from "./durations.js";
 import { emailColumns, emailField, emailIdOf, emailOf } from "./emails.js";
 import { addressChangedLetter, newAddressLetter } from "./letters.js";
 import { countAttempt } from "./limits.js";
 
-const CHANGES_PER_MEMBER = [{ kind: "email-changes", most: 10, period: DAY }];
+const CHANGES_PER_MEMBER = [{ kind: "email-changes", most: 10, period: DAY_MS }];
 const UNIQUE_VIOLATION = "23505";
 
 const { edited: PROFILE_EDIT, shown: PROFILE } = shapesOf(profiles);

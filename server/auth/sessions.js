@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
+import { DAY_MS, HOUR_MS } from "../../utils/durations.js";
 import { signedOut } from "../errors.js";
-import { DAY, HOUR } from "./durations.js";
 import { bearerOf, hashToken, newToken } from "./tokens.js";
 
-const IDLE_LIFETIME = 30 * DAY;
-const LIFETIME = 180 * DAY;
+const IDLE_LIFETIME = 30 * DAY_MS;
+const LIFETIME = 180 * DAY_MS;
 
 /** A condition on `sessions`. */
 export function hasExpired(now) {
@@ -59,7 +59,7 @@ export async function requireSession(app, request) {
   const [session] = rows;
   if (!session && wasIssuedHere(app.keyring, bearer.token)) throw signedOut({ deleted: true });
   if (!session?.id || session.expired) throw signedOut();
-  if (app.now() - session.last_seen_at > HOUR) await noteSeen(app, bearer);
+  if (app.now() - session.last_seen_at > HOUR_MS) await noteSeen(app, bearer);
   request.userId = bearer.userId;
   request.sessionId = session.id;
   request.lastChange = Number(session.last_change);

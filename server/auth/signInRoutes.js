@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { normalizeIP } from "@fastify/rate-limit";
 import { z } from "zod";
+import { HOUR_MS } from "../../utils/durations.js";
 import { enterScope } from "../database/rowSecurity.js";
 import { codeField, issueCode, redeemCode } from "./codes.js";
-import { HOUR } from "./durations.js";
 import { emailColumns, emailField, emailIdOf } from "./emails.js";
 import { signInLetter } from "./letters.js";
 import { countAttempt } from "./limits.js";
@@ -31,7 +31,7 @@ export async function signInRoutes(app) {
 
   function countForAddress({ ip }, kind, most) {
     const subject = keyring.keyedId(`address/${normalizeIP(ip)}`);
-    return countAttempt(app, subject, [{ kind, most, period: HOUR }]);
+    return countAttempt(app, subject, [{ kind, most, period: HOUR_MS }]);
   }
 
   async function createMember(db, email) {

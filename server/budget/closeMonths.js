@@ -1,10 +1,8 @@
 import { keepingMonth, monthsToKeep } from "../../utils/budget/index.js";
+import { QUARTER_HOUR_MS } from "../../utils/durations.js";
 import { recordsOf } from "../../utils/records/book.js";
 import { memberDay } from "../../utils/records/types/profiles.js";
 import { loadBudgetBook, PLAN_TYPES } from "./budgetBook.js";
-
-// Midnight falls on a quarter hour in every time zone, so no month closes within one.
-const QUARTER_HOUR_MS = 15 * 60_000;
 
 /**
  * A hook that keeps each closed month's budget. It runs before a request's own work, so the records

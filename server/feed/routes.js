@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { HOUR } from "../auth/durations.js";
+import { HOUR_MS } from "../../utils/durations.js";
 import { countAttempt } from "../auth/limits.js";
 import { ACCOUNTS } from "./accountState.js";
 import { feedStatement, feedTransactions } from "./feeding.js";
@@ -56,7 +56,7 @@ function addFeedRoutes(app) {
       ...described("Send card taps or a statement, with a feed key", { querystring: ANSWERS }),
       async onRequest(request) {
         const { userId, accountId } = (request.keyHolder = await holderOfKey(app, request));
-        const limit = { kind: `feed/${accountId}`, most: DELIVERIES_AN_HOUR, period: HOUR };
+        const limit = { kind: `feed/${accountId}`, most: DELIVERIES_AN_HOUR, period: HOUR_MS };
         await countAttempt(app, userId, [limit]);
       },
     },

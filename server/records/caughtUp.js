@@ -1,16 +1,14 @@
 // Most syncs have nothing to send or fetch. A process remembers the cursor that it last found to be
 // a member's newest, and answers it at once while the database shows no later change.
-import { MINUTE } from "../auth/durations.js";
-
-// Midnight falls on a quarter hour in every time zone, so the hooks see each new day.
-const FORGET_EVERY = 15 * MINUTE;
+import { QUARTER_HOUR_MS } from "../../utils/durations.js";
 
 export function caughtUpCursors(now) {
   const members = new Map();
   let period = null;
 
+  // So that the hooks see each new day.
   function forgetIfOld() {
-    const current = Math.floor(now() / FORGET_EVERY);
+    const current = Math.floor(now() / QUARTER_HOUR_MS);
     if (current !== period) members.clear();
     period = current;
   }
@@ -19,7 +17,7 @@ export function caughtUpCursors(now) {
     /** `dueTimes` are the instants at which hooks next have work. */
     remember({ userId, member, now: checkedAt }, cursor, dueTimes) {
       forgetIfOld();
-      if (Math.floor(Date.parse(checkedAt) / FORGET_EVERY) !== period) return;
+      if (Math.floor(Date.parse(checkedAt) / QUARTER_HOUR_MS) !== period) return;
       const until = Math.min(...dueTimes.filter(Boolean).map(Date.parse));
       members.set(userId, { cursor, lastChange: member.lastChange, until });
     },

@@ -1,7 +1,8 @@
 import { shiftDay } from "../calendar.js";
+import { HOUR_MS } from "../durations.js";
 import { recordsOn } from "./days.js";
 
-const LINK_MS = 2 * 3_600_000;
+const LINK_MS = 2 * HOUR_MS;
 
 export function latestCheckIn(book, day) {
   return recordsOn(book, "check-ins", day)[0] ?? null;

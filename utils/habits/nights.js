@@ -1,9 +1,9 @@
 import { shiftDay, wallClock } from "../calendar.js";
 import { groupBy } from "../collections.js";
+import { HOUR_MS, MINUTE_MS } from "../durations.js";
 import { recordsOn } from "./days.js";
 
-const MINUTE_MS = 60_000;
-const LONGEST_WAKING_MS = 180 * MINUTE_MS;
+const LONGEST_WAKING_MS = 3 * HOUR_MS;
 const EVENING = 18 * 60;
 
 // Each sleep is `{ end, length }`. Time that a phone and a watch both recorded counts once.

@@ -1,14 +1,14 @@
 // A night is named by the day on which its window opens. The window may cross midnight.
 import { dayNumber, shiftDay, wallClock } from "../calendar.js";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../durations.js";
 import { profileOf } from "../records/types/profiles.js";
 import { impulsesOn, purchasesOn } from "./days.js";
 
-const MINUTE_MS = 60_000;
 const DAY_MINUTES = 24 * 60;
 const NIGHTS_READ = 7;
 const LEAST_NIGHTS = 2;
 // Moving the window after a nudge has gone out must not bring a second that night.
-const LEAST_GAP_MS = 12 * 60 * MINUTE_MS;
+const LEAST_GAP_MS = 12 * HOUR_MS;
 
 /** The night whose window holds a wall clock's `{ day, minutes }`, or null. */
 export function openWindow({ nudgeFrom, nudgeUntil }, { day, minutes }) {
@@ -23,7 +23,7 @@ function openingOn(night, { nudgeFrom, timezone }) {
   const shownAt = (instant) => asUtc(wallClock(instant, timezone));
   const wanted = asUtc({ day: night, minutes: nudgeFrom });
   const [early, late] = [-1, 1]
-    .map((days) => wanted + days * DAY_MINUTES * MINUTE_MS)
+    .map((days) => wanted + days * DAY_MS)
     .map((probe) => wanted - (shownAt(probe) - probe))
     .sort((a, b) => a - b);
   return shownAt(early) === wanted ? early : late;

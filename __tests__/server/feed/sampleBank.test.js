@@ -1,5 +1,5 @@
-import { DAY, MINUTE } from "../../../server/auth/durations.js";
 import { csv, withBankServer } from "../../../test/bankMember.js";
+import { DAY_MS, MINUTE_MS } from "../../../utils/durations.js";
 import { RECORD_TYPES } from "../../../utils/records/index.js";
 
 const bank = withBankServer();
@@ -34,13 +34,13 @@ test("its pending meal posts on a later sync, and new days keep arriving", async
   await member.sync();
   const before = await member.rows();
   const [held] = before.filter((row) => row.pending);
-  bank.server.clock.advance(2 * MINUTE);
+  bank.server.clock.advance(2 * MINUTE_MS);
   await member.sync();
   const after = await member.rows();
   expect(after).toHaveLength(before.length);
   expect(after.find(({ id }) => id === held.id)).toMatchObject({ pending: false, amount: -51 });
 
-  bank.server.clock.advance(9 * DAY);
+  bank.server.clock.advance(9 * DAY_MS);
   await member.sync();
   const sinceJune = async (each) =>
     (await each.rows())

@@ -1,8 +1,8 @@
 // The sample bank: 13 months of an invented life, for trying the app on a local server.
 import { monthOf, shiftDay, shiftMonth } from "../../../utils/calendar.js";
+import { MINUTE_MS } from "../../../utils/durations.js";
 import { removing } from "../../../utils/records/book.js";
 import { memberDay, profileOf } from "../../../utils/records/types/profiles.js";
-import { MINUTE } from "../../auth/durations.js";
 import { Refusal } from "../../errors.js";
 import { ACCOUNTS } from "../accountState.js";
 import { bankPart, sampleAccountsOf } from "./bank.js";
@@ -34,7 +34,7 @@ async function catchUp(ledger, place, state) {
   const isFirst = !state.dueAt;
   const due = [instantOn(shiftDay(today, 1), 0, profileOf(ledger.book).timezone)];
   // The pending meal posts on the first sync after a minute.
-  if (isFirst) due.push(new Date(Date.parse(ledger.now) + MINUTE).toISOString());
+  if (isFirst) due.push(new Date(Date.parse(ledger.now) + MINUTE_MS).toISOString());
   for (const part of PARTS) {
     due.push(await part.catchUp(ledger, { ...state, today, isFirst }, state.parts[part.name]));
   }

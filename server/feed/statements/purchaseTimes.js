@@ -1,8 +1,7 @@
 import { tzOffset } from "@date-fns/tz";
 import { addTo, oncePerKey } from "../../../utils/collections.js";
+import { DAY_MS, MINUTE_MS } from "../../../utils/durations.js";
 
-const MINUTE_MS = 60_000;
-const ONE_DAY_MS = 86_400_000;
 const NOON = 12 * 3600;
 const LAST_SECOND = 24 * 3600 - 1;
 
@@ -26,10 +25,10 @@ function stampTest(rows, postingTimes) {
 export function instantReader(rows, { timezone, postingTimes }) {
   const isStamp = stampTest(rows, postingTimes);
   const offsetAt = (instant) => tzOffset(timezone, new Date(instant));
-  const offsetOnDay = oncePerKey((dayIndex) => offsetAt(dayIndex * ONE_DAY_MS));
+  const offsetOnDay = oncePerKey((dayIndex) => offsetAt(dayIndex * DAY_MS));
 
   function localOffset(wall) {
-    const dayIndex = Math.floor(wall / ONE_DAY_MS);
+    const dayIndex = Math.floor(wall / DAY_MS);
     const before = offsetOnDay(dayIndex - 1);
     return before === offsetOnDay(dayIndex + 2) ? before : offsetAt(wall - before * MINUTE_MS);
   }
