@@ -1,10 +1,10 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { wallClock } from "../utils/calendar.js";
-import { oncePerObject } from "../utils/collections.js";
 import { FieldError } from "../utils/FieldError.js";
 import { applyWrites, recordsOf } from "../utils/records/book.js";
 import { writesFor } from "../utils/records/changes.js";
 import { profileOf } from "../utils/records/types/profiles.js";
+import { oncePerObject } from "../utils/remember.js";
 
 function replay(book, change) {
   try {

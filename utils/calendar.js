@@ -1,6 +1,6 @@
 // A day is "YYYY-MM-DD" and a month is "YYYY-MM". Neither has a time zone, and both sort as text.
-import { oncePerKey } from "./collections.js";
 import { DAY_MS } from "./durations.js";
+import { oncePerKey } from "./remember.js";
 
 /** Days since 1970, for arithmetic. */
 export const dayNumber = oncePerKey((day) => Date.parse(day) / DAY_MS);

@@ -1,5 +1,5 @@
-import { oncePerKey } from "./collections.js";
 import { FieldError } from "./FieldError.js";
+import { oncePerKey } from "./remember.js";
 
 const TWO_DECIMALS = "Use at most 2 decimals.";
 

@@ -1,8 +1,8 @@
 // An entry is what a row of `records` seals: `{ record, times, deletedAt, side }`.
 // Blank fields are left out, which nearly halves a transaction. Opening fills in every default,
 // so a field that is added with one needs no migration.
-import { oncePerKey } from "../../utils/collections.js";
 import { RECORD_TYPES } from "../../utils/records/index.js";
+import { oncePerKey } from "../../utils/remember.js";
 
 const defaultsOf = oncePerKey((type) => {
   const fields = Object.entries(RECORD_TYPES[type]?.fields ?? {});

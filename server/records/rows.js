@@ -1,9 +1,9 @@
 // Every query on the `records` table. Each is written so that only one index fits it, which keeps
 // its cost from depending on the planner's statistics or on the length of a member's history.
 import { sql } from "kysely";
-import { oncePerKey } from "../../utils/collections.js";
 import { shelfOf, UNDATED } from "../../utils/records/book.js";
 import { RECORD_TYPES } from "../../utils/records/index.js";
+import { oncePerKey } from "../../utils/remember.js";
 import { openEntry, sealEntry } from "./entries.js";
 
 // A shelf is stored as YYYYMM. Undated records sort as the newest, and tombstones have no shelf.

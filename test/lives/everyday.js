@@ -1,6 +1,6 @@
 // The purchases of a simulated life. Several keep time or price, and none of them is a bill.
 import { monthOf, shiftDay, weekdayOf } from "../../utils/calendar.js";
-import { oncePerKey } from "../../utils/collections.js";
+import { oncePerKey } from "../../utils/remember.js";
 
 // `gap`: the least and most days between visits. `rate`: the chance of one on any day.
 const HABITS = [

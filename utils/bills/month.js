@@ -1,7 +1,8 @@
 // A bill that is set aside belongs to the month in which it is due, whenever it is paid. Otherwise
 // rent paid on the 30th for the 1st would sink one month and hand the next one money it never had.
 import { monthOf } from "../calendar.js";
-import { ascending, oncePerBookAndDay, sumOf } from "../collections.js";
+import { ascending, sumOf } from "../collections.js";
+import { oncePerBookAndDay } from "../remember.js";
 import { billStandings } from "./standing.js";
 
 function setAside(book, today) {

@@ -1,9 +1,10 @@
 import { CATEGORY } from "../../constants/categories.js";
 import { monthOf, monthsEndingWith } from "../calendar.js";
-import { groupBy, oncePerObject } from "../collections.js";
+import { groupBy } from "../collections.js";
 import { merchantKey } from "../ledger/merchantKey.js";
 import { monthTotals } from "../ledger/monthTotals.js";
 import { findRecord } from "../records/book.js";
+import { oncePerObject } from "../remember.js";
 
 const idsOf = (...names) => new Set(names.map((name) => CATEGORY[name]));
 

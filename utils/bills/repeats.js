@@ -1,5 +1,6 @@
 import { monthOf, shiftDay } from "../calendar.js";
-import { ascending, oncePerBookAndDay } from "../collections.js";
+import { ascending } from "../collections.js";
+import { oncePerBookAndDay } from "../remember.js";
 import { CADENCES, cyclesAfter, datesBetween } from "./cadences.js";
 import { paymentsByMerchant, seenThrough } from "./payments.js";
 import { nextDateOf } from "./rhythm.js";

@@ -1,8 +1,9 @@
 // Where each of the member's bills stands: what paid it, what is owed, and whether it has stopped.
 import { daysApart, lastDayOf, monthOf, shiftDay, shiftMonth } from "../calendar.js";
-import { ascending, oncePerBookAndDay } from "../collections.js";
+import { ascending } from "../collections.js";
 import { ruleOutcome } from "../ledger/merchantRules.js";
 import { recordsOf } from "../records/book.js";
+import { oncePerBookAndDay } from "../remember.js";
 import { CADENCES, cycleLength, cyclesAfter, datesBetween } from "./cadences.js";
 import { matchPayments } from "./matching.js";
 import { paymentsByMerchant, seenThrough } from "./payments.js";

@@ -1,7 +1,8 @@
 // Joins what was detected with what the member answered.
 import { lastDayOf, monthOf, shiftMonth } from "../calendar.js";
-import { groupBy, oncePerBookAndDay } from "../collections.js";
+import { groupBy } from "../collections.js";
 import { merchantKey } from "../ledger/merchantKey.js";
+import { oncePerBookAndDay } from "../remember.js";
 import { datesBetween } from "./cadences.js";
 import { BILL_CATEGORIES, ratioOf } from "./payments.js";
 import { allRepeats, MONTHS_SEARCHED } from "./repeats.js";

@@ -8,9 +8,9 @@ import {
   monthOf,
   monthsEndingWith,
 } from "../calendar.js";
-import { oncePerObject } from "../collections.js";
 import { countsAs } from "../ledger/counting.js";
 import { recordsIn, recordsOf } from "../records/book.js";
+import { oncePerObject } from "../remember.js";
 
 export const EDGE_DAYS = 3;
 /** Statements without dates of their own leave quiet days between them. More is a missing one. */

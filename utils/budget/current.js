@@ -1,8 +1,9 @@
 import { billsInMonth } from "../bills/index.js";
 import { dayOfMonth, lengthOfMonth, monthOf } from "../calendar.js";
-import { oncePerBookAndDay, sumOf } from "../collections.js";
+import { sumOf } from "../collections.js";
 import { monthTotals } from "../ledger/monthTotals.js";
 import { roundHalfAway } from "../money.js";
+import { oncePerBookAndDay } from "../remember.js";
 import { divideIncome, spendingShares } from "./allocations.js";
 import { daysBeforeJoining } from "./coverage.js";
 import { incomeMonths, meanIncome, windowBefore } from "./income.js";

@@ -1,6 +1,7 @@
 import { monthOf } from "../calendar.js";
-import { ascending, oncePerObject } from "../collections.js";
+import { ascending } from "../collections.js";
 import { recordsOf } from "../records/book.js";
+import { oncePerObject } from "../remember.js";
 
 export const DEFAULT_SAVINGS_PERCENT = 20;
 

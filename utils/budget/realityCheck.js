@@ -1,9 +1,10 @@
 // Holds a savings percentage against what the member has really been doing.
 import { billStandings, CADENCES, suggestedBills } from "../bills/index.js";
-import { addTo, oncePerBookAndDay, sumOf } from "../collections.js";
+import { addTo, sumOf } from "../collections.js";
 import { findCategory } from "../ledger/categories.js";
 import { monthTotals, savedInMonth } from "../ledger/monthTotals.js";
 import { roundHalfAway } from "../money.js";
+import { oncePerBookAndDay } from "../remember.js";
 import { spendingShares } from "./allocations.js";
 import { coverageIn, coverageOf } from "./coverage.js";
 import { incomeMonths, windowBefore } from "./income.js";

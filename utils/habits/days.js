@@ -1,8 +1,9 @@
 import { billStandings } from "../bills/index.js";
 import { monthOf } from "../calendar.js";
-import { groupBy, oncePerBookAndDay, oncePerObject } from "../collections.js";
+import { groupBy } from "../collections.js";
 import { countsAs } from "../ledger/counting.js";
 import { recordsIn } from "../records/book.js";
+import { oncePerBookAndDay, oncePerObject } from "../remember.js";
 
 const byDay = oncePerObject((records) => groupBy(records, ({ date }) => date));
 

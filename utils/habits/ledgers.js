@@ -1,6 +1,7 @@
 // A goal's savings and the reserve's balance are sums of ledger rows, so two phones never fight over them.
-import { groupBy, oncePerObject, sumOf } from "../collections.js";
+import { groupBy, sumOf } from "../collections.js";
 import { recordsOf } from "../records/book.js";
+import { oncePerObject } from "../remember.js";
 
 export const RESERVE_TYPES = ["reserve-entries", "reward-payouts"];
 

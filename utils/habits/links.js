@@ -1,12 +1,13 @@
 // How spending moves with mood, habits and sleep. A side is `{ average, count }`, and a `pattern`
 // names the dearer of two sides when the gap is more than chance.
 import { monthOf } from "../calendar.js";
-import { groupBy, oncePerBookAndDay, oncePerKey } from "../collections.js";
+import { groupBy } from "../collections.js";
 import { meanOf } from "../insights/evidence.js";
 import { coveredDays, daysStillNeeded, standsApart, totalOf } from "../insights/index.js";
 import { roundHalfAway } from "../money.js";
 import { monthsOf, recordsIn, recordsOf } from "../records/book.js";
 import { profileOf } from "../records/types/profiles.js";
+import { oncePerBookAndDay, oncePerKey } from "../remember.js";
 import { billPaymentIds, impulsesOn, purchasesOn, recordsOn } from "./days.js";
 import { linkedCheckIn, nearestTo } from "./moods.js";
 

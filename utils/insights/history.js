@@ -9,9 +9,9 @@ import {
   monthsEndingWith,
   shiftMonth,
 } from "../calendar.js";
-import { oncePerBookAndDay, oncePerKey } from "../collections.js";
 import { monthTotals } from "../ledger/monthTotals.js";
 import { monthsOf, recordsIn } from "../records/book.js";
+import { oncePerBookAndDay, oncePerKey } from "../remember.js";
 
 const USUAL_MONTHS = 6;
 

@@ -1,11 +1,12 @@
 // A scope narrows spending: `{ categoryId, accountId, merchant, everyday, throughDay }`, all optional.
 import { isBillPayment } from "../bills/index.js";
 import { dayOfMonth } from "../calendar.js";
-import { ascending, groupBy, oncePerBookAndDay, oncePerObject, sumOf } from "../collections.js";
+import { ascending, groupBy, sumOf } from "../collections.js";
 import { partsOf, spentBy } from "../ledger/counting.js";
 import { merchantKey } from "../ledger/merchantKey.js";
 import { monthTotals } from "../ledger/monthTotals.js";
 import { roundHalfAway } from "../money.js";
+import { oncePerBookAndDay, oncePerObject } from "../remember.js";
 
 const billTests = oncePerBookAndDay(isBillPayment);
 

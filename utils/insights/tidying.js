@@ -1,10 +1,10 @@
 // What the member can tidy: merchants left in Other, and names that belong together.
 import { CATEGORY } from "../../constants/categories.js";
-import { oncePerObject } from "../collections.js";
 import { merchantKey } from "../ledger/merchantKey.js";
 import { ruleOutcome } from "../ledger/merchantRules.js";
 import { monthTotals } from "../ledger/monthTotals.js";
 import { monthsOf } from "../records/book.js";
+import { oncePerObject } from "../remember.js";
 import { byMerchant } from "./spending.js";
 
 const MONTHS_READ = 12;

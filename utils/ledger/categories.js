@@ -1,6 +1,6 @@
 import { BUILT_IN_CATEGORIES } from "../../constants/categories.js";
-import { oncePerObject } from "../collections.js";
 import { recordsOf } from "../records/book.js";
+import { oncePerObject } from "../remember.js";
 
 const withBuiltIns = oncePerObject((own) => {
   const list = [...BUILT_IN_CATEGORIES, ...[...own].sort((a, b) => a.name.localeCompare(b.name))];

@@ -1,5 +1,6 @@
-import { ascending, oncePerObject } from "../collections.js";
+import { ascending } from "../collections.js";
 import { recordsOf } from "../records/book.js";
+import { oncePerObject } from "../remember.js";
 import { findCategory } from "./categories.js";
 import { merchantKey } from "./merchantKey.js";
 

@@ -1,6 +1,7 @@
 import { dayOfMonth } from "../calendar.js";
-import { addTo, oncePerObject, sumOf } from "../collections.js";
+import { addTo, sumOf } from "../collections.js";
 import { recordsIn } from "../records/book.js";
+import { oncePerObject } from "../remember.js";
 import { countsAs, partsOf, savedBy } from "./counting.js";
 
 const totalsOf = oncePerObject((rows) => {

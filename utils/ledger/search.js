@@ -1,6 +1,6 @@
 // No index is built, so the first search after a change is as quick as any other.
-import { oncePerObject } from "../collections.js";
 import { readTypedAmount } from "../money.js";
+import { oncePerObject } from "../remember.js";
 import { foldText } from "../wording.js";
 import { merchantKey } from "./merchantKey.js";
 

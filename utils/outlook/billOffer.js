@@ -1,8 +1,9 @@
 import { billFrom, billsInMonth, suggestedBills } from "../bills/index.js";
 import { budgetFor } from "../budget/index.js";
 import { monthOf } from "../calendar.js";
-import { oncePerBookAndDay, sumOf } from "../collections.js";
+import { sumOf } from "../collections.js";
 import { applyWrites, putting } from "../records/book.js";
+import { oncePerBookAndDay } from "../remember.js";
 
 function withSetAside(book, repeats) {
   const asBill = (repeat) => ({ id: repeat.key, updatedAt: "", ...billFrom(repeat, "set_aside") });

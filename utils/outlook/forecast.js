@@ -1,9 +1,10 @@
 import { BILL_CATEGORIES, billsInMonth, isBillPayment, suggestedDue } from "../bills/index.js";
 import { budgetFor, coverageOf } from "../budget/index.js";
 import { dayIn, dayOfMonth, lengthOfMonth, monthOf } from "../calendar.js";
-import { addTo, oncePerBookAndDay, sumOf } from "../collections.js";
+import { addTo, sumOf } from "../collections.js";
 import { monthTotals } from "../ledger/monthTotals.js";
 import { roundHalfAway } from "../money.js";
+import { oncePerBookAndDay } from "../remember.js";
 import { everydayRate, knownDays } from "./everydayRate.js";
 
 /** A smaller gap, as a share of spendable, is well within the forecast's own error. */

@@ -1,9 +1,10 @@
 import { shiftedPayments } from "../bills/index.js";
 import { budgetFor, coverageIn, coverageOf, windowBefore } from "../budget/index.js";
 import { dayOfMonth, lengthOfMonth, monthOf } from "../calendar.js";
-import { oncePerBookAndDay, sumOf } from "../collections.js";
+import { sumOf } from "../collections.js";
 import { monthTotals } from "../ledger/monthTotals.js";
 import { roundHalfAway } from "../money.js";
+import { oncePerBookAndDay } from "../remember.js";
 import { forecastFor } from "./forecast.js";
 
 // Index 0 is the start of the month, and index n the end of its nth day.

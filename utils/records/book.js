@@ -2,7 +2,8 @@
 // month. Books are immutable, and a write replaces only the shelves that it touches, so whatever
 // was worked out from the other shelves stays valid.
 import { monthOf } from "../calendar.js";
-import { ascending, groupBy, oncePerObject } from "../collections.js";
+import { ascending, groupBy } from "../collections.js";
+import { oncePerObject } from "../remember.js";
 
 export const EMPTY_BOOK = Object.freeze({});
 export const UNDATED = "undated";

@@ -1,6 +1,7 @@
+import { lazily } from "../../../utils/remember.js";
 import { startsLongBrand } from "./brands.js";
 import { hintOf } from "./hints.js";
-import { lazily, phraseAt, phrasesIn, phraseTree, readList } from "./lists.js";
+import { phraseAt, phrasesIn, phraseTree, readList } from "./lists.js";
 import { isRegionWord } from "./places.js";
 import { sureTradeOf } from "./trades.js";
 

@@ -1,4 +1,5 @@
-import { lazily, phraseAt, phraseTree, readList } from "./lists.js";
+import { lazily } from "../../../utils/remember.js";
+import { phraseAt, phraseTree, readList } from "./lists.js";
 import { startsWithPlace } from "./places.js";
 import { completerOf, nameKey } from "./spelling.js";
 import { sureTradeOf, tradeOf } from "./trades.js";

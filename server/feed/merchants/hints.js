@@ -1,4 +1,5 @@
-import { lazily, phrasesIn, phraseTree, readList } from "./lists.js";
+import { lazily } from "../../../utils/remember.js";
+import { phrasesIn, phraseTree, readList } from "./lists.js";
 
 const hints = lazily(() => {
   const sections = readList("hints");

@@ -1,8 +1,8 @@
 import { CATEGORY } from "../../../constants/categories.js";
 import { LIMITS } from "../../../constants/limits.js";
+import { rememberRecent } from "../../../utils/remember.js";
 import { categoryOfCode, categoryOfLabel } from "./fileCategories.js";
 import { hintOf } from "./hints.js";
-import { rememberRecent } from "./lists.js";
 import { partyOf } from "./naming.js";
 import { sureTradeOf, tradeOf } from "./trades.js";
 import { wordsOf } from "./words.js";

@@ -1,27 +1,6 @@
 import { readFileSync } from "node:fs";
 import { spellingKey } from "./spelling.js";
 
-const MOST_REMEMBERED = 30_000;
-
-/** Computes once for each text, and starts afresh when it holds too many. */
-export function rememberRecent(compute) {
-  const results = new Map();
-  return (text) => {
-    let result = results.get(text);
-    if (!result) {
-      if (results.size >= MOST_REMEMBERED) results.clear();
-      results.set(text, (result = compute(text)));
-    }
-    return result;
-  };
-}
-
-/** Builds a table on first use, so that the server's start pays nothing for it. */
-export function lazily(build) {
-  let table;
-  return () => (table ??= build());
-}
-
 /** Reads a file of `data/` as `[heading, entries]` pairs. Commas and line ends part entries. */
 export function readList(name) {
   const text = readFileSync(new URL(`data/${name}.txt`, import.meta.url), "utf8");

@@ -1,4 +1,5 @@
-import { lazily, readList } from "./lists.js";
+import { lazily } from "../../../utils/remember.js";
+import { readList } from "./lists.js";
 import { completerOf, spellingKey } from "./spelling.js";
 import { keyOfWords } from "./words.js";
 

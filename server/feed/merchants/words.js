@@ -1,4 +1,4 @@
-import { rememberRecent } from "./lists.js";
+import { rememberRecent } from "../../../utils/remember.js";
 import { spellingKey } from "./spelling.js";
 
 // A word, or a mark that parts a bank's fields. Between digits, a slash or comma is not a mark.

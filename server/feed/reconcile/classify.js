@@ -1,10 +1,11 @@
 // Gives a row its merchant, category and type from its reports and the member's own history.
 import { CATEGORY } from "../../../constants/categories.js";
-import { groupBy, oncePerKey } from "../../../utils/collections.js";
+import { groupBy } from "../../../utils/collections.js";
 import { findCategory } from "../../../utils/ledger/categories.js";
 import { spentBy } from "../../../utils/ledger/counting.js";
 import { merchantKey } from "../../../utils/ledger/merchantKey.js";
 import { ruleOutcome } from "../../../utils/ledger/merchantRules.js";
+import { oncePerKey } from "../../../utils/remember.js";
 import { FEED, leadingReport, MANUAL } from "./reports.js";
 
 const MOVE_HINTS = new Set(["transfer", "cardPayment", "saving"]);

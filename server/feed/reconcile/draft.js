@@ -1,7 +1,7 @@
 // The part of a member's ledger that a delivery or an undo works on. An entry is a row with its
 // reports. Both are replaced, never changed in place, so comparing with `stored` shows what to save.
-import { oncePerKey } from "../../../utils/collections.js";
 import { findRecord } from "../../../utils/records/book.js";
+import { oncePerKey } from "../../../utils/remember.js";
 import { manualReport } from "./reports.js";
 
 /** `book` holds the member's accounts, imports, categories and merchant rules. */

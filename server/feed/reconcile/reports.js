@@ -3,8 +3,8 @@
 // A row keeps every report about it, on the server only, and its bank's fields follow from them.
 // So it answers to each source's id, and taking an import back is taking its reports away.
 import { LIMITS } from "../../../constants/limits.js";
-import { oncePerKey } from "../../../utils/collections.js";
 import { categoriesOf } from "../../../utils/ledger/categories.js";
+import { oncePerKey } from "../../../utils/remember.js";
 import { foldText } from "../../../utils/wording.js";
 import { describeMerchant } from "../merchants/index.js";
 import { withoutAccountNumbers } from "./accountNumbers.js";

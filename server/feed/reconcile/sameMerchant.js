@@ -1,5 +1,5 @@
-import { oncePerObject } from "../../../utils/collections.js";
 import { merchantKey } from "../../../utils/ledger/merchantKey.js";
+import { oncePerObject } from "../../../utils/remember.js";
 
 const SHORTEST_PART = 4;
 

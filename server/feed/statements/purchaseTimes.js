@@ -1,6 +1,7 @@
 import { tzOffset } from "@date-fns/tz";
-import { addTo, oncePerKey } from "../../../utils/collections.js";
+import { addTo } from "../../../utils/collections.js";
 import { DAY_MS, MINUTE_MS } from "../../../utils/durations.js";
+import { oncePerKey } from "../../../utils/remember.js";
 
 const NOON = 12 * 3600;
 const LAST_SECOND = 24 * 3600 - 1;

@@ -1,4 +1,5 @@
-import { groupBy, oncePerKey } from "../../../../utils/collections.js";
+import { groupBy } from "../../../../utils/collections.js";
+import { oncePerKey } from "../../../../utils/remember.js";
 import { lastFourOf } from "../accounts.js";
 import { currencyInHeading, currencyNamed } from "../currencies.js";
 import { faultIn, guardRowCount, unreadable } from "../refusals.js";

@@ -1,5 +1,6 @@
 // Gives each row its signed amount, from whatever the table offers as evidence.
-import { oncePerKey, sumOf } from "../../../../utils/collections.js";
+import { sumOf } from "../../../../utils/collections.js";
+import { oncePerKey } from "../../../../utils/remember.js";
 import { decimalMarkOf, sizeOfAmount, splitAmount, valueOfAmount } from "../amounts.js";
 import { currencyNamed } from "../currencies.js";
 import { followBalances } from "./balances.js";

@@ -1,5 +1,5 @@
 // Sorts a table's body into transactions, lines that belong to one, and the rest.
-import { oncePerKey } from "../../../../utils/collections.js";
+import { oncePerKey } from "../../../../utils/remember.js";
 import { splitAmount } from "../amounts.js";
 import { dateOrderOf } from "../dateOrder.js";
 import { dayInOrder, readTimeOfDay, splitDate, withoutClock } from "../dateSpellings.js";
