@@ -19,6 +19,15 @@ export function addTo(totals, key, amount) {
   totals.set(key, (totals.get(key) ?? 0) + amount);
 }
 
+export function meanOf(numbers) {
+  return numbers.length > 0 ? sumOf(numbers) / numbers.length : 0;
+}
+
+export function varianceOf(numbers) {
+  const mean = meanOf(numbers);
+  return sumOf(numbers, (number) => (number - mean) ** 2) / Math.max(1, numbers.length - 1);
+}
+
 export function medianOf(numbers) {
   const sorted = [...numbers].sort((a, b) => a - b);
   return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;

@@ -1,8 +1,7 @@
 // How spending moves with mood, habits and sleep. A side is `{ average, count }`, and a `pattern`
 // names the dearer of two sides when the gap is more than chance.
 import { monthOf } from "../calendar.js";
-import { groupBy } from "../collections.js";
-import { meanOf } from "../insights/evidence.js";
+import { groupBy, meanOf } from "../collections.js";
 import { coveredDays, daysStillNeeded, standsApart, totalOf } from "../insights/index.js";
 import { roundHalfAway } from "../money.js";
 import { monthsOf, recordsIn, recordsOf } from "../records/book.js";

@@ -1,6 +1,6 @@
 // When a card has enough data to be shown, and enough to claim a pattern.
 import { monthOf, shiftMonth } from "../calendar.js";
-import { sumOf } from "../collections.js";
+import { meanOf, varianceOf } from "../collections.js";
 import { monthsOf } from "../records/book.js";
 import { coveredDays } from "./history.js";
 
@@ -22,15 +22,6 @@ export function spendingDaysNeeded(book, today) {
     days += coveredDays(book, month, today).length;
   }
   return daysStillNeeded(days);
-}
-
-export function meanOf(numbers) {
-  return numbers.length > 0 ? sumOf(numbers) / numbers.length : 0;
-}
-
-export function varianceOf(numbers) {
-  const mean = meanOf(numbers);
-  return sumOf(numbers, (number) => (number - mean) ** 2) / Math.max(1, numbers.length - 1);
 }
 
 /** Whether two sets of daily amounts differ by more than this many standard errors. */

@@ -2,11 +2,10 @@ import { CATEGORY } from "../../constants/categories.js";
 import { budgetFor } from "../budget/index.js";
 import { detectRepeats } from "../bills/index.js";
 import { monthOf, weekdayOf } from "../calendar.js";
-import { groupBy, sumOf } from "../collections.js";
+import { groupBy, meanOf, sumOf } from "../collections.js";
 import { merchantKey } from "../ledger/merchantKey.js";
 import { ruleOutcome } from "../ledger/merchantRules.js";
 import { roundHalfAway } from "../money.js";
-import { meanOf } from "./evidence.js";
 import { averageVisit, spendingRows, totalOf, visitsOf } from "./spending.js";
 import { spendingTrend } from "./trend.js";
 

@@ -1,8 +1,7 @@
 // Whether a subject's spending has moved by more than chance would move it.
 import { dayOfMonth } from "../calendar.js";
-import { sumOf } from "../collections.js";
+import { sumOf, varianceOf } from "../collections.js";
 import { spentBy } from "../ledger/counting.js";
-import { varianceOf } from "./evidence.js";
 import { totalOf } from "./spending.js";
 
 /** As a share of a usual month's everyday spending. */

@@ -1,13 +1,13 @@
 // When everyday spending happens. Each pattern is `{ buckets, peak }`, where a bucket holds its rows
 // and their total, and `peak` is `{ name, average, elsewhere }` for what stands out, if anything does.
 import { daysApart, monthsEndingWith, shiftMonth, wallClock, weekdayOf } from "../calendar.js";
-import { groupBy, medianOf, sumOf } from "../collections.js";
+import { groupBy, meanOf, medianOf, sumOf } from "../collections.js";
 import { clockTime, WEEKDAY_NAMES } from "../dateLabels.js";
 import { monthTotals } from "../ledger/monthTotals.js";
 import { roundHalfAway } from "../money.js";
 import { profileOf } from "../records/types/profiles.js";
 import { oncePerKey, oncePerObject } from "../remember.js";
-import { daysStillNeeded, meanOf, standsApart } from "./evidence.js";
+import { daysStillNeeded, standsApart } from "./evidence.js";
 import { coveredDays, latestMonth } from "./history.js";
 import { spendingRows, totalOf, visitsOf } from "./spending.js";
 

@@ -1,9 +1,9 @@
 import { budgetFor, budgetOfMonth, coverageIn, coverageOf, planFor } from "../budget/index.js";
 import { lastDayOf, monthOf, monthsEndingWith } from "../calendar.js";
-import { oncePerBookAndDay, sumOf } from "../collections.js";
+import { meanOf, sumOf } from "../collections.js";
 import { monthTotals } from "../ledger/monthTotals.js";
 import { roundHalfAway } from "../money.js";
-import { meanOf } from "./evidence.js";
+import { oncePerBookAndDay } from "../remember.js";
 import { latestMonth, monthExtent, monthsThrough } from "./history.js";
 import { spentIn } from "./spending.js";
 

@@ -1,7 +1,7 @@
 import { shiftedPayments } from "../bills/index.js";
 import { budgetFor, coverageIn, coverageOf, windowBefore } from "../budget/index.js";
 import { dayOfMonth, lengthOfMonth, monthOf } from "../calendar.js";
-import { sumOf } from "../collections.js";
+import { meanOf, sumOf } from "../collections.js";
 import { monthTotals } from "../ledger/monthTotals.js";
 import { roundHalfAway } from "../money.js";
 import { oncePerBookAndDay } from "../remember.js";
@@ -47,18 +47,16 @@ export const usualMonthFor = oncePerBookAndDay((book, today) => {
     });
   const { spentBeforeJoining } = budgetFor(book, today);
   const running = runningTotals(book, month, today).map((total) => total + spentBeforeJoining);
-  const meanOf = (field) =>
-    earlier.length > 0
-      ? roundHalfAway(sumOf(earlier, (each) => each[field]) / earlier.length)
-      : null;
+  const usualOf = (field) =>
+    earlier.length > 0 ? roundHalfAway(meanOf(earlier.map((each) => each[field]))) : null;
   return {
     month,
     forecast,
     earlier,
     current: running.slice(0, forecast.lastKnown + 1),
     projected: projectionOf(forecast, running, month),
-    usualByNow: meanOf("byNow"),
-    usualTotal: meanOf("total"),
+    usualByNow: usualOf("byNow"),
+    usualTotal: usualOf("total"),
     isEmpty: earlier.length === 0 && monthTotals(book, month).expenseRows.length === 0,
   };
 });
