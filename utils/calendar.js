@@ -27,6 +27,10 @@ export function dayOfMonth(day) {
   return Number(day.slice(8));
 }
 
+export function isMonth(text) {
+  return /^\d{4}-(0[1-9]|1[0-2])$/.test(text);
+}
+
 export function shiftMonth(month, count) {
   const index = Number(month.slice(0, 4)) * 12 + Number(month.slice(5)) - 1 + count;
   return `${Math.floor(index / 12)}-${String((index % 12) + 1).padStart(2, "0")}`;
@@ -43,6 +47,10 @@ export function dayIn(month, number) {
 
 export function lastDayOf(month) {
   return dayIn(month, 31);
+}
+
+export function daysOf(month) {
+  return Array.from({ length: lengthOfMonth(month) }, (_, index) => dayIn(month, index + 1));
 }
 
 /** The `count` months that end with `last`, oldest first. */

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useMemo } from "react";
 import { KINDS } from "../../constants/categories.js";
+import { isMonth } from "../../utils/calendar.js";
 import { monthTitle } from "../../utils/dateLabels.js";
 import { findCategory } from "../../utils/ledger/categories.js";
 import { filteredRows, totalsByKind } from "../../utils/ledger/listing.js";
@@ -13,12 +14,11 @@ const TYPE_TITLES = {
   saving: "Savings",
   transfer: "Transfers",
 };
-const MONTH = /^\d{4}-(0[1-9]|1[0-2])$/;
 
 function filterFrom(params) {
   const text = (name) => (typeof params[name] === "string" && params[name]) || null;
   return {
-    month: MONTH.test(params.month) ? params.month : null,
+    month: isMonth(params.month) ? params.month : null,
     type: text("type"),
     accountId: text("accountId"),
     categoryId: text("categoryId"),

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { isMonth } from "../../utils/calendar.js";
 import { caughtUpCursors } from "./caughtUp.js";
 import { asWrite, pageOf, positionBefore, positionIn, writeCursor } from "./paging.js";
 import { placeOf, pull } from "./pull.js";
@@ -22,9 +23,7 @@ const SYNC_REQUEST = z
   });
 
 const HISTORY_QUERY = z.object({
-  before: z
-    .string("Give a month as YYYY-MM.")
-    .regex(/^\d{4}-(0[1-9]|1[0-2])$/, "Give a month as YYYY-MM."),
+  before: z.string("Give a month as YYYY-MM.").refine(isMonth, "Give a month as YYYY-MM."),
   cursor: z.string().optional(),
 });
 

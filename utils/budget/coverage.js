@@ -1,8 +1,8 @@
 // Which days the member's history speaks for. On any other day, no rows means "unknown", not zero.
 import { HISTORY_MONTHS } from "../../constants/limits.js";
 import {
-  dayIn,
   dayOfMonth,
+  daysOf,
   lastDayOf,
   lengthOfMonth,
   monthOf,
@@ -88,9 +88,8 @@ export function coversDay(coverage, day) {
   return coverage.some((spans) => spans.some(({ from, through }) => from <= day && day <= through));
 }
 
-function coveredDaysIn(coverage, month) {
-  const days = Array.from({ length: lengthOfMonth(month) }, (_, index) => dayIn(month, index + 1));
-  return days.filter((day) => coversDay(coverage, day));
+export function coveredDaysIn(coverage, month) {
+  return daysOf(month).filter((day) => coversDay(coverage, day));
 }
 
 function reachesBothEnds(days, month) {
@@ -122,6 +121,10 @@ export function coverageIn(coverage, month) {
   return { extent: isCut ? "holed" : "whole", ...range };
 }
 
+export function coversMonth(coverage, month) {
+  return coverageIn(coverage, month).extent === "whole";
+}
+
 /** The account in use whose data ends earliest, as `{ account, through }`, if before `day`. */
 export function accountBehind(book, today, day) {
   let oldest = null;
@@ -138,7 +141,7 @@ export function daysBeforeJoining(book, today, joinedOn) {
   const month = monthOf(today);
   if (!joinedOn?.startsWith(month)) return [];
   const coverage = coverageOf(book, today, "allSpending");
-  const days = Array.from({ length: dayOfMonth(joinedOn) - 1 }, (_, at) => dayIn(month, at + 1));
+  const days = daysOf(month).filter((day) => day < joinedOn);
   const unknown = days.filter((day) => !coversDay(coverage, day));
   return unknown.length < days.length && unknown.length <= EDGE_DAYS ? [] : unknown;
 }

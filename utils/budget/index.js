@@ -4,7 +4,8 @@ export {
   accountCoverage,
   coverageIn,
   coverageOf,
-  coversDay,
+  coveredDaysIn,
+  coversMonth,
   EDGE_DAYS,
 } from "./coverage.js";
 export { budgetFor, planChange } from "./current.js";

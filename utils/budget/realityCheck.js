@@ -6,12 +6,12 @@ import { monthTotals, savedInMonth } from "../ledger/monthTotals.js";
 import { roundHalfAway } from "../money.js";
 import { oncePerBookAndDay } from "../remember.js";
 import { spendingShares } from "./allocations.js";
-import { coverageIn, coverageOf } from "./coverage.js";
+import { coverageOf, coversMonth } from "./coverage.js";
 import { incomeMonths, windowBefore } from "./income.js";
 
 function wholeMonths(book, today, subject) {
   const coverage = coverageOf(book, today, subject);
-  return windowBefore(today).filter((month) => coverageIn(coverage, month).extent === "whole");
+  return windowBefore(today).filter((month) => coversMonth(coverage, month));
 }
 
 function savingRecord(book, today, fullyKnown) {

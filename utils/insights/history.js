@@ -1,14 +1,12 @@
 // Which days and months the insights can speak for.
-import { accountCoverage, coverageIn, coverageOf, coversDay, EDGE_DAYS } from "../budget/index.js";
 import {
-  dayIn,
-  dayOfMonth,
-  lastDayOf,
-  lengthOfMonth,
-  monthOf,
-  monthsEndingWith,
-  shiftMonth,
-} from "../calendar.js";
+  accountCoverage,
+  coverageIn,
+  coverageOf,
+  coveredDaysIn,
+  EDGE_DAYS,
+} from "../budget/index.js";
+import { dayOfMonth, lastDayOf, monthOf, monthsEndingWith, shiftMonth } from "../calendar.js";
 import { monthTotals } from "../ledger/monthTotals.js";
 import { monthsOf, recordsIn } from "../records/book.js";
 import { oncePerBookAndDay, oncePerKey } from "../remember.js";
@@ -52,9 +50,7 @@ export function monthExtent(book, month, today, accountId = null) {
 /** The days up to today that history covers in a month. */
 export function coveredDays(book, month, today) {
   const coverage = coverageFor(book, month, today, null);
-  return Array.from({ length: lengthOfMonth(month) }, (_, at) => dayIn(month, at + 1)).filter(
-    (day) => day <= today && coversDay(coverage, day),
-  );
+  return coveredDaysIn(coverage, month).filter((day) => day <= today);
 }
 
 /** Every month from the first with a transaction through `last`, oldest first. */

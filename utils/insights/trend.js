@@ -1,4 +1,4 @@
-import { budgetFor, budgetOfMonth, coverageIn, coverageOf, planFor } from "../budget/index.js";
+import { budgetFor, budgetOfMonth, coverageOf, coversMonth, planFor } from "../budget/index.js";
 import { lastDayOf, monthOf, monthsEndingWith } from "../calendar.js";
 import { meanOf, sumOf } from "../collections.js";
 import { monthTotals } from "../ledger/monthTotals.js";
@@ -64,7 +64,7 @@ export function incomeAndSpending(book, today, count = 6) {
     const { state } = monthExtent(book, month, today);
     const { income, incomeRows, spent } = monthTotals(book, month);
     const typedIn = incomeRows.some(({ source }) => source === "manual");
-    const known = state === "whole" && (typedIn || coverageIn(coverage, month).extent === "whole");
+    const known = state === "whole" && (typedIn || coversMonth(coverage, month));
     const target = (planFor(book, month) ?? todaysBudget(book, today))?.savingsPercent ?? null;
     return { month, state, known, target, ...flowOf(income, spent), ...(!known && { rate: null }) };
   });

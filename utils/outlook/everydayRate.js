@@ -1,14 +1,7 @@
 // What a day of everyday spending is likely to cost for the rest of the month.
 import { BILL_CATEGORIES } from "../bills/index.js";
-import { coverageIn, coversDay } from "../budget/index.js";
-import {
-  dayIn,
-  dayOfMonth,
-  lengthOfMonth,
-  monthOf,
-  monthsEndingWith,
-  shiftMonth,
-} from "../calendar.js";
+import { coveredDaysIn, coversMonth } from "../budget/index.js";
+import { lengthOfMonth, monthOf, monthsEndingWith, shiftMonth } from "../calendar.js";
 import { addTo, sumOf } from "../collections.js";
 import { partsOf } from "../ledger/counting.js";
 import { monthTotals } from "../ledger/monthTotals.js";
@@ -34,8 +27,7 @@ function everydayIn(rows, cap) {
 
 /** The days of today's month that history speaks for, through today. */
 export function knownDays(coverage, today) {
-  const days = Array.from({ length: dayOfMonth(today) }, (_, at) => dayIn(monthOf(today), at + 1));
-  return days.filter((day) => coversDay(coverage, day));
+  return coveredDaysIn(coverage, monthOf(today)).filter((day) => day <= today);
 }
 
 /**
@@ -46,7 +38,7 @@ export function everydayRate(book, today, { coverage, isBill, spendable, allowan
   const everydayRows = (month) =>
     monthTotals(book, month).expenseRows.filter((row) => !isBill(row));
   const earlier = monthsEndingWith(shiftMonth(monthOf(today), -1), HISTORY_MONTHS_USED).filter(
-    (month) => coverageIn(coverage, month).extent === "whole",
+    (month) => coversMonth(coverage, month),
   );
   const cap = spendable > 0 ? spendable * ONE_OFF_SHARE : Infinity;
   const days = knownDays(coverage, today);

@@ -1,4 +1,5 @@
 // `money` writes hundredths in the member's currency.
+import { dayIn } from "../calendar.js";
 import { monthName, ordinalDay, shortDate } from "../dateLabels.js";
 import { findCategory } from "../ledger/categories.js";
 
@@ -43,7 +44,7 @@ export function runOutWarning({ runOut }, book, today, money) {
 export function paceAgainstUsual({ current, usualByNow, month, forecast }, money) {
   if (usualByNow === null || forecast.lastKnown === 0) return null;
   const gap = current.at(-1) - usualByNow;
-  const by = `by the ${ordinalDay(`${month}-${forecast.lastKnown}`)}`;
+  const by = `by the ${ordinalDay(dayIn(month, forecast.lastKnown))}`;
   if (Math.abs(gap) <= Math.abs(usualByNow) * 0.03) return `You have spent about the usual ${by}.`;
   return `You have spent ${money(Math.abs(gap), WHOLE)} ${gap > 0 ? "more" : "less"} than usual ${by}.`;
 }

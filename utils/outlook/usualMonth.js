@@ -1,5 +1,5 @@
 import { shiftedPayments } from "../bills/index.js";
-import { budgetFor, coverageIn, coverageOf, windowBefore } from "../budget/index.js";
+import { budgetFor, coverageOf, coversMonth, windowBefore } from "../budget/index.js";
 import { dayOfMonth, lengthOfMonth, monthOf } from "../calendar.js";
 import { meanOf, sumOf } from "../collections.js";
 import { monthTotals } from "../ledger/monthTotals.js";
@@ -39,7 +39,7 @@ export const usualMonthFor = oncePerBookAndDay((book, today) => {
   const month = monthOf(today);
   const coverage = coverageOf(book, today);
   const earlier = windowBefore(today)
-    .filter((each) => coverageIn(coverage, each).extent === "whole")
+    .filter((each) => coversMonth(coverage, each))
     .map((each) => {
       const running = runningTotals(book, each, today);
       const byNow = running[forecast.lastKnown] ?? running.at(-1);
