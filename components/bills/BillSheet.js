@@ -1,6 +1,6 @@
 import { CATEGORY } from "../../constants/categories.js";
 import { useRecordActions, useToday } from "../../hooks/store";
-import { CADENCES } from "../../utils/bills/index.js";
+import { CADENCES, editedBillFields } from "../../utils/bills/index.js";
 import { readTypedAmount, toTypedAmount } from "../../utils/money.js";
 import {
   AmountField,
@@ -32,18 +32,6 @@ function valuesOf(standing, today) {
   };
 }
 
-// The schedule restarts from the date shown only when it or the amount was changed, so a new name
-// leaves a bill due on the 31st where it was.
-function editedFields({ amount, cadence, dueDate, ...names }, { bill, lapsed, ...standing }) {
-  const isSame =
-    amount === standing.amount && cadence === bill.cadence && dueDate === standing.nextDate;
-  const schedule = isSame && !lapsed ? {} : { amount, cadence, dueDate, skippedThrough: null };
-  // A new name is only a label for a bill whose payments are already being matched.
-  const paidTo =
-    names.merchant !== bill.merchant && !bill.payee && standing.payments.at(-1)?.merchant;
-  return { ...names, ...schedule, payee: names.payee ?? (paidTo || null) };
-}
-
 /** Types a bill in, or with a `standing` edits one. */
 export function BillSheet({ standing, onClose }) {
   const { create, edit } = useRecordActions();
@@ -55,7 +43,7 @@ export function BillSheet({ standing, onClose }) {
       payee: values.payee.trim() || null,
     };
     const bill = standing
-      ? edit("bills", standing.bill.id, editedFields(fields, standing))
+      ? edit("bills", standing.bill.id, editedBillFields(fields, standing))
       : create("bills", fields);
     toast(`${bill.merchant} ${standing ? "saved" : "set aside"}`);
     onClose();

@@ -5,10 +5,11 @@ import { merchantKey } from "../ledger/merchantKey.js";
 import { CADENCES, cycleLength } from "./cadences.js";
 import { BILL_CATEGORIES, PURCHASE_CATEGORIES, ratioOf } from "./payments.js";
 
+// The most that one amount may be times the other.
 const SAME_PRICE = 1.03;
 const NEW_PRICE = 1.35;
 const ANY_PRICE = 2.5;
-const LONGEST_REACH = 45;
+const LONGEST_REACH_DAYS = 45;
 const SHORTEST_SHARED_NAME = 4;
 
 // A merchant that is paid more often than the bill falls due also sells the member other things.
@@ -23,7 +24,7 @@ function fitsByName(bill, rows) {
     return (row, off, ratio) =>
       ratio <= SAME_PRICE ? off <= grace : ratio <= NEW_PRICE && off <= drift;
   }
-  return (row, off, ratio) => ratio <= ANY_PRICE && off <= LONGEST_REACH;
+  return (row, off, ratio) => ratio <= ANY_PRICE && off <= LONGEST_REACH_DAYS;
 }
 
 function fitsByLikeness(bill, rows, exactOnly) {

@@ -3,14 +3,10 @@
 import { monthOf } from "../calendar.js";
 import { ascending, sumOf } from "../collections.js";
 import { oncePerBookAndDay } from "../remember.js";
-import { billStandings } from "./standing.js";
-
-function setAside(book, today) {
-  return billStandings(book, today).filter(({ bill }) => bill.status === "set_aside");
-}
+import { standingsWith } from "./standing.js";
 
 const settlements = oncePerBookAndDay((book, today) =>
-  setAside(book, today).flatMap(({ bill, payments, paidDates }) =>
+  standingsWith("set_aside", book, today).flatMap(({ bill, payments, paidDates }) =>
     payments.map((row, index) => ({ bill, date: paidDates[index], row })),
   ),
 );
@@ -33,7 +29,7 @@ export function shiftedPayments(book, month, today) {
 export const billsInMonth = oncePerBookAndDay((book, today) => {
   const month = monthOf(today);
   const soonestFirst = (a, b) => ascending(a.date, b.date);
-  const due = setAside(book, today)
+  const due = standingsWith("set_aside", book, today)
     .flatMap(({ bill, owedDates, amount }) => owedDates.map((date) => ({ bill, date, amount })))
     .sort(soonestFirst);
   const payments = settlements(book, today)

@@ -12,7 +12,10 @@ const LARGEST_PRICE_CHANGE = 1.6;
 const LARGEST_USUAL_STEP = 1.6;
 const SHORTEST_MEAN_GAP = 5;
 
-// Payments needed as evidence: [in a bill's category, in an open one, in a purchase's].
+// What a category mostly holds.
+const [BILLS, EITHER, PURCHASES] = [0, 1, 2];
+
+// Payments needed as evidence, for each of those three.
 const NEEDED_AT_ONE_PRICE = {
   weekly: [4, 4, 6],
   fortnightly: [3, 4, 5],
@@ -31,8 +34,8 @@ const NEEDED_AT_ANY_PRICE = {
 };
 
 function kindOf({ categoryId }) {
-  if (BILL_CATEGORIES.has(categoryId)) return 0;
-  return PURCHASE_CATEGORIES.has(categoryId) ? 2 : 1;
+  if (BILL_CATEGORIES.has(categoryId)) return BILLS;
+  return PURCHASE_CATEGORIES.has(categoryId) ? PURCHASES : EITHER;
 }
 
 function usualStep(run) {
@@ -46,10 +49,10 @@ function isBill(run, cadence, needed) {
   if (run.at(-1).categoryId === CATEGORY.Dining) return false;
   const { drift, months } = CADENCES[cadence];
   // Rent and utilities are often paid by hand, some days either side.
-  if (kind === 0 && months && run.length > 2) {
+  if (kind === BILLS && months && run.length > 2) {
     return keepsTime(run, cadence, { drift: drift + 1, leastOnTime: 0.65 });
   }
-  const scant = kind > 0 && run.length < 4;
+  const scant = kind !== BILLS && run.length < 4;
   return keepsTime(run, cadence, { drift: scant ? drift / 2 : drift, leastOnTime: 0.8 });
 }
 
@@ -88,7 +91,7 @@ function atNearPrices(rows) {
 // Follows a run through its price changes, forwards (1) or backwards (-1).
 function extend({ cadence, payments }, free, direction) {
   const { categoryId } = payments[0];
-  const sellsNothingElse = kindOf(payments[0]) === 0 && categoryId !== CATEGORY.Subscriptions;
+  const sellsNothingElse = kindOf(payments[0]) === BILLS && categoryId !== CATEGORY.Subscriptions;
   for (;;) {
     const edge = payments.at(direction > 0 ? -1 : 0);
     const offOf = (row) =>
@@ -145,7 +148,7 @@ export function seriesAmong(rows) {
   }
   take([...groupBy(rows, (row) => row.amount).values()], NEEDED_AT_ONE_PRICE);
   take([[...free]], NEEDED_AT_ANY_PRICE);
-  if (kindOf(rows.at(-1)) < 2) take(atNearPrices(free), NEEDED_AT_ANY_PRICE);
+  if (kindOf(rows.at(-1)) !== PURCHASES) take(atNearPrices(free), NEEDED_AT_ANY_PRICE);
   // Two like amounts a cycle apart mean little at a merchant that is paid at other times too.
   const isPair = ({ payments }) => payments.length === 2;
   const samePrice = ({ payments }) => payments[0].amount === payments[1].amount;

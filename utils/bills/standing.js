@@ -74,3 +74,8 @@ export const billStandings = oncePerBookAndDay((book, today) => {
     standingOf(schedule, book, today),
   );
 });
+
+/** The standings of the bills that are "set_aside", or "dismissed". */
+export function standingsWith(status, book, today) {
+  return billStandings(book, today).filter(({ bill }) => bill.status === status);
+}

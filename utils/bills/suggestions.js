@@ -6,7 +6,7 @@ import { oncePerBookAndDay } from "../remember.js";
 import { datesBetween } from "./cadences.js";
 import { BILL_CATEGORIES, ratioOf } from "./payments.js";
 import { allRepeats, MONTHS_SEARCHED } from "./repeats.js";
-import { billStandings } from "./standing.js";
+import { billStandings, standingsWith } from "./standing.js";
 
 const OLD_PRICE = 1.3;
 const RECENT_PAYMENTS = 3;
@@ -59,7 +59,7 @@ export function billFrom({ merchant, amount, cadence, dueDate, categoryId }, sta
  */
 export function isBillPayment(book, today, { setAsideOnly = false } = {}) {
   const series = [
-    ...billStandings(book, today).filter(({ bill }) => bill.status === "set_aside"),
+    ...standingsWith("set_aside", book, today),
     ...answeredRepeats(book, today)
       .filter(({ answer }) => answer === "set_aside" || !(answer || setAsideOnly))
       .map(({ repeat }) => repeat),

@@ -1,5 +1,5 @@
 // Holds a savings percentage against what the member has really been doing.
-import { billStandings, CADENCES, suggestedBills } from "../bills/index.js";
+import { CADENCES, standingsWith, suggestedBills } from "../bills/index.js";
 import { addTo, sumOf } from "../collections.js";
 import { findCategory } from "../ledger/categories.js";
 import { monthTotals, savedInMonth } from "../ledger/monthTotals.js";
@@ -34,8 +34,8 @@ function savingRecord(book, today, fullyKnown) {
 }
 
 function monthlyBills(book, today) {
-  const running = billStandings(book, today)
-    .filter(({ bill, lapsed }) => bill.status === "set_aside" && !lapsed)
+  const running = standingsWith("set_aside", book, today)
+    .filter(({ lapsed }) => !lapsed)
     .map(({ bill, amount }) => ({ ...bill, amount }));
   const totals = new Map();
   for (const { categoryId, amount, cadence } of [...running, ...suggestedBills(book, today)]) {

@@ -1,4 +1,4 @@
-import { billStandings } from "../bills/index.js";
+import { standingsWith } from "../bills/index.js";
 import { monthOf } from "../calendar.js";
 import { groupBy } from "../collections.js";
 import { countsAs } from "../ledger/counting.js";
@@ -26,8 +26,8 @@ export function impulsesOn(book, day, outcome) {
 export const billPaymentIds = oncePerBookAndDay(
   (book, today) =>
     new Set(
-      billStandings(book, today)
-        .filter(({ bill }) => bill.status === "set_aside")
-        .flatMap(({ payments }) => payments.map(({ id }) => id)),
+      standingsWith("set_aside", book, today).flatMap(({ payments }) =>
+        payments.map(({ id }) => id),
+      ),
     ),
 );

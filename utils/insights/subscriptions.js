@@ -1,5 +1,5 @@
 import { CATEGORY } from "../../constants/categories.js";
-import { billStandings, detectRepeats } from "../bills/index.js";
+import { detectRepeats, standingsWith } from "../bills/index.js";
 import { sumOf } from "../collections.js";
 import { roundHalfAway } from "../money.js";
 
@@ -21,9 +21,7 @@ export function priceRiseOf({ payments }) {
 /** The running repeats, less those that the member said are not bills. */
 export function runningRepeats(book, today) {
   const dismissed = new Set(
-    billStandings(book, today)
-      .filter(({ bill }) => bill.status === "dismissed")
-      .flatMap(({ payments }) => payments),
+    standingsWith("dismissed", book, today).flatMap(({ payments }) => payments),
   );
   return detectRepeats(book, today).filter(({ payments }) => !dismissed.has(payments.at(-1)));
 }
