@@ -1,13 +1,12 @@
 // One full exchange with the server: send the queue, and take every page of changes.
+import { LIMITS } from "../constants/limits.js";
 import { historyReceived, pageReceived } from "../storage/slices/cache.js";
-
-const CHANGES_PER_REQUEST = 200;
 
 export async function exchangeChanges({ store, saveQueue, saveCache, saveCacheBeforeQueue }, http) {
   const { deviceId } = store.getState().outbox;
   let more;
   do {
-    const changes = store.getState().outbox.changes.slice(0, CHANGES_PER_REQUEST);
+    const changes = store.getState().outbox.changes.slice(0, LIMITS.changesPerSync);
     const { cursor } = store.getState().cache;
     if (changes.length > 0) await saveQueue();
     const { data } = await http.post("/sync", { deviceId, cursor, changes });

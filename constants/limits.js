@@ -5,6 +5,7 @@ export const LIMITS = {
   noteLength: 500,
   descriptorLength: 300,
   splitParts: 20,
+  changesPerSync: 200,
   statementMegabytes: 20,
   savingsPercent: 80,
 };

@@ -1,9 +1,5 @@
-import {
-  accountFlow,
-  dataThrough,
-  momentLabel,
-  spanLabel,
-} from "../../utils/ledger/accountStanding.js";
+import { momentLabel } from "../../utils/dateLabels.js";
+import { accountFlow, dataThrough, spanLabel } from "../../utils/ledger/accountStanding.js";
 import { applyWrites, EMPTY_BOOK, putting } from "../../utils/records/book.js";
 
 const TODAY = "2026-03-20";

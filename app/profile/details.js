@@ -12,6 +12,7 @@ import {
 import { currencyOptions, timeZoneOptions } from "../../hooks/member";
 import { useBook, useProfile, useRecordActions } from "../../hooks/store";
 import { monthsOf } from "../../utils/records/book.js";
+import { changedFields } from "../../utils/records/changes.js";
 
 export default function DetailsRoute() {
   const { name, timezone, currency } = useProfile();
@@ -19,8 +20,8 @@ export default function DetailsRoute() {
   const isCurrencyFixed = monthsOf(useBook(), "transactions").length > 0;
   const saved = { name, timezone, currency };
   const form = useRecordForm(saved, (values) => {
-    const changed = Object.entries(values).filter(([field, value]) => value !== saved[field]);
-    if (changed.length > 0) create("profiles", Object.fromEntries(changed));
+    const changed = changedFields(saved, values);
+    if (Object.keys(changed).length > 0) create("profiles", changed);
     leaveScreen("/profile");
   });
   return (

@@ -1,12 +1,12 @@
 import { LIMITS } from "../../constants/limits.js";
 import { useMoney } from "../../hooks/store";
-import { roundHalfAway } from "../../utils/money.js";
+import { savingsTargetOf } from "../../utils/budget/index.js";
 import { Button, Card, Slider, Text, Tile, Tiles } from "../ui";
 import { StepFrame } from "./StepFrame";
 
 export function SavingsStep({ income, savingsPercent, setSavingsPercent, saveBudget, goBack }) {
   const money = useMoney();
-  const target = roundHalfAway((income * savingsPercent) / 100);
+  const target = savingsTargetOf({ total: income, count: 1 }, savingsPercent);
   return (
     <StepFrame
       step={2}

@@ -2,7 +2,7 @@ import { useConfirm, useToast } from "../../components/ui";
 import { findCategory } from "../../utils/ledger/categories.js";
 import { breaksPair, canBecomeRule, editsFor } from "../../utils/ledger/corrections.js";
 import { TRANSFER } from "../../utils/ledger/listing.js";
-import { ruleFor } from "../../utils/ledger/merchantRules.js";
+import { useMerchantRule } from "../insights";
 import { useBook, useRecordActions } from "../store";
 
 const UNPAIR = {
@@ -14,7 +14,8 @@ const UNPAIR = {
 /** The ways to put a transaction right in a tap. A refusal is shown as a toast. */
 export function useCorrection() {
   const book = useBook();
-  const { create, edit } = useRecordActions();
+  const { edit } = useRecordActions();
+  const saveRule = useMerchantRule();
   const confirm = useConfirm();
   const toast = useToast();
 
@@ -31,12 +32,8 @@ export function useCorrection() {
   const change = (row, fields) => saves(() => edit("transactions", row.id, fields));
 
   function applyToMerchant({ merchant }, categoryId) {
-    const rule = ruleFor(book, merchant);
-    const write = () =>
-      rule
-        ? edit("merchant-rules", rule.id, { categoryId })
-        : create("merchant-rules", { merchant, categoryId });
-    if (saves(write)) toast(`${merchant} now goes to ${findCategory(book, categoryId).name}.`);
+    if (saves(() => saveRule(merchant, { categoryId })))
+      toast(`${merchant} now goes to ${findCategory(book, categoryId).name}.`);
   }
 
   async function correct(row, choice) {

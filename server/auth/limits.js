@@ -1,12 +1,12 @@
 // Limits are counted in the database, so that they hold across restarts and across servers.
 import { sql } from "kysely";
 import { HOUR_MS, MINUTE_MS } from "../../utils/durations.js";
+import { countOf } from "../../utils/wording.js";
 import { Refusal } from "../errors.js";
 
 function tooMany(wait) {
   const [size, unit] = wait > 2 * HOUR_MS ? [HOUR_MS, "hour"] : [MINUTE_MS, "minute"];
-  const count = Math.ceil(wait / size);
-  const message = `Too many tries. Try again in ${count} ${unit}${count === 1 ? "" : "s"}.`;
+  const message = `Too many tries. Try again in ${countOf(Math.ceil(wait / size), unit)}.`;
   return new Refusal(429, message, { retryAfter: Math.ceil(wait / 1000) });
 }
 

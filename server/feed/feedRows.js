@@ -38,12 +38,6 @@ const ROW = z.object(
   "Send each transaction as an object.",
 );
 
-function checked(schema, value, name) {
-  const { data, error } = schema.safeParse(value);
-  if (error) throw new FieldError(String(error.issues[0].path[0] ?? name), error.issues[0].message);
-  return data;
-}
-
 // A wallet writes what was paid, with no sign. A plus marks money coming back.
 function amountOf({ amount, date }, currency) {
   if (typeof amount === "number") return toHundredths(amount);
@@ -75,8 +69,8 @@ function whenOf({ date, at }, { timezone, now }) {
 }
 
 function rowOf(sent, member) {
-  const given = checked(ROW, sent, "transactions");
-  const amount = checked(field.amount, amountOf(given, member.currency), "amount");
+  const given = field.validated(ROW, sent, "transactions");
+  const amount = field.validated(field.amount, amountOf(given, member.currency), "amount");
   return {
     externalId: given.externalId,
     ...whenOf(given, member),

@@ -1,11 +1,11 @@
 import { z } from "zod";
+import { LIMITS } from "../../constants/limits.js";
 import { isMonth } from "../../utils/calendar.js";
 import { caughtUpCursors } from "./caughtUp.js";
 import { asWrite, pageOf, positionBefore, positionIn, writeCursor } from "./paging.js";
 import { placeOf, pull } from "./pull.js";
 import { CHANGE, push } from "./push.js";
 
-const CHANGES_PER_REQUEST = 200;
 const BODY_LIMIT = 4 * 2 ** 20;
 
 const SYNC_REQUEST = z
@@ -14,7 +14,7 @@ const SYNC_REQUEST = z
     cursor: z.string().nullish(),
     changes: z
       .array(z.unknown())
-      .max(CHANGES_PER_REQUEST, `Send at most ${CHANGES_PER_REQUEST} changes at a time.`)
+      .max(LIMITS.changesPerSync, `Send at most ${LIMITS.changesPerSync} changes at a time.`)
       .default([]),
   })
   .refine(({ deviceId, changes }) => deviceId || changes.length === 0, {

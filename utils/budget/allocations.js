@@ -37,10 +37,15 @@ function apportion(total, shares) {
   return parts.map(({ categoryId, amount }) => ({ categoryId, amount }));
 }
 
+/** `income` is a mean, as `{ total, count }`, so that nothing is rounded before the end. */
+export function savingsTargetOf({ total, count }, savingsPercent) {
+  return roundHalfAway((total * savingsPercent) / (count * 100));
+}
+
 /** Divides a mean income, `{ total, count }`, into savings and one allocation for each share. */
 export function divideIncome({ total, count }, savingsPercent, shares) {
   const incomeBasis = roundHalfAway(total / count);
-  const savingsTarget = roundHalfAway((total * savingsPercent) / (count * 100));
+  const savingsTarget = savingsTargetOf({ total, count }, savingsPercent);
   const spendable = incomeBasis - savingsTarget;
   const hasHistory = shares.some(({ amount }) => amount > 0);
   const allocations = apportion(spendable, hasHistory ? shares : EVEN_SHARES);

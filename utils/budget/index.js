@@ -1,3 +1,4 @@
+export { savingsTargetOf } from "./allocations.js";
 export { categoryProgress } from "./categoryProgress.js";
 export {
   accountBehind,

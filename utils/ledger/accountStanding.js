@@ -1,6 +1,5 @@
-import { wallClock } from "../calendar.js";
 import { sumOf } from "../collections.js";
-import { clockTime, relativeDay, shortDate } from "../dateLabels.js";
+import { shortDate } from "../dateLabels.js";
 import { recordsIn } from "../records/book.js";
 
 /** The last day of the account's history, or null without any. */
@@ -26,10 +25,4 @@ export function spanLabel({ from, through }, today) {
   return isOneYear
     ? `${shortDate(from, from)} – ${last}`
     : `${shortDate(from)} – ${shortDate(through)}`;
-}
-
-/** "Today at 21:05" */
-export function momentLabel(instant, timezone, today) {
-  const { day, minutes } = wallClock(instant, timezone);
-  return `${relativeDay(day, today)} at ${clockTime(minutes)}`;
 }

@@ -3,6 +3,7 @@
 import { FieldError } from "../FieldError.js";
 import { readTypedAmount, toTypedAmount } from "../money.js";
 import { recordsOf } from "../records/book.js";
+import { changedFields } from "../records/changes.js";
 import { merchantKey } from "./merchantKey.js";
 import { accountTypeOf } from "./pairing.js";
 
@@ -59,7 +60,7 @@ export function changedRowFields(book, entry, row) {
   const keepsDirection = entry.kind === kindOfRow(row) && entry.accountId === row.accountId;
   if (keepsDirection) fields.amount = Math.abs(fields.amount) * Math.sign(row.amount);
   if (entry.date !== row.date) Object.assign(fields, { postedAt: null, timeKnown: false });
-  return Object.fromEntries(Object.entries(fields).filter(([name, value]) => value !== row[name]));
+  return changedFields(row, fields);
 }
 
 /** Names from recent rows of a type that complete what is typed, the latest first. */

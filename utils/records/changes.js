@@ -4,6 +4,7 @@ import { FieldError } from "../FieldError.js";
 import { findCategory } from "../ledger/categories.js";
 import { findRecord, putting, recordsOf, removing } from "./book.js";
 import { naturalId } from "./declare.js";
+import { validated } from "./fields.js";
 import { RECORD_TYPES } from "./index.js";
 
 const READ_BY_EVERY_CHANGE = ["profiles", "categories"];
@@ -30,9 +31,7 @@ export function needsOf(change, book) {
 
 /** The fields with their defaults, or a FieldError for the first that is wrong. */
 export function validFields(type, fields) {
-  const { data, error } = RECORD_TYPES[type].schema.safeParse(fields);
-  if (error) throw new FieldError(String(error.issues[0].path[0]), error.issues[0].message);
-  return data;
+  return validated(RECORD_TYPES[type].schema, fields);
 }
 
 function checkReferences({ references }, record, { book, input }) {

@@ -1,6 +1,7 @@
 // The kinds of field that record types are made of. Their messages are shown to members as they are.
 import { z } from "zod";
 import { LIMITS } from "../../constants/limits.js";
+import { FieldError } from "../FieldError.js";
 
 const TOO_LARGE = "Keep the amount under 1,000,000.";
 
@@ -55,4 +56,12 @@ export function oneOf(values) {
 
 export function optional(field) {
   return field.nullable().default(null);
+}
+
+/** The parsed value, or a FieldError for its first fault. `fieldName` names the value itself. */
+export function validated(schema, value, fieldName) {
+  const { data, error } = schema.safeParse(value);
+  if (error)
+    throw new FieldError(String(error.issues[0].path[0] ?? fieldName), error.issues[0].message);
+  return data;
 }
