@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useMoney, useRecordActions } from "../../hooks/store";
-import { extraPaydayNote, monthVerdict } from "../../utils/budget/index.js";
+import { extraPaydayNote, incomeMonthNote } from "../../utils/budget/index.js";
 import { monthName, shortDate } from "../../utils/dateLabels.js";
 import { recordsIn } from "../../utils/records/book.js";
 import { Badge, Notice, Row, RowGroup, Section, ToggleRow } from "../ui";
@@ -17,7 +17,7 @@ export function IncomeMonth({ book, today, budget, month }) {
   return (
     <Section
       title={monthName(month.month)}
-      subtitle={monthVerdict(month)}
+      subtitle={incomeMonthNote(month)}
       action={
         <Badge
           tone={month.counts ? "good" : "muted"}

@@ -9,7 +9,7 @@ import { statusChanged } from "../../storage/slices/status.js";
 import { nudgePlan, openWindow } from "../../utils/habits/index.js";
 import { profileOf } from "../../utils/records/types/profiles.js";
 import { useBook, useStage } from "../store";
-import { useReturns, useWhenSettled } from "./settled";
+import { useReturns, useWhenSettled } from "./useWhenSettled";
 
 async function reschedule({ getState, dispatch }, book) {
   const { times: earlier = [], asked } = getState().preferences.nudges ?? {};

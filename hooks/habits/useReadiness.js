@@ -3,7 +3,7 @@ import { recordsOn } from "../../utils/habits/days.js";
 import { readinessFor } from "../../utils/habits/index.js";
 import { recordsOf } from "../../utils/records/book.js";
 import { useBook, useRecordActions, useSyncStatus, useToday } from "../store";
-import { useWhenSettled } from "./settled";
+import { useWhenSettled } from "./useWhenSettled";
 import { useSleepDenied } from "./useSleep";
 
 export function useReadiness() {

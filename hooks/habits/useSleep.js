@@ -8,7 +8,7 @@ import { shiftDay } from "../../utils/calendar.js";
 import { nightUpdates } from "../../utils/habits/index.js";
 import { recordsOf } from "../../utils/records/book.js";
 import { useProfile, useRecordActions, useStage, useSyncStatus, useToday } from "../store";
-import { useReturns } from "./settled";
+import { useReturns } from "./useWhenSettled";
 
 // As far back as Health Connect lets an app read.
 const DAYS_READ = 30;

@@ -4,7 +4,7 @@ import { countAttempt } from "../auth/limits.js";
 import { ACCOUNTS } from "./accountState.js";
 import { feedStatement, feedTransactions } from "./feeding.js";
 import { importStatement, previewStatement, readFor } from "./importing.js";
-import { holderOfKey, issueKey, lapseFeeds, revokeKey } from "./keys.js";
+import { holderOfKey, issueKey, lapseFeeds, revokeKey } from "./feedKeys.js";
 import { sampleRoutes } from "./sample/routes.js";
 import { STATEMENT_LIMITS } from "./statements/index.js";
 import { undoImport } from "./undoing.js";

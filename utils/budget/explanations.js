@@ -40,7 +40,7 @@ export function basisSource(budget) {
 }
 
 /** Why one of `incomeMonths` counts or was skipped. */
-export function monthVerdict({ verdict, extent, from, through, payments }) {
+export function incomeMonthNote({ verdict, extent, from, through, payments }) {
   if (verdict === "uncovered") return "No history for this month, so it is a gap and not a zero.";
   if (verdict === "whole") {
     return payments.length > 0

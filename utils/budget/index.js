@@ -10,7 +10,7 @@ export {
   EDGE_DAYS,
 } from "./coverage.js";
 export { budgetFor, planChange } from "./current.js";
-export { adjustmentStory, basisSource, extraPaydayNote, monthVerdict } from "./explanations.js";
+export { adjustmentStory, basisSource, extraPaydayNote, incomeMonthNote } from "./explanations.js";
 export { windowBefore } from "./income.js";
 export { budgetOfMonth, keepingMonth, monthsToKeep } from "./pastMonths.js";
 export { DEFAULT_SAVINGS_PERCENT, firstPlanMonth, planFor } from "./plan.js";

@@ -5,7 +5,7 @@ import { ascending, medianOf } from "../collections.js";
 import { partsOf } from "../ledger/counting.js";
 import { roundHalfAway } from "../money.js";
 import { comparisonFor, latestMonth, monthExtent } from "./history.js";
-import { isMove } from "./moves.js";
+import { isBeyondChance } from "./beyondChance.js";
 import { categoryLabel } from "./rankings.js";
 import { averageVisit, byMerchant, spendingRows, spentIn, totalOf, visitsOf } from "./spending.js";
 import { priceRiseOf, runningRepeats } from "./subscriptions.js";
@@ -62,7 +62,7 @@ function categoryMovers(frame) {
   const parts = [...usualMonths, month].flatMap((each) => rowsIn(each).flatMap(partsOf));
   return [...new Set(parts.map((part) => part.categoryId))].flatMap((categoryId) => {
     const measured = measure(frame, (each) => rowsIn(each, { categoryId }), categoryId);
-    if (!isMove(measured, frame)) return [];
+    if (!isBeyondChance(measured, frame)) return [];
     const hasBills = measured.spent !== frame.allSpentIn(categoryId);
     return {
       ...mover("category", categoryId, categoryLabel(book, categoryId), measured),
@@ -84,7 +84,7 @@ function merchantMovers(frame) {
     // Among many merchants some always rise by chance, so it takes a regular or a large rise.
     const { change, usual } = measured;
     const leastVisits = change >= frame.scale * LARGE_RISE ? 1 : REGULAR_VISITS;
-    const rose = change > 0 && usual.visits >= leastVisits && isMove(measured, frame);
+    const rose = change > 0 && usual.visits >= leastVisits && isBeyondChance(measured, frame);
     return rose ? mover("merchant", key, name, measured) : [];
   });
 }
@@ -122,7 +122,7 @@ function smallPurchases(frame) {
   const measured = measure(frame, (each) => frame.rowsIn(each).filter(isSmall));
   const addsUp = measured.spent >= totalOf(frame.soFar) * SMALL_ONES_TOGETHER;
   if (measured.visits < LEAST_SMALL_PURCHASES || !addsUp) return [];
-  if (frame.canCompare && !(measured.change > 0 && isMove(measured, frame))) return [];
+  if (frame.canCompare && !(measured.change > 0 && isBeyondChance(measured, frame))) return [];
   return [{ ...mover("small", "purchases", "Small purchases", measured), under }];
 }
 

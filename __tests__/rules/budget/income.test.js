@@ -5,7 +5,7 @@ import {
   basisSource,
   budgetFor,
   extraPaydayNote,
-  monthVerdict,
+  incomeMonthNote,
   planChange,
 } from "../../../utils/budget/index.js";
 import { showMoney } from "../../../utils/money.js";
@@ -35,7 +35,7 @@ describe("the income basis", () => {
     const budget = budgetWith(bankAccount(rows, { spans: [["2026-04-09", "2026-06-02"]] }));
     expect(budget.incomeBasis).toBe(3600_00);
     expect(verdictsOf(budget)).toEqual(["uncovered", "missedPayment", "whole"]);
-    expect(monthVerdict(budget.incomeMonths[1])).toMatch("the 9th to the 30th, with 1 payment.");
+    expect(incomeMonthNote(budget.incomeMonths[1])).toMatch("the 9th to the 30th, with 1 payment.");
   });
 
   test("counts a covered month without income as zero", () => {

@@ -9,8 +9,8 @@ import { profileOf } from "../../../utils/records/types/profiles.js";
 import { ACCOUNTS, accountWrite } from "../accountState.js";
 import { deliver } from "../reconcile/deliver.js";
 import { openDraft } from "../reconcile/stored.js";
-import { HELD_MEAL, SAMPLE_ACCOUNTS } from "./habits.js";
-import { instantOn, pricesIn, sampleRows } from "./life.js";
+import { HELD_MEAL, SAMPLE_ACCOUNTS } from "./patterns.js";
+import { instantOn, pricesIn, sampleRows } from "./rows.js";
 
 const BUDGET_TYPES = ["budget-months", "budget-plans"];
 const MERCHANT_TYPES = ["bills", "merchant-rules"];

@@ -6,8 +6,8 @@ import { memberDay, profileOf } from "../../../utils/records/types/profiles.js";
 import { Refusal } from "../../errors.js";
 import { ACCOUNTS } from "../accountState.js";
 import { bankPart, sampleAccountsOf } from "./bank.js";
-import { instantOn } from "./life.js";
-import { trainingPart } from "./training.js";
+import { instantOn } from "./rows.js";
+import { habitsPart } from "./habitsAndGoals.js";
 
 /**
  * Each part of the sample life is `{ name, link, catchUp, unlink }`:
@@ -17,7 +17,7 @@ import { trainingPart } from "./training.js";
  *   `from` on, and may return the instant at which it next has something to add.
  * - `unlink(ledger, remembered)` removes all that it added.
  */
-const PARTS = [bankPart, trainingPart];
+const PARTS = [bankPart, habitsPart];
 
 const FULL_MONTHS = 12;
 const STATE = "sample-bank";

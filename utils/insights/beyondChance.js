@@ -25,7 +25,7 @@ function weeklyTotals({ allRows }, categoryId) {
 }
 
 /** `measured` is one subject's history, and `scale` a usual month's everyday spending. */
-export function isMove(measured, { least, scale, throughDay }) {
+export function isBeyondChance(measured, { least, scale, throughDay }) {
   const { history, spent, usual, change, categoryId } = measured;
   const { rows } = history.at(-1);
   const earlier = history.slice(0, -1);

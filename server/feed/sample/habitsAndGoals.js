@@ -5,7 +5,7 @@ import { groupBy, sumOf } from "../../../utils/collections.js";
 import { findRecord, putting, recordsOf, removing } from "../../../utils/records/book.js";
 import { requiredId, validFields } from "../../../utils/records/changes.js";
 import { profileOf } from "../../../utils/records/types/profiles.js";
-import { instantOn, pricesIn, randomOn, sampleRows } from "./life.js";
+import { instantOn, pricesIn, randomOn, sampleRows } from "./rows.js";
 
 const DAYS_BACK = 75;
 const MARKED_TYPES = ["habits", "goals", "check-ins", "sleep-nights"];
@@ -102,4 +102,4 @@ async function unlink(ledger) {
   await ledger.commit(gone);
 }
 
-export const trainingPart = { name: "training", link, catchUp, unlink };
+export const habitsPart = { name: "training", link, catchUp, unlink };

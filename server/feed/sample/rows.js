@@ -11,7 +11,7 @@ import {
 import { addTo } from "../../../utils/collections.js";
 import { roundHalfAway } from "../../../utils/money.js";
 import { isWrittenWhole } from "../statements/currencies.js";
-import { CARD_PAYMENT, MONTHLY, PRICE_LEVELS, PURCHASES, SAVINGS_MOVE } from "./habits.js";
+import { CARD_PAYMENT, MONTHLY, PRICE_LEVELS, PURCHASES, SAVINGS_MOVE } from "./patterns.js";
 
 const DAYS_TO_REFUND = 9;
 
