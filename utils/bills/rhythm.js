@@ -1,6 +1,7 @@
 // Whether payments keep time. Rows are oldest first throughout.
 import { dayNumber, daysApart, shiftDay } from "../calendar.js";
-import { groupBy, medianOf, oncePerKey } from "../collections.js";
+import { groupBy, medianOf } from "../collections.js";
+import { oncePerKey } from "../remember.js";
 import { CADENCES, cycleLength, cyclesAfter, cyclesApart } from "./cadences.js";
 
 const MOST_SKIPPED = 2;
