@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useStatementImport } from "../../hooks/accounts";
+import { openTransactions } from "../../hooks/links";
 import { useMoney, useProfile, useToday } from "../../hooks/store";
 import { momentLabel, shortDate } from "../../utils/dateLabels.js";
 import { dataThrough } from "../../utils/ledger/accountStanding.js";
@@ -63,7 +64,7 @@ function Standing({ account, openFeed }) {
       <Row
         icon="list"
         title="Transactions"
-        onPress={() => router.push(`/transactions?accountId=${account.id}`)}
+        onPress={() => openTransactions({ accountId: account.id })}
       />
     </RowGroup>
   );

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { openTransactions } from "../../hooks/links";
 import { useRecordActions, useToday } from "../../hooks/store";
 import { shortDate } from "../../utils/dateLabels.js";
 import { Row, RowGroup, useConfirm, useToast } from "../ui";
@@ -37,8 +37,7 @@ export function BillActions({ standing, form, onClose }) {
     remove("bills", bill.id);
   }
 
-  const showPayments = () =>
-    router.push({ pathname: "/transactions", params: { merchant: payments.at(-1).merchant } });
+  const showPayments = () => openTransactions({ merchant: payments.at(-1).merchant });
 
   return (
     <RowGroup>

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { memo } from "react";
+import { openTransactions } from "../../hooks/links";
 import { useMoney } from "../../hooks/store";
 import { categoryProgress } from "../../utils/budget/index.js";
 import { monthOf } from "../../utils/calendar.js";
@@ -44,9 +45,7 @@ export const CategoryProgress = memo(function CategoryProgress({ book, today, bu
             mark={line.allocated ? line.proRata / line.allocated : null}
             detail={`${money(line.spent)} spent`}
             {...standingOf(line, money)}
-            onPress={() =>
-              router.push(`/transactions?month=${monthOf(today)}&categoryId=${category.id}`)
-            }
+            onPress={() => openTransactions({ month: monthOf(today), categoryId: category.id })}
           />
         ))}
       </Card>

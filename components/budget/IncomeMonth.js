@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { openTransactions } from "../../hooks/links";
 import { useMoney, useRecordActions } from "../../hooks/store";
 import { extraPaydayNote, incomeMonthNote } from "../../utils/budget/index.js";
 import { monthName, shortDate } from "../../utils/dateLabels.js";
@@ -40,7 +40,7 @@ export function IncomeMonth({ book, today, budget, month }) {
             title={rows.length > PAYMENTS_SHOWN ? `Total of all ${rows.length}` : "Total"}
             value={money(month.total)}
             valueTone="text"
-            onPress={() => router.push(`/transactions?month=${month.month}&type=income`)}
+            onPress={() => openTransactions({ month: month.month, type: "income" })}
           />
         </RowGroup>
       )}

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { openTransactions } from "../../hooks/links";
 import { useMoney } from "../../hooks/store";
 import { dayIn } from "../../utils/calendar.js";
 import { monthName, ordinalDay } from "../../utils/dateLabels.js";
@@ -20,9 +21,7 @@ export function ForecastSum({ usual: { month, forecast, earlier } }) {
       <Row
         title="Spent so far"
         value={money(spent)}
-        onPress={() =>
-          router.push({ pathname: "/transactions", params: { month, type: "expense" } })
-        }
+        onPress={() => openTransactions({ month, type: "expense" })}
       />
       <Row
         title="Bills still due"

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { openTransactions } from "../../hooks/links";
 import { useMoney } from "../../hooks/store";
 import { shortDate } from "../../utils/dateLabels.js";
 import { findCategory } from "../../utils/ledger/categories.js";
@@ -19,10 +19,6 @@ import {
 } from "../ui";
 
 const WHOLE = { whole: true };
-
-function showRows(month, filter) {
-  router.push({ pathname: "/transactions", params: { month, ...filter } });
-}
 
 function partialText({ covered, month }) {
   const span =
@@ -73,19 +69,19 @@ export function MonthOutcome({ review }) {
           label="Income"
           value={money(income, WHOLE)}
           detail={usesBasis && "Assumed, as none was recorded"}
-          onPress={() => showRows(month, { type: "income" })}
+          onPress={() => openTransactions({ month, type: "income" })}
         />
         <Tile
           label="Spent"
           value={money(spent, WHOLE)}
           detail={budget && `of ${money(budget.spendable, WHOLE)} spendable`}
-          onPress={() => showRows(month, { type: "expense" })}
+          onPress={() => openTransactions({ month, type: "expense" })}
         />
         <Tile
           label="Moved to savings"
           value={money(moved, WHOLE)}
           detail={unmoved >= 100 && `${money(unmoved, WHOLE)} more could have been moved`}
-          onPress={() => showRows(month, { type: "saving" })}
+          onPress={() => openTransactions({ month, type: "saving" })}
         />
       </Tiles>
       {shifted !== 0 && (
@@ -113,7 +109,7 @@ export function BiggestDifferences({ review: { month, differences }, book }) {
             subtitle={`${money(spent, WHOLE)} of ${money(allocated, WHOLE)}`}
             value={`${money(Math.abs(over), WHOLE)} ${over > 0 ? "over" : "under"}`}
             valueTone={over > 0 ? "bad" : "good"}
-            onPress={() => showRows(month, { categoryId })}
+            onPress={() => openTransactions({ month, categoryId })}
           />
         );
       })}

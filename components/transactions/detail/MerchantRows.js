@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { openInsight } from "../../../hooks/insights";
+import { openTransactions } from "../../../hooks/links";
 import { useBook } from "../../../hooks/store";
 import { useCorrection } from "../../../hooks/transactions";
 import { monthOf } from "../../../utils/calendar.js";
@@ -16,11 +17,7 @@ export function MerchantRows({ row }) {
   const ruled = findCategory(book, ruleFor(book, merchant)?.categoryId);
   return (
     <RowGroup title="This merchant">
-      <Row
-        icon="list"
-        title="All transactions"
-        onPress={() => router.push({ pathname: "/transactions", params: { merchant } })}
-      />
+      <Row icon="list" title="All transactions" onPress={() => openTransactions({ merchant })} />
       {countsAs(row) === "expense" && (
         <Row
           icon="chart"
