@@ -1,5 +1,5 @@
 import { useRecordActions } from "../../hooks/store";
-import { Button, Notice, Sheet, TextField, useRecordForm } from "../ui";
+import { FormSheet, TextField, useRecordForm } from "../ui";
 
 export function RenameSheet({ account, onClose }) {
   const { edit } = useRecordActions();
@@ -8,13 +8,8 @@ export function RenameSheet({ account, onClose }) {
     onClose();
   });
   return (
-    <Sheet
-      title="Rename account"
-      onClose={() => form.leave(onClose)}
-      footer={<Button title="Save" onPress={form.submit} />}
-    >
+    <FormSheet form={form} title="Rename account" onClose={onClose}>
       <TextField label="Name" autoFocus onSubmit={form.submit} {...form.field("name")} />
-      <Notice tone="bad" message={form.error} />
-    </Sheet>
+    </FormSheet>
   );
 }

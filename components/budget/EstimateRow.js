@@ -2,7 +2,7 @@ import { useState } from "react";
 import { usePlanChoice } from "../../hooks/usePlanChoice";
 import { FieldError } from "../../utils/FieldError.js";
 import { readTypedAmount, toTypedAmount } from "../../utils/money.js";
-import { AmountField, Button, Notice, Row, Sheet, useRecordForm } from "../ui";
+import { AmountField, FormSheet, Row, useRecordForm } from "../ui";
 
 export function EstimateRow({ estimate, ...row }) {
   const [isEditing, setEditing] = useState(false);
@@ -24,11 +24,7 @@ function EstimateSheet({ estimate, onClose }) {
     onClose();
   });
   return (
-    <Sheet
-      title="Income estimate"
-      onClose={() => form.leave(onClose)}
-      footer={<Button title="Save" onPress={form.submit} />}
-    >
+    <FormSheet form={form} title="Income estimate" onClose={onClose}>
       <AmountField
         large
         autoFocus
@@ -37,7 +33,6 @@ function EstimateSheet({ estimate, onClose }) {
         onSubmit={form.submit}
         {...form.field("incomeEstimate")}
       />
-      <Notice tone="bad" message={form.error} />
-    </Sheet>
+    </FormSheet>
   );
 }

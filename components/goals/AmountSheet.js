@@ -1,5 +1,5 @@
 import { readTypedAmount } from "../../utils/money.js";
-import { AmountField, Button, Notice, Sheet, useRecordForm } from "../ui";
+import { AmountField, FormSheet, useRecordForm } from "../ui";
 
 /** Asks for one amount. `onSave({ amount, at })` may throw a FieldError. */
 export function AmountSheet({ title, action, onSave, onClose }) {
@@ -8,11 +8,7 @@ export function AmountSheet({ title, action, onSave, onClose }) {
     onClose();
   });
   return (
-    <Sheet
-      title={title}
-      onClose={() => form.leave(onClose)}
-      footer={<Button title={action} onPress={form.submit} />}
-    >
+    <FormSheet form={form} title={title} saveTitle={action} onClose={onClose}>
       <AmountField
         large
         autoFocus
@@ -20,7 +16,6 @@ export function AmountSheet({ title, action, onSave, onClose }) {
         onSubmit={form.submit}
         {...form.field("amount")}
       />
-      <Notice tone="bad" message={form.error} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { useRecordActions, useToday } from "../../hooks/store";
 import { readTypedAmount, toTypedAmount } from "../../utils/money.js";
 import { changedFields } from "../../utils/records/changes.js";
-import { AmountField, Button, DateField, Notice, Sheet, TextField, useRecordForm } from "../ui";
+import { AmountField, DateField, FormSheet, TextField, useRecordForm } from "../ui";
 
 /** Makes a goal, or with a `goal` edits it. */
 export function GoalSheet({ goal, onClose }) {
@@ -15,15 +15,15 @@ export function GoalSheet({ goal, onClose }) {
     onClose();
   });
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={goal ? "Edit goal" : "New goal"}
-      onClose={() => form.leave(onClose)}
-      footer={<Button title="Save goal" onPress={form.submit} />}
+      saveTitle="Save goal"
+      onClose={onClose}
     >
       <TextField label="Name" placeholder="A week by the sea" {...form.field("name")} />
       <AmountField label="Target amount" {...form.field("target")} />
       <DateField optional label="Date (optional)" min={today} {...form.field("dueDate")} />
-      <Notice tone="bad" message={form.error} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -10,8 +10,8 @@ import {
   Card,
   Chip,
   Field,
+  FormSheet,
   Inline,
-  Notice,
   RowGroup,
   Sheet,
   Text,
@@ -79,11 +79,12 @@ export function CheckInSheet({ onClose }) {
   }
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title="Check-in"
       subtitle="How are you, right now?"
-      onClose={() => form.leave(onClose)}
-      footer={<Button title="Save check-in" onPress={form.submit} />}
+      saveTitle="Save check-in"
+      onClose={onClose}
     >
       <MoodField {...form.field("mood")} />
       <Field label="Tags">
@@ -111,7 +112,6 @@ export function CheckInSheet({ onClose }) {
           ))}
         </RowGroup>
       )}
-      <Notice tone="bad" message={form.error} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -7,13 +7,11 @@ import { categoryLabel, mergeCandidates } from "../../utils/insights/index.js";
 import { merchantKey } from "../../utils/ledger/merchantKey.js";
 import { countOf } from "../../utils/wording.js";
 import {
-  Button,
   CategoryPicker,
-  Notice,
+  FormSheet,
   PickerSheet,
   Row,
   RowGroup,
-  Sheet,
   TextField,
   useConfirm,
   useRecordForm,
@@ -26,11 +24,7 @@ function RenameSheet({ name, onRename, onClose }) {
     if (renameTo.trim() === name || (await onRename(renameTo.trim()))) onClose();
   });
   return (
-    <Sheet
-      title="Rename merchant"
-      onClose={() => form.leave(onClose)}
-      footer={<Button title="Save name" onPress={form.submit} />}
-    >
+    <FormSheet form={form} title="Rename merchant" saveTitle="Save name" onClose={onClose}>
       <TextField
         autoFocus
         label="Name"
@@ -39,8 +33,7 @@ function RenameSheet({ name, onRename, onClose }) {
         onSubmit={form.submit}
         {...form.field("renameTo")}
       />
-      <Notice tone="bad" message={form.error} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

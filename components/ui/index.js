@@ -15,6 +15,7 @@ export { Card, Column, Divider, Inline, Section } from "./layout";
 export { MonthStepper } from "./MonthStepper";
 export { EmptyView, Notice } from "./Notice";
 export { BusyOverlay } from "./overlays/BusyOverlay";
+export { FormSheet } from "./overlays/FormSheet";
 export { useConfirm, useToast } from "./overlays/Overlays";
 export { PickerSheet } from "./overlays/PickerSheet";
 export { Sheet } from "./overlays/Sheet";

@@ -5,7 +5,7 @@ import { wallClock, weekdayOf } from "../../../utils/calendar.js";
 import { clockTime, shortDate, WEEKDAY_NAMES } from "../../../utils/dateLabels.js";
 import { linkedCheckIn } from "../../../utils/habits/index.js";
 import { findCategory } from "../../../utils/ledger/categories.js";
-import { Button, Notice, Row, RowGroup, Sheet, TextField, useRecordForm } from "../../ui";
+import { FormSheet, Row, RowGroup, TextField, useRecordForm } from "../../ui";
 import { CorrectionPicker } from "../CorrectionPicker";
 import { accountLabel } from "../labels";
 
@@ -58,13 +58,8 @@ function NoteSheet({ row, onClose }) {
     onClose();
   });
   return (
-    <Sheet
-      title={row.merchant}
-      onClose={() => form.leave(onClose)}
-      footer={<Button title="Save note" onPress={form.submit} />}
-    >
+    <FormSheet form={form} title={row.merchant} saveTitle="Save note" onClose={onClose}>
       <TextField multiline autoFocus label="Note" {...form.field("note")} />
-      <Notice tone="bad" message={form.error} />
-    </Sheet>
+    </FormSheet>
   );
 }

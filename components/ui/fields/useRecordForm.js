@@ -22,8 +22,8 @@ const DISCARD = {
  *     <Button title="Save" busy={form.busy} onPress={form.submit} />
  *
  * `save` may be async. A FieldError that it throws shows beside its field, and any other error in
- * `form.error`. Leaving the screen with unsaved input asks first, unless `guarded` is false. A sheet
- * does the same with `onClose={() => form.leave(close)}`. `release()` lets go without a question.
+ * `form.error`. Leaving the screen with unsaved input asks first, unless `guarded` is false. A FormSheet
+ * does the same, through `form.leave(close)`. `release()` lets go without a question.
  */
 export function useRecordForm(defaultValues, save, { guarded = true } = {}) {
   const { control, formState, ...form } = useForm({ defaultValues });
