@@ -3,7 +3,7 @@ import { useMoney } from "../../hooks/store";
 import { realityCheck } from "../../utils/budget/index.js";
 import { monthName } from "../../utils/dateLabels.js";
 import { countOf, listOf } from "../../utils/wording.js";
-import { Button, Card, Column, Icon, Inline, Section, Text } from "../ui";
+import { Button, Card, Column, Footnote, Icon, Inline, Section, Text } from "../ui";
 
 const CUTS_SHOWN = 3;
 
@@ -13,11 +13,7 @@ function Finding({ icon, tone = "muted", title, detail, children }) {
       <Icon name={icon} tone={tone} />
       <Column gap="xs" grow>
         <Text variant="strong">{title}</Text>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+        <Footnote>{detail}</Footnote>
         {children}
       </Column>
     </Inline>

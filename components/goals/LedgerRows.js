@@ -1,6 +1,5 @@
 import { useMomentLabel, useMoney, useRecordActions } from "../../hooks/store";
-import { useFirstOf } from "../insights/parts";
-import { Row, RowGroup, useConfirm, useToast } from "../ui";
+import { Row, RowGroup, useConfirm, useFirstOf, useToast } from "../ui";
 
 /** `{ id, amount, at }` rows. Tapping money that was put in offers to remove that record of `type`. */
 export function LedgerRows({ title, type, rows, titleOf }) {

@@ -3,9 +3,8 @@ import { useSleepConnection, useSleepDenied } from "../../hooks/habits";
 import { useMoney } from "../../hooks/store";
 import { habitImpact, moodAndSpending, sleepAndSpending } from "../../utils/habits/index.js";
 import { countOf } from "../../utils/wording.js";
-import { Badge, Button, Column, Inline, Notice, ShareRow, Text } from "../ui";
+import { Badge, Button, Column, Footnote, Inline, Notice, ShareRow, Text } from "../ui";
 import { EvidenceCard } from "./EvidenceCard";
-import { Footnote } from "./parts";
 
 const SAMPLE = <Badge title="Sample data" />;
 const PATTERNS = {

@@ -1,7 +1,6 @@
 import { percentText, pointText } from "../../utils/insights/index.js";
 import { countOf } from "../../utils/wording.js";
-import { Column, ShareRow } from "../ui";
-import { Footnote, useFirstOf } from "./parts";
+import { Column, Footnote, ShareRow, useFirstOf } from "../ui";
 
 function detailOf({ spent, share, visits }) {
   if (spent < 0) return "More refunded than spent";

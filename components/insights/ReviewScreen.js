@@ -6,8 +6,16 @@ import { sumOf } from "../../utils/collections.js";
 import { shortDate } from "../../utils/dateLabels.js";
 import { categoryLabel, merchantsToReview } from "../../utils/insights/index.js";
 import { countOf } from "../../utils/wording.js";
-import { Button, CategoryPicker, EmptyView, Row, RowGroup, Screen, useToast } from "../ui";
-import { useFirstOf } from "./parts";
+import {
+  Button,
+  CategoryPicker,
+  EmptyView,
+  Row,
+  RowGroup,
+  Screen,
+  useFirstOf,
+  useToast,
+} from "../ui";
 
 const SHORT_LIST = 10;
 

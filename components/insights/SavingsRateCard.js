@@ -6,10 +6,9 @@ import { monthTitle, shortMonthName } from "../../utils/dateLabels.js";
 import { incomeAndSpending, percentText } from "../../utils/insights/index.js";
 import { countOf } from "../../utils/wording.js";
 import { BarChart } from "../charts";
-import { Column, Divider, Icon, Inline, Text, Touchable } from "../ui";
+import { Column, Divider, Footnote, Icon, Inline, Text, Touchable, useFirstOf } from "../ui";
 import { EvidenceCard } from "./EvidenceCard";
 import { monthBar } from "./MonthChart";
-import { Footnote, useFirstOf } from "./parts";
 
 const SERIES = [
   { name: "Income", tone: "good" },

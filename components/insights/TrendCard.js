@@ -8,9 +8,10 @@ import {
   latestMonth,
   spendingTrend,
 } from "../../utils/insights/index.js";
+import { Footnote } from "../ui";
 import { EvidenceCard } from "./EvidenceCard";
 import { MonthChart } from "./MonthChart";
-import { Footnote, Readout } from "./parts";
+import { Readout } from "./parts";
 
 /** The trend over `count` months, for all spending or one category or account. */
 export function TrendCard({

@@ -4,9 +4,9 @@ import { shortDate } from "../../utils/dateLabels.js";
 import { spendingTimes } from "../../utils/insights/index.js";
 import { countOf } from "../../utils/wording.js";
 import { BarChart } from "../charts";
-import { EmptyView, Screen, Text } from "../ui";
+import { EmptyView, Footnote, Screen, Text } from "../ui";
 import { EvidenceCard } from "./EvidenceCard";
-import { Footnote, Headline, Readout, RowsBehind } from "./parts";
+import { Headline, Readout, RowsBehind } from "./parts";
 
 const PATTERNS = {
   weekday: {

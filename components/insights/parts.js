@@ -1,23 +1,13 @@
-import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { RADIUS, SPACE } from "../../src/design";
 import { TransactionRows } from "../transactions";
-import { Button, Column, Row, Segmented, Text } from "../ui";
+import { Button, Column, Row, Segmented, Text, useFirstOf } from "../ui";
 
-const PAGE_LENGTH = 20;
 const SPENDING_KINDS = [
   { value: true, label: "Everyday" },
   { value: false, label: "All" },
 ];
-
-export function Footnote({ children }) {
-  return children ? (
-    <Text variant="small" tone="muted">
-      {children}
-    </Text>
-  ) : null;
-}
 
 /** A quiet link at a card's title. */
 export function CardLink(props) {
@@ -47,20 +37,6 @@ export function Headline({ amount, notes }) {
 
 export function EverydaySwitch(props) {
   return <Segmented label="Which spending" options={SPENDING_KINDS} {...props} />;
-}
-
-/** `[shown, button]`: a long list's first part, and a button for the next while there is one. */
-export function useFirstOf(items, length = PAGE_LENGTH) {
-  const [count, setCount] = useState(length);
-  const left = items.length - count;
-  const button = left > 0 && (
-    <Button
-      variant="secondary"
-      title={`Show more (${left.toLocaleString("en")} left)`}
-      onPress={() => setCount(count + 2 * PAGE_LENGTH)}
-    />
-  );
-  return [items.slice(0, count), button];
 }
 
 export function RowsBehind({ title, rows, categoryId }) {

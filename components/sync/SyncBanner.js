@@ -4,7 +4,7 @@ import { themedStyles, useColors } from "../../context/theme";
 import { useSyncStatus } from "../../hooks/store";
 import { CAPPED, SIZE, softFill, SPACE } from "../../src/design";
 import { countOf } from "../../utils/wording.js";
-import { Icon, Text, Touchable } from "../ui";
+import { Footnote, Icon, Text, Touchable } from "../ui";
 
 function newsOf({ offline, waiting, refusals, progress, storageFull }) {
   const detail = waiting > 0 && `${waiting} waiting`;
@@ -35,11 +35,7 @@ export function SyncBanner() {
         <Text variant="label" style={styles.message}>
           {message}
         </Text>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+        <Footnote>{detail}</Footnote>
         <Icon name="next" tone="muted" size={SIZE.smallIcon} />
       </Touchable>
     </View>

@@ -3,7 +3,7 @@ import { useMoney } from "../../hooks/store";
 import { usePlanChoice } from "../../hooks/usePlanChoice";
 import { basisSource } from "../../utils/budget/index.js";
 import { countOf } from "../../utils/wording.js";
-import { Button, Card, Column, Divider, Inline, Sheet, Text } from "../ui";
+import { Button, Card, Column, Divider, Footnote, Inline, Sheet, Text } from "../ui";
 
 function Step({ title, detail, value, isResult }) {
   return (
@@ -12,11 +12,7 @@ function Step({ title, detail, value, isResult }) {
       <Inline accessible align="flex-start">
         <Column gap="none" grow>
           <Text variant={isResult ? "strong" : "body"}>{title}</Text>
-          {detail ? (
-            <Text variant="small" tone="muted">
-              {detail}
-            </Text>
-          ) : null}
+          <Footnote>{detail}</Footnote>
         </Column>
         <Text tabular variant={isResult ? "amount" : "body"}>
           {value}

@@ -30,6 +30,15 @@ export function Text({ variant = "body", tone = "text", align, lines, tabular, s
   );
 }
 
+/** A quiet line. With nothing to say it draws nothing. */
+export function Footnote({ children }) {
+  return children ? (
+    <Text variant="small" tone="muted">
+      {children}
+    </Text>
+  ) : null;
+}
+
 const faces = StyleSheet.create(TYPE);
 
 const useTones = themedStyles((colors) =>

@@ -23,6 +23,7 @@ export { ProgressBar, ShareRow } from "./ProgressBar";
 export { Row, RowGroup, ToggleRow } from "./Rows";
 export { leaveScreen, Screen } from "./Screen";
 export { Segmented } from "./Segmented";
-export { Text } from "./Text";
+export { Footnote, Text } from "./Text";
 export { Tile, Tiles } from "./Tiles";
 export { Touchable } from "./Touchable";
+export { useFirstOf } from "./useFirstOf";
