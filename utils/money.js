@@ -50,6 +50,8 @@ const formatsOf = oncePerKey((currency) => {
   };
 });
 
+export const WHOLE = { whole: true };
+
 /** `whole` rounds to whole units; `signed` puts a plus before money coming in. */
 export function showMoney(hundredths, currency, { whole = false, signed = false } = {}) {
   const shown = whole ? roundHalfAway(hundredths / 100) : toDecimal(hundredths);

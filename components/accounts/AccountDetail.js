@@ -2,8 +2,8 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useStatementImport } from "../../hooks/accounts";
 import { openTransactions } from "../../hooks/links";
-import { useMoney, useProfile, useToday } from "../../hooks/store";
-import { momentLabel, shortDate } from "../../utils/dateLabels.js";
+import { useMomentLabel, useMoney, useToday } from "../../hooks/store";
+import { shortDate } from "../../utils/dateLabels.js";
 import { dataThrough } from "../../utils/ledger/accountStanding.js";
 import { Button, Card, leaveScreen, Notice, RoundButton, Row, RowGroup, Screen, Text } from "../ui";
 import { accountCaption, StatusBadge } from "./AccountList";
@@ -30,7 +30,7 @@ function Balance({ account: { balance, balanceDate } }) {
 
 function Standing({ account, openFeed }) {
   const today = useToday();
-  const { timezone } = useProfile();
+  const momentLabel = useMomentLabel();
   const through = dataThrough(account, today);
   const isOwn = !account.sample && account.status !== "removed";
   const isActive = !account.sample && account.status === "active";
@@ -52,10 +52,7 @@ function Standing({ account, openFeed }) {
         <Row
           icon="bolt"
           title="Automatic tracking"
-          subtitle={
-            account.lastFeedAt &&
-            `Last arrival: ${momentLabel(account.lastFeedAt, timezone, today)}`
-          }
+          subtitle={account.lastFeedAt && `Last arrival: ${momentLabel(account.lastFeedAt)}`}
           value={isTracking ? "On" : "Off"}
           valueTone={isTracking ? "good" : "muted"}
           onPress={openFeed}

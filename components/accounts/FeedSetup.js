@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { Platform } from "react-native";
 import { useFeedKey } from "../../hooks/accounts";
-import { useProfile, useRecordActions, useToday } from "../../hooks/store";
+import { useMomentLabel, useProfile, useRecordActions, useToday } from "../../hooks/store";
 import { wallClock } from "../../utils/calendar.js";
-import { momentLabel, shortDate } from "../../utils/dateLabels.js";
+import { shortDate } from "../../utils/dateLabels.js";
 import { Button, EmptyView, Notice, Row, RowGroup, Screen, Segmented, useConfirm } from "../ui";
 import { FEED_GUIDES } from "./feedGuides";
 import { GuideSteps } from "./GuideSteps";
@@ -53,6 +53,7 @@ function Invitation({ account, feed }) {
 function Connected({ account, feed }) {
   const today = useToday();
   const { timezone } = useProfile();
+  const momentLabel = useMomentLabel();
   const confirm = useConfirm();
   const [guide, setGuide] = useState(Platform.OS === "android" ? "android" : "iphone");
   const { lastFeedAt, feedKeyExpiresAt } = account;
@@ -65,7 +66,7 @@ function Connected({ account, feed }) {
         <Row
           icon="clock"
           title="Last arrival"
-          value={lastFeedAt ? momentLabel(lastFeedAt, timezone, today) : "Nothing yet"}
+          value={lastFeedAt ? momentLabel(lastFeedAt) : "Nothing yet"}
           valueTone={lastFeedAt ? "good" : "muted"}
         />
         {expiry && <Row icon="lock" title="Key works until" value={expiry} />}

@@ -1,8 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useBankRequest } from "../../hooks/accounts";
-import { useProfile, useToday } from "../../hooks/store";
-import { momentLabel } from "../../utils/dateLabels.js";
+import { useMomentLabel, useToday } from "../../hooks/store";
 import { spanLabel } from "../../utils/ledger/accountStanding.js";
 import { countOf } from "../../utils/wording.js";
 import { BusyOverlay, Button, Notice, Row, RowGroup, useConfirm, useToast } from "../ui";
@@ -12,7 +11,7 @@ const FIRST_SHOWN = 5;
 
 export function ImportHistory({ account, imports }) {
   const today = useToday();
-  const { timezone } = useProfile();
+  const momentLabel = useMomentLabel();
   const { send, busy, error } = useBankRequest();
   const confirm = useConfirm();
   const toast = useToast();
@@ -41,7 +40,7 @@ export function ImportHistory({ account, imports }) {
             key={record.id}
             icon="file"
             title={spanLabel(record, today)}
-            subtitle={`${outcomeLabel(record)}\n${record.format.toUpperCase()} · ${momentLabel(record.at, timezone, today)}`}
+            subtitle={`${outcomeLabel(record)}\n${record.format.toUpperCase()} · ${momentLabel(record.at)}`}
             end={
               <Button
                 small

@@ -3,11 +3,10 @@ import { openTransactions } from "../../hooks/links";
 import { useMoney } from "../../hooks/store";
 import { dayIn } from "../../utils/calendar.js";
 import { monthName, ordinalDay } from "../../utils/dateLabels.js";
+import { WHOLE } from "../../utils/money.js";
 import { countOf } from "../../utils/wording.js";
 import { Row, RowGroup, Text } from "../ui";
 import { openReview } from "./PastMonths";
-
-const WHOLE = { whole: true };
 
 export function ForecastSum({ usual: { month, forecast, earlier } }) {
   const money = useMoney();

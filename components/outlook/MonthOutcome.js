@@ -2,6 +2,7 @@ import { openTransactions } from "../../hooks/links";
 import { useMoney } from "../../hooks/store";
 import { shortDate } from "../../utils/dateLabels.js";
 import { findCategory } from "../../utils/ledger/categories.js";
+import { WHOLE } from "../../utils/money.js";
 import { monthVerdict } from "../../utils/outlook/index.js";
 import {
   Badge,
@@ -17,8 +18,6 @@ import {
   Tile,
   Tiles,
 } from "../ui";
-
-const WHOLE = { whole: true };
 
 function partialText({ covered, month }) {
   const span =

@@ -2,8 +2,7 @@
 import { dayIn } from "../calendar.js";
 import { monthName, ordinalDay, shortDate } from "../dateLabels.js";
 import { findCategory } from "../ledger/categories.js";
-
-const WHOLE = { whole: true };
+import { WHOLE } from "../money.js";
 
 function whenDue({ date, paidOn }, today) {
   if (paidOn) return `for ${monthName(date)} was paid on ${shortDate(paidOn, today)}`;
