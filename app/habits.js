@@ -1,5 +1,1 @@
-import { HabitsScreen } from "../components/habits";
-
-export default function HabitsRoute() {
-  return <HabitsScreen />;
-}
+export { HabitsScreen as default } from "../components/habits";

@@ -1,5 +1,1 @@
-import { ImpulseScreen } from "../components/habits";
-
-export default function ImpulseRoute() {
-  return <ImpulseScreen />;
-}
+export { ImpulseScreen as default } from "../components/habits";

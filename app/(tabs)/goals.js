@@ -1,5 +1,1 @@
-import { GoalsScreen } from "../../components/goals";
-
-export default function GoalsRoute() {
-  return <GoalsScreen />;
-}
+export { GoalsScreen as default } from "../../components/goals";

@@ -4,7 +4,7 @@ import { AppearanceChoice, BudgetRows, DataRows, MemberRows } from "../../compon
 import { Screen } from "../../components/ui";
 import { useProfile } from "../../hooks/store";
 
-export default function ProfileTab() {
+export default function ProfileRoute() {
   return (
     <Screen title="Profile" subtitle={useProfile().name || "Accounts, settings and privacy"}>
       <AccountRows />

@@ -11,7 +11,7 @@ import { useBills } from "../../hooks/bills/useBills";
 
 const NEW = "new";
 
-export default function BillsScreen() {
+export default function BillsRoute() {
   const bills = useBills();
   const [openId, setOpenId] = useState(null);
   const opened = bills.standings.find(({ bill }) => bill.id === openId);

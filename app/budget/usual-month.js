@@ -14,7 +14,7 @@ const FIRST_STEPS = [
   { title: "Add a transaction", onPress: () => router.push("/transaction/new") },
 ];
 
-export default function UsualMonthScreen() {
+export default function UsualMonthRoute() {
   const usual = useUsualMonth();
   return (
     <Screen title="Your usual month" subtitle={usual?.pace} back="/budget">

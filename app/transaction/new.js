@@ -1,5 +1,1 @@
-import { EntryScreen } from "../../components/transactions";
-
-export default function NewTransactionRoute() {
-  return <EntryScreen />;
-}
+export { EntryScreen as default } from "../../components/transactions";

@@ -12,7 +12,7 @@ import { monthTitle } from "../../../utils/dateLabels.js";
 
 const show = (month) => router.setParams({ month });
 
-export default function MonthReviewScreen() {
+export default function MonthReviewRoute() {
   useWholeHistory();
   const { month } = useLocalSearchParams();
   const { book, review, months, reviewFor, isAwaited, finish } = useMonthReview(month);
