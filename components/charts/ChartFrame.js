@@ -67,7 +67,7 @@ export function textWidth(text) {
 }
 
 /** `items` are `{ name, tone, dashed?, thin? }`. */
-export function Legend({ items }) {
+function Legend({ items }) {
   const colors = useColors();
   return (
     <Inline wrap gap="md" style={{ rowGap: SPACE.xs }}>

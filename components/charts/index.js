@@ -1,3 +1,2 @@
 export { BarChart } from "./BarChart";
-export { Legend } from "./ChartFrame";
 export { LineChart } from "./LineChart";

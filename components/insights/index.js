@@ -1,5 +1,4 @@
 export { ChangesScreen } from "./ChangesScreen";
-export { EvidenceCard } from "./EvidenceCard";
 export { EvidenceScreen } from "./EvidenceScreen";
 export { InsightsScreen } from "./InsightsScreen";
 export { MerchantScreen } from "./MerchantScreen";

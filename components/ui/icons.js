@@ -10,7 +10,6 @@ import Check from "lucide-react-native/icons/check";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import ChevronUp from "lucide-react-native/icons/chevron-up";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Clapperboard from "lucide-react-native/icons/clapperboard";
 import Clock from "lucide-react-native/icons/clock";
@@ -122,7 +121,6 @@ export const ICONS = {
   trash: Trash,
   travel: Plane,
   undo: Undo2,
-  up: ChevronUp,
   upload: Upload,
   user: User,
   wallet: Wallet,

@@ -37,11 +37,6 @@ export function useToday() {
   return useSelector((state) => selectWallClock(state).day);
 }
 
-/** `{ day, minutes }` in the member's time zone, renewed each minute. */
-export function useWallClock() {
-  return useSelector(selectWallClock);
-}
-
 export function useMoney() {
   const currency = useSelector((state) => selectProfile(state).currency);
   return useCallback((hundredths, options) => showMoney(hundredths, currency, options), [currency]);

@@ -5,7 +5,7 @@ import { clearHandedOffFiles } from "./handOff";
 import { claimStorage, deviceName, serverAddress } from "./host";
 import { secrets } from "./secrets";
 
-export { serverAddress, watchForeground } from "./host";
+export { watchForeground } from "./host";
 
 /** What the store needs from the platform. After `onDisplaced`, it writes nothing more. */
 export async function claimDevice(onDisplaced) {

@@ -4,7 +4,7 @@ import { groupBy } from "../../utils/collections.js";
 
 const CHANGES_PER_SYNC = 5;
 // Several slices on the embedded database.
-export const ROWS_PER_IMPORT = 1600;
+const ROWS_PER_IMPORT = 1600;
 
 export function statementOf(rows, merchant = "CORNER SHOP") {
   const line = (_, index) =>

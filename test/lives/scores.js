@@ -32,7 +32,7 @@ function billBehind({ cadence, payments }, life) {
  * `wrong` are detections of no bill, or of one already found. `findable` are the running bills that
  * have been paid three times (yearly: twice), and `missed` those of them not found.
  */
-export function detectorScores(life) {
+function detectorScores(life) {
   return daysJudged(life).map((day) => {
     const repeats = detectRepeats(life.bookOn(day), day);
     const found = repeats.map((repeat) => billBehind(repeat, life));

@@ -69,7 +69,6 @@ export function useRecordForm(defaultValues, save, { guarded = true } = {}) {
     leave,
     reset: form.reset,
     release: () => void (isReleased.current = true),
-    dirty: isDirty,
     busy: isSubmitting,
     error: errors.root?.message,
     field: (name) => ({

@@ -57,7 +57,7 @@ function provenMark(digits) {
 }
 
 /** The decimal mark that most of the amounts prove, or null. */
-export function provenDecimalMark(amounts) {
+function provenDecimalMark(amounts) {
   let lead = 0;
   for (const amount of amounts) {
     if (amount?.mark) lead += amount.mark === "." ? 1 : -1;
