@@ -3,9 +3,11 @@ import { selectStage, selectSyncStatus } from "../../../storage/selectors.js";
 import { blankDisk, signedInPhone, storedSize } from "../../../test/phone.js";
 import { startStandIn } from "../../../test/standIn.js";
 import { monthOf, monthsEndingWith } from "../../../utils/calendar.js";
+import { HOUR_MS } from "../../../utils/durations.js";
 import { monthsOf } from "../../../utils/records/book.js";
 
-const MONTHS = monthsEndingWith(monthOf(new Date().toISOString()), 40);
+const NOW = "2026-06-15T12:00:00Z";
+const MONTHS = monthsEndingWith(monthOf(NOW), 40);
 const ROWS_PER_MONTH = 30;
 const ALL_ROWS = MONTHS.length * ROWS_PER_MONTH;
 const LUNCH = { amount: -1250, date: `${MONTHS.at(-1)}-01`, merchant: "Elm Diner" };
@@ -13,6 +15,7 @@ const LUNCH = { amount: -1250, date: `${MONTHS.at(-1)}-01`, merchant: "Elm Diner
 let standIn, member;
 beforeAll(async () => {
   standIn = await startStandIn();
+  standIn.clock.set(NOW);
   member = await standIn.onboard();
   const account = await member.call("POST", "/linked-accounts", {
     name: "Everyday",
@@ -31,8 +34,8 @@ afterAll(() => standIn.close());
 afterEach(() => standIn.switches.reset());
 
 async function savedPhone(options) {
-  standIn.clock.advance(3_600_000);
-  const phone = await signedInPhone(standIn, member.email, options);
+  standIn.clock.advance(HOUR_MS);
+  const phone = await signedInPhone(standIn, member.email, { now: standIn.clock.now, ...options });
   await phone.save();
   return phone;
 }
