@@ -1,9 +1,9 @@
-import { daysApart } from "../../../utils/calendar.js";
 import { sumOf } from "../../../utils/collections.js";
 import { readUngroupedAmount } from "./amounts.js";
 import { currencyNamed } from "./currencies.js";
 import { dayInOrder, splitDate } from "./dateSpellings.js";
 import { nodesNamed, readMarkup, textOf } from "./markup.js";
+import { purchaseStamp } from "./purchaseTimes.js";
 import { faultIn, unreadable } from "./refusals.js";
 
 const LONGEST_POSTING_DAYS = 10;
@@ -37,19 +37,17 @@ function signedAmount(node) {
   return amount === null || !side ? null : side * Math.abs(amount) + 0;
 }
 
-function purchaseStamp(entry, details) {
+function stampOf(entry, details) {
   const booked = stampAt(entry, "BookgDt/Dt", "BookgDt/DtTm", "ValDt/Dt", "ValDt/DtTm");
   const made = stampAt(details, "RltdDts/TxDtTm", "RltdDts/AccptncDtTm");
-  if (!booked || !made) return booked ?? made;
-  const wait = daysApart(made.date, booked.date);
-  return wait >= 0 && wait <= LONGEST_POSTING_DAYS ? made : booked;
+  return purchaseStamp(made, booked, LONGEST_POSTING_DAYS);
 }
 
 function readEntry(entry) {
   const { line } = entry;
   const batch = allAt(entry, "NtryDtls/TxDtls");
   const [details] = batch;
-  const stamp = purchaseStamp(entry, details);
+  const stamp = stampOf(entry, details);
   const amount = signedAmount(entry);
   const status = textAt(entry, "Sts/Cd", "Sts");
   if (status === "INFO")

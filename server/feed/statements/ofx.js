@@ -1,8 +1,8 @@
-import { daysApart } from "../../../utils/calendar.js";
 import { readUngroupedAmount } from "./amounts.js";
 import { currencyNamed } from "./currencies.js";
 import { dayInOrder, splitDate } from "./dateSpellings.js";
 import { nodesNamed, readMarkup, textOf } from "./markup.js";
+import { purchaseStamp } from "./purchaseTimes.js";
 import { faultIn, unreadable } from "./refusals.js";
 import { isBalanceText } from "./table/vocabulary.js";
 
@@ -35,19 +35,17 @@ function readStamp(text = "") {
   return { date: dayInOrder(date), time: date.time && { ...date.time, offset } };
 }
 
-function purchaseStamp(fields) {
+function stampOf(fields) {
   const posted = readStamp(fields.DTPOSTED);
   const made = readStamp(fields.DTUSER || fields.DTTRAN);
-  if (!posted || !made) return posted ?? made;
-  const wait = daysApart(made.date, posted.date);
-  return wait >= 0 && wait <= LONGEST_POSTING_DAYS ? made : posted;
+  return purchaseStamp(made, posted, LONGEST_POSTING_DAYS);
 }
 
 function readRow(node, currency) {
   const fields = fieldsOf(node);
   const { line } = node;
   if (isBalanceText(fields.NAME || fields.MEMO)) return [];
-  const stamp = purchaseStamp(fields);
+  const stamp = stampOf(fields);
   const amount = readUngroupedAmount(fields.TRNAMT ?? "");
   if (!stamp) return { line, reason: faultIn("date", fields.DTPOSTED) };
   if (amount === null) return { line, reason: faultIn("amount", fields.TRNAMT) };

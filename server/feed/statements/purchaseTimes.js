@@ -1,4 +1,5 @@
 import { tzOffset } from "@date-fns/tz";
+import { daysApart } from "../../../utils/calendar.js";
 import { addTo } from "../../../utils/collections.js";
 import { DAY_MS, MINUTE_MS } from "../../../utils/durations.js";
 import { oncePerKey } from "../../../utils/remember.js";
@@ -39,4 +40,11 @@ export function instantReader(rows, { timezone, postingTimes }) {
     const wall = Date.parse(date) + time.seconds * 1000;
     return new Date(wall - (time.offset ?? localOffset(wall)) * MINUTE_MS).toISOString();
   };
+}
+
+/** Of two `{ date, time }`, the purchase's own, unless it was posted before it or too long after. */
+export function purchaseStamp(made, posted, longestWaitDays) {
+  if (!posted || !made) return posted ?? made;
+  const wait = daysApart(made.date, posted.date);
+  return wait >= 0 && wait <= longestWaitDays ? made : posted;
 }
