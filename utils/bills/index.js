@@ -2,7 +2,7 @@ export { CADENCES } from "./cadences.js";
 export { editedBillFields } from "./editing.js";
 export { BILL_CATEGORIES } from "./payments.js";
 export { detectRepeats } from "./repeats.js";
-export { billsInMonth, shiftedPayments } from "./month.js";
+export { billsInMonth, shiftedPayments, shiftedSpending } from "./month.js";
 export { billStandings, standingsWith } from "./standing.js";
 export {
   billFrom,

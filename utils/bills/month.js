@@ -1,7 +1,8 @@
 // A bill that is set aside belongs to the month in which it is due, whenever it is paid. Otherwise
 // rent paid on the 30th for the 1st would sink one month and hand the next one money it never had.
 import { monthOf } from "../calendar.js";
-import { ascending, sumOf } from "../collections.js";
+import { addTo, ascending, sumOf } from "../collections.js";
+import { monthTotals } from "../ledger/monthTotals.js";
 import { oncePerBookAndDay } from "../remember.js";
 import { standingsWith } from "./standing.js";
 
@@ -45,3 +46,10 @@ export const billsInMonth = oncePerBookAndDay((book, today) => {
     shifted: sumOf(shifts, ({ amount }) => amount),
   };
 });
+
+/** A month's spending by category, with its `shiftedPayments` moved in and out. The map is new. */
+export function shiftedSpending(book, month, shifts) {
+  const byCategory = new Map(monthTotals(book, month).spentByCategory);
+  for (const { row, amount } of shifts) addTo(byCategory, row.categoryId, amount);
+  return byCategory;
+}

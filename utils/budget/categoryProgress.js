@@ -1,9 +1,8 @@
-import { billsInMonth, suggestedPaid } from "../bills/index.js";
+import { billsInMonth, shiftedSpending, suggestedPaid } from "../bills/index.js";
 import { dayOfMonth, lengthOfMonth, monthOf } from "../calendar.js";
 import { sumOf } from "../collections.js";
 import { categoriesOf } from "../ledger/categories.js";
 import { spentBy } from "../ledger/counting.js";
-import { monthTotals } from "../ledger/monthTotals.js";
 import { roundHalfAway } from "../money.js";
 
 /**
@@ -13,16 +12,13 @@ import { roundHalfAway } from "../money.js";
  */
 export function categoryProgress(book, today, allocations) {
   const month = monthOf(today);
-  const { spentByCategory } = monthTotals(book, month);
   const bills = billsInMonth(book, today);
+  const spentByCategory = shiftedSpending(book, month, bills.shifts);
   const billRows = [...bills.payments.map(({ row }) => row), ...suggestedPaid(book, today)];
   const allocatedTo = new Map(allocations.map(({ categoryId, amount }) => [categoryId, amount]));
   const progressOf = (category) => {
     const allocated = allocatedTo.get(category.id) ?? 0;
-    const shifted = sumOf(bills.shifts, ({ row, amount }) =>
-      row.categoryId === category.id ? amount : 0,
-    );
-    const spent = (spentByCategory.get(category.id) ?? 0) + shifted;
+    const spent = spentByCategory.get(category.id) ?? 0;
     const paid = sumOf(billRows, (row) => spentBy(row, category.id));
     const due = sumOf(bills.due, (each) =>
       each.bill.categoryId === category.id ? each.amount : 0,

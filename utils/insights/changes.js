@@ -20,6 +20,8 @@ const SMALL_PURCHASE = 0.007;
 const SMALL_ONES_TOGETHER = 0.08;
 const LEAST_SMALL_PURCHASES = 10;
 const REGULAR_VISITS = 3;
+/** The share of a wider change that a merchant must account for to replace it. */
+const EXPLAINED = 0.6;
 
 /** One subject over the compared months. `rowsIn(month)` gives all its rows of a month. */
 function measure({ month, usualMonths, throughDay }, rowsIn, categoryId = null) {
@@ -132,7 +134,7 @@ function withoutEchoes(findings) {
   const explains = (narrow, wide) => {
     const shared = rowsOf(narrow).filter((row) => rowsOf(wide).includes(row));
     const isInside = shared.length * 2 > rowsOf(narrow).length;
-    return isInside && narrow.change / wide.change >= 0.6;
+    return isInside && narrow.change / wide.change >= EXPLAINED;
   };
   const isWide = ({ kind }) => kind === "category" || kind === "small";
   return findings.filter(

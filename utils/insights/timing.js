@@ -16,6 +16,7 @@ const MONTHS_READ = 6;
 const ERRORS_FOR_A_PEAK = 2.5;
 const LEAST_SHARE_OF_PAY = 0.25;
 const HOURS_A_BUCKET = 3;
+const SATURDAY = 5;
 const AFTER_PAYDAY = [
   { label: "0–2", name: "Payday and the 2 days after", most: 2 },
   { label: "3–6", name: "3 to 6 days after payday", most: 6 },
@@ -65,7 +66,7 @@ function byWeekday(days, rowsOn) {
   const { buckets, peak } = acrossDays(namings, days, rowsOn, weekdayOf);
   const [first, second, ...rest] = dearestFirst(buckets);
   const isWeekend =
-    second && first.key + second.key === 5 + 6 && second.average * 2 > first.average;
+    second && Math.min(first.key, second.key) === SATURDAY && second.average * 2 > first.average;
   const weekend = isWeekend && peakOf("Weekend days", dailyOf([first, second]), dailyOf(rest));
   return { buckets, peak: weekend || peak, daysNeeded: daysStillNeeded(days.length), known: true };
 }

@@ -1,4 +1,10 @@
-import { BILL_CATEGORIES, billsInMonth, isBillPayment, suggestedDue } from "../bills/index.js";
+import {
+  BILL_CATEGORIES,
+  billsInMonth,
+  isBillPayment,
+  shiftedSpending,
+  suggestedDue,
+} from "../bills/index.js";
 import { budgetFor, coverageOf } from "../budget/index.js";
 import { dayIn, dayOfMonth, lengthOfMonth, monthOf } from "../calendar.js";
 import { addTo, sumOf } from "../collections.js";
@@ -37,7 +43,7 @@ export const forecastFor = oncePerBookAndDay((book, today) => {
   const due = [...bills.due, ...suggestedDue(book, today)];
   const billsDue = sumOf(due, ({ amount }) => amount);
   const isBill = isBillPayment(book, today);
-  const { expenseRows, spentByCategory } = monthTotals(book, month);
+  const { expenseRows } = monthTotals(book, month);
   const billsPaid = sumOf(expenseRows, (row) =>
     isBill(row) || BILL_CATEGORIES.has(row.categoryId) ? -row.amount : 0,
   );
@@ -57,8 +63,7 @@ export const forecastFor = oncePerBookAndDay((book, today) => {
   function runOut() {
     const hasEvidence = !rates.has(null) || days.length >= LEAST_DAYS_TO_WARN;
     if (!hasEvidence || budget.left === 0 || gap <= spendable * NOTABLE_GAP) return null;
-    const byCategory = new Map(spentByCategory);
-    for (const { row, amount } of bills.shifts) addTo(byCategory, row.categoryId, amount);
+    const byCategory = shiftedSpending(book, month, bills.shifts);
     for (const { bill, amount } of due) addTo(byCategory, bill.categoryId, amount);
     rates.forEach((rate, id) => addTo(byCategory, id, rate * daysAhead));
     // The bills still due are spoken for, so it is the money beside them that runs out.

@@ -1,5 +1,5 @@
 import { LIMITS } from "../../constants/limits.js";
-import { shiftedPayments } from "../bills/index.js";
+import { shiftedPayments, shiftedSpending } from "../bills/index.js";
 import {
   budgetFor,
   budgetOfMonth,
@@ -10,7 +10,7 @@ import {
   windowBefore,
 } from "../budget/index.js";
 import { lastDayOf, monthOf, shiftMonth } from "../calendar.js";
-import { addTo, ascending, sumOf } from "../collections.js";
+import { ascending, sumOf } from "../collections.js";
 import { findCategory } from "../ledger/categories.js";
 import { monthTotals, savedInMonth } from "../ledger/monthTotals.js";
 import { roundHalfAway } from "../money.js";
@@ -51,8 +51,7 @@ function outcomeOf(book, month, today) {
 }
 
 function biggestDifferences(book, { month, shifts, budget: { allocations } }) {
-  const spentByCategory = new Map(monthTotals(book, month).spentByCategory);
-  for (const { row, amount } of shifts) addTo(spentByCategory, row.categoryId, amount);
+  const spentByCategory = shiftedSpending(book, month, shifts);
   const allocated = new Map(allocations.map(({ categoryId, amount }) => [categoryId, amount]));
   return [...new Set([...allocated.keys(), ...spentByCategory.keys()])]
     .filter((categoryId) => findCategory(book, categoryId))

@@ -4,6 +4,9 @@ import { monthName, ordinalDay, shortDate } from "../dateLabels.js";
 import { findCategory } from "../ledger/categories.js";
 import { WHOLE } from "../money.js";
 
+/** A gap within this share of the usual is no news. */
+const ABOUT_USUAL = 0.03;
+
 function whenDue({ date, paidOn }, today) {
   if (paidOn) return `for ${monthName(date)} was paid on ${shortDate(paidOn, today)}`;
   if (date === today) return "is due today";
@@ -44,7 +47,8 @@ export function paceAgainstUsual({ current, usualByNow, month, forecast }, money
   if (usualByNow === null || forecast.lastKnown === 0) return null;
   const gap = current.at(-1) - usualByNow;
   const by = `by the ${ordinalDay(dayIn(month, forecast.lastKnown))}`;
-  if (Math.abs(gap) <= Math.abs(usualByNow) * 0.03) return `You have spent about the usual ${by}.`;
+  if (Math.abs(gap) <= Math.abs(usualByNow) * ABOUT_USUAL)
+    return `You have spent about the usual ${by}.`;
   return `You have spent ${money(Math.abs(gap), WHOLE)} ${gap > 0 ? "more" : "less"} than usual ${by}.`;
 }
 
