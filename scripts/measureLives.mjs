@@ -3,7 +3,6 @@
 import { LIFE_KINDS, lifeOf } from "../test/lives/index.js";
 import { detectorSummary, forecastSummary } from "../test/lives/scores.js";
 
-// The rules were tuned on seeds below 1000.
 const [firstSeed = 5000, count = 50] = process.argv.slice(2).map(Number);
 if (!Number.isInteger(firstSeed) || !Number.isInteger(count) || count < 1) {
   console.error("Give the first seed and the number of lives of each kind as whole numbers.");
