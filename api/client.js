@@ -20,7 +20,7 @@ export function createClient({ baseUrl, adapter, timeout = TIMEOUT_MS }, session
   const bearer = () => session.token() && `Bearer ${session.token()}`;
 
   http.interceptors.request.use((request) => {
-    if (bearer()) request.headers.set("Authorization", bearer());
+    if (bearer()) request.headers.set("Authorization", bearer(), false);
     return request;
   });
   http.interceptors.response.use(undefined, async (error) => {

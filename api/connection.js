@@ -68,10 +68,11 @@ export async function connect(device) {
         () => {},
       ),
 
-    /** Wipes the phone even with no signal; the session then expires on the server by itself. */
+    /** Wipes the phone at once. With no signal, the session expires on the server by itself. */
     async signOut() {
-      await http.post("/auth/sign-out", {}).catch(() => {});
+      const headers = { Authorization: `Bearer ${token}` };
       await forgetMember();
+      await http.post("/auth/sign-out", {}, { headers }).catch(() => {});
     },
 
     async deleteAccount() {

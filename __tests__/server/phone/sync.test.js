@@ -42,6 +42,18 @@ test("a timeout leaves the cache and the session in place", async () => {
   expect([statusOf(impatient).offline, selectStage(impatient.state())]).toEqual([true, "ready"]);
 });
 
+test("signing out wipes the phone before the server has answered, and ends the session", async () => {
+  const sessions = async () => (await member.call("GET", "/sessions")).items.length;
+  const before = await sessions();
+  let stageWhenAsked;
+  phone.http.interceptors.request.use((request) => {
+    stageWhenAsked = selectStage(phone.state());
+    return request;
+  });
+  await phone.signOut();
+  expect([stageWhenAsked, await sessions()]).toEqual(["signedOut", before - 1]);
+});
+
 test("a change whose reply was lost is not applied over a later one", async () => {
   const ahead = await signedInPhone(standIn, member.email, { now: () => Date.now() + DAY_MS });
   const { id } = ahead.create("transactions", { ...LUNCH, note: "first" });
