@@ -3,10 +3,12 @@ import { themedStyles } from "../../context/theme";
 import { RADIUS, SIZE, SPACE } from "../../src/design";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useRoom } from "./useRoom";
 
 /** One of two to seven `options`, each `{ value, label }`. `label` names the group. */
 export function Segmented({ label, options, value, onChange }) {
   const styles = useStyles();
+  const { hasLargeText } = useRoom();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -18,7 +20,7 @@ export function Segmented({ label, options, value, onChange }) {
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, hasLargeText && styles.asWideAsText]}
           >
             <View style={[styles.segment, isChosen && styles.chosen]}>
               <Text variant="label" tone={isChosen ? "onAccent" : "muted"} align="center">
@@ -33,8 +35,14 @@ export function Segmented({ label, options, value, onChange }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  track: { flexDirection: "row", borderRadius: RADIUS.control, backgroundColor: colors.inset },
-  target: { flex: 1, minHeight: SIZE.target, padding: SPACE.xs },
+  track: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.inset,
+  },
+  target: { flexGrow: 1, flexBasis: 0, minHeight: SIZE.target, padding: SPACE.xs },
+  asWideAsText: { flexBasis: "auto" },
   segment: {
     flexGrow: 1,
     justifyContent: "center",

@@ -13,7 +13,8 @@ const SHOWN_WITH_ACTION_MS = 10_000;
 
 export function Toast({ toast, onHide }) {
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + SIZE.tabBar + SPACE.edge;
+  // Clear of the tab bar and of the sync banner on top of it.
+  const bottom = useSafeAreaInsets().bottom + SIZE.tabBar + SIZE.target + SPACE.xs;
 
   useEffect(() => {
     if (!toast) return undefined;
