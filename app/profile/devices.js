@@ -39,9 +39,8 @@ export default function DevicesRoute() {
             {sessions.map((session) => (
               <Row
                 key={session.id}
-                icon="phone"
                 title={session.device}
-                subtitle={`Signed in: ${momentLabel(session.createdAt)}\nLast used: ${momentLabel(session.lastSeenAt)}`}
+                subtitle={`Since: ${momentLabel(session.createdAt)}\nUsed: ${momentLabel(session.lastSeenAt)}`}
                 end={
                   session.current ? (
                     <Badge title="This device" />

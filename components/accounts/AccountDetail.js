@@ -46,7 +46,7 @@ function Standing({ account, openFeed }) {
       <Row
         icon="calendar"
         title="Data through"
-        value={through ? shortDate(through, today) : "No statement yet"}
+        value={through ? shortDate(through, today) : "None yet"}
       />
       {isOwn && (
         <Row

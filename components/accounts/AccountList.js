@@ -4,7 +4,7 @@ import { useAccountList } from "../../hooks/accounts";
 import { useMoney, useToday } from "../../hooks/store";
 import { shortDate } from "../../utils/dateLabels.js";
 import { dataThrough } from "../../utils/ledger/accountStanding.js";
-import { Badge, Column, EmptyView, IconDisc, Row, RowGroup, Text } from "../ui";
+import { Badge, EmptyView, IconDisc, Inline, Row, RowGroup, Text } from "../ui";
 import { SampleBank } from "./SampleBank";
 
 const linkAccount = () => router.push("/accounts/new");
@@ -31,16 +31,23 @@ function AccountRow({ account }) {
   return (
     <Row
       start={<IconDisc name={ACCOUNT_KINDS[account.type].icon} />}
-      title={account.name}
-      subtitle={`${accountCaption(account)}\n${reach}`}
-      end={
-        <Column gap="xs" align="flex-end">
-          {account.balance !== null && <Text variant="amount">{money(account.balance)}</Text>}
-          <StatusBadge account={account} />
-        </Column>
-      }
+      chevron={false}
       onPress={() => router.push(`/accounts/${account.id}`)}
-    />
+    >
+      <Inline spread wrap gap="xs">
+        <Text variant="strong">{account.name}</Text>
+        {account.balance !== null && <Text variant="amount">{money(account.balance)}</Text>}
+      </Inline>
+      <Text variant="small" tone="muted">
+        {accountCaption(account)}
+      </Text>
+      <Inline spread wrap gap="xs">
+        <Text variant="small" tone="muted">
+          {reach}
+        </Text>
+        <StatusBadge account={account} />
+      </Inline>
+    </Row>
   );
 }
 

@@ -16,7 +16,7 @@ export function ReturnNotice() {
     );
   }
   if (!userId) return null;
-  const kept = `${countOf(waiting, "change")} will be sent when you sign in as ${email}. Signing in as someone else erases them.`;
+  const kept = `${countOf(waiting, "change")} will be sent when you sign in as ${email}. Signing in as someone else erases ${waiting === 1 ? "it" : "them"}.`;
   return (
     <Notice title="Your session has ended" message={waiting > 0 ? kept : "Sign in to carry on."} />
   );

@@ -62,7 +62,7 @@ export const TransactionRow = memo(function TransactionRow({
   );
 });
 
-const CHIP_ROOM = "36%";
+const CHIP_ROOM = "42%";
 
 const useStyles = themedStyles(() => ({
   row: { flexDirection: "row", alignItems: "center", gap: SPACE.md, paddingVertical: SPACE.md },
@@ -71,5 +71,5 @@ const useStyles = themedStyles(() => ({
   merchant: { flex: 1 },
   detail: { marginRight: CHIP_ROOM },
   struck: { textDecorationLine: "line-through" },
-  chip: { position: "absolute", right: 0, bottom: 0, maxWidth: "32%" },
+  chip: { position: "absolute", right: 0, bottom: 0, maxWidth: "36%" },
 }));

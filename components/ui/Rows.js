@@ -37,6 +37,7 @@ export function RowGroup({ title, footnote, children }) {
 
 /**
  * `icon` (a name) or `start` (any element) leads; `value` (text) and `end` (any element) trail.
+ * `children` stand in place of `title` and `subtitle`.
  * With `onPress` it is a button with a chevron; a button in `end` then has no place.
  */
 export function Row({
@@ -51,12 +52,13 @@ export function Row({
   onPress,
   chevron = Boolean(onPress) && !destructive,
   style,
+  children,
   ...props
 }) {
   const styles = useStyles();
   const { isNarrow, hasLargeText } = useRoom();
   const Frame = onPress ? Touchable : View;
-  const name = (
+  const name = children ?? (
     <Text tone={destructive ? "bad" : "text"} style={styles.title}>
       {title}
     </Text>
