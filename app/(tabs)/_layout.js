@@ -1,9 +1,13 @@
 import { Tabs } from "expo-router/js-tabs";
-import { TabBar } from "../../components/shell";
+import { LAYERING, TabBar } from "../../components/shell";
 
 export default function TabsLayout() {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+      {...LAYERING}
+    >
       <Tabs.Screen name="index" options={{ title: "Today", icon: "today" }} />
       <Tabs.Screen name="activities" options={{ title: "Activities", icon: "list" }} />
       <Tabs.Screen name="goals" options={{ title: "Goals", icon: "target" }} />

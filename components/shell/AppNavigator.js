@@ -4,6 +4,7 @@ import { useAppearance, useStage } from "../../hooks/store";
 import { HabitKeeper } from "../habits";
 import { RefusalToasts } from "../sync";
 import { KitProvider } from "../ui";
+import { LAYERING, presentationOf } from "./layering";
 
 const OWN_GUARD = ["(tabs)", "sign-in", "onboarding"];
 const MODAL_ROUTES = ["impulse"];
@@ -23,14 +24,14 @@ export function AppNavigator() {
 
   return (
     <KitProvider appearance={useAppearance().appearance}>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={{ headerShown: false }} {...LAYERING}>
         <Stack.Protected guard={stage === "ready"}>
           <Stack.Screen name="(tabs)" />
           {memberRoutes.map((name) => (
             <Stack.Screen
               key={name}
               name={name}
-              options={{ presentation: MODAL_ROUTES.includes(name) ? "modal" : "card" }}
+              options={{ presentation: presentationOf(MODAL_ROUTES.includes(name)) }}
             />
           ))}
         </Stack.Protected>
