@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { PullButton, ReadinessCard } from "../../components/habits";
 import { RecentActivity, RemainingCard, TodayNotices } from "../../components/today";
-import { Button, Inline, RoundButton, Screen } from "../../components/ui";
+import { AfterFirstPaint, Button, Inline, RoundButton, Screen } from "../../components/ui";
 import { useToday } from "../../hooks/store";
 import { longDate } from "../../utils/dateLabels.js";
 
@@ -25,9 +25,11 @@ export default function TodayRoute() {
       <PullButton leading />
       <RemainingCard />
       <PullButton />
-      <TodayNotices />
-      <ReadinessCard />
-      <RecentActivity />
+      <AfterFirstPaint>
+        <TodayNotices />
+        <ReadinessCard />
+        <RecentActivity />
+      </AfterFirstPaint>
     </Screen>
   );
 }

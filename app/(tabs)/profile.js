@@ -1,7 +1,7 @@
 import { AccountRows } from "../../components/accounts";
 import { NudgeRows, SleepRows } from "../../components/habits";
 import { AppearanceChoice, BudgetRows, DataRows, MemberRows } from "../../components/profile";
-import { Screen } from "../../components/ui";
+import { AfterFirstPaint, Screen } from "../../components/ui";
 import { useProfile } from "../../hooks/store";
 
 export default function ProfileRoute() {
@@ -10,10 +10,12 @@ export default function ProfileRoute() {
       <AccountRows />
       <BudgetRows />
       <SleepRows />
-      <NudgeRows />
-      <MemberRows />
-      <AppearanceChoice />
-      <DataRows />
+      <AfterFirstPaint>
+        <NudgeRows />
+        <MemberRows />
+        <AppearanceChoice />
+        <DataRows />
+      </AfterFirstPaint>
     </Screen>
   );
 }

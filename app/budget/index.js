@@ -1,7 +1,7 @@
 import { BillsSummary } from "../../components/bills";
 import { IncomeRows, LiveBudget } from "../../components/budget";
 import { PastMonthsRow, UsualMonthCard } from "../../components/outlook";
-import { Screen } from "../../components/ui";
+import { AfterFirstPaint, Screen } from "../../components/ui";
 import { useToday } from "../../hooks/store";
 import { monthTitle } from "../../utils/dateLabels.js";
 
@@ -10,9 +10,11 @@ export default function BudgetRoute() {
     <Screen title="Budget" subtitle={monthTitle(useToday())} back="/">
       <IncomeRows />
       <LiveBudget />
-      <BillsSummary />
-      <UsualMonthCard />
-      <PastMonthsRow />
+      <AfterFirstPaint>
+        <BillsSummary />
+        <UsualMonthCard />
+        <PastMonthsRow />
+      </AfterFirstPaint>
     </Screen>
   );
 }

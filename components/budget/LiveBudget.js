@@ -3,7 +3,7 @@ import { LIMITS } from "../../constants/limits.js";
 import { useMoney } from "../../hooks/store";
 import { useBudget } from "../../hooks/useBudget";
 import { usePlanChoice } from "../../hooks/usePlanChoice";
-import { Card, Column, Inline, Slider, Text, Tile, Tiles } from "../ui";
+import { AfterFirstPaint, Card, Column, Inline, Slider, Text, Tile, Tiles } from "../ui";
 import { CategoryProgress } from "./CategoryProgress";
 import { RealityCheck } from "./RealityCheck";
 
@@ -25,7 +25,9 @@ export function LiveBudget() {
     <>
       <SavingsCard budget={budget} onChange={setTrialPercent} onCommit={save} />
       <RealityCheck book={book} today={today} budget={settled} />
-      <CategoryProgress book={book} today={today} budget={settled} />
+      <AfterFirstPaint>
+        <CategoryProgress book={book} today={today} budget={settled} />
+      </AfterFirstPaint>
     </>
   );
 }

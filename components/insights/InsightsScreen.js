@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { openInsight, useInsights } from "../../hooks/insights";
-import { Notice, Screen } from "../ui";
+import { AfterFirstPaint, Notice, Screen } from "../ui";
 import { HabitCards } from "./HabitCards";
 import { LookCloser } from "./LookCloser";
 import { CardLink } from "./parts";
@@ -12,22 +12,28 @@ export function InsightsScreen() {
   return (
     <Screen title="Insights" subtitle="Where your money goes, and why.">
       <TopMerchantsCard {...insights} />
-      <TrendCard
-        {...insights}
-        action={
-          <CardLink title="Explore" label="Explore trends" onPress={() => openInsight("trends")} />
-        }
-      />
-      {insights.daysNeeded > 0 && (
-        <Notice
-          icon="upload"
-          title="No need to wait"
-          message="Past days count too. Bring in a bank statement and your spending shows at once."
-          actions={[{ title: "Go to accounts", onPress: () => router.push("/accounts") }]}
+      <AfterFirstPaint>
+        <TrendCard
+          {...insights}
+          action={
+            <CardLink
+              title="Explore"
+              label="Explore trends"
+              onPress={() => openInsight("trends")}
+            />
+          }
         />
-      )}
-      <HabitCards {...insights} />
-      <LookCloser {...insights} />
+        {insights.daysNeeded > 0 && (
+          <Notice
+            icon="upload"
+            title="No need to wait"
+            message="Past days count too. Bring in a bank statement and your spending shows at once."
+            actions={[{ title: "Go to accounts", onPress: () => router.push("/accounts") }]}
+          />
+        )}
+        <HabitCards {...insights} />
+        <LookCloser {...insights} />
+      </AfterFirstPaint>
     </Screen>
   );
 }

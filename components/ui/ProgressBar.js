@@ -1,12 +1,13 @@
-import { useEffect } from "react";
 import { View } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, { useReducedMotion } from "react-native-reanimated";
 import { themedStyles, useColors } from "../../context/theme";
 import { MOTION, RADIUS, SIZE, SPACE } from "../../src/design";
 import { Icon } from "./Icon";
 import { Column, Inline } from "./layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+
+const GLIDE = { transitionProperty: "width", transitionDuration: MOTION.standard };
 
 function toPercent(share) {
   return Math.min(Math.max(share || 0, 0), 1) * 100;
@@ -19,9 +20,8 @@ function toPercent(share) {
 export function ProgressBar({ value, mark, tone = "accent", label, height = SPACE.sm }) {
   const styles = useStyles();
   const percent = toPercent(value);
-  const drawn = useSharedValue(percent);
-  useEffect(() => drawn.set(withTiming(percent, { duration: MOTION.standard })), [drawn, percent]);
-  const width = useAnimatedStyle(() => ({ width: `${drawn.get()}%` }));
+  const fill = { width: `${percent}%`, backgroundColor: useColors()[tone] };
+  const motion = !useReducedMotion() && GLIDE;
   const described = label && {
     accessible: true,
     role: "progressbar",
@@ -32,7 +32,7 @@ export function ProgressBar({ value, mark, tone = "accent", label, height = SPAC
   };
   return (
     <View style={[styles.track, { height }]} {...described}>
-      <Animated.View style={[styles.fill, { backgroundColor: useColors()[tone] }, width]} />
+      <Animated.View style={[styles.fill, fill, motion]} />
       {typeof mark === "number" && <View style={[styles.mark, { left: `${toPercent(mark)}%` }]} />}
     </View>
   );

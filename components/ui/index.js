@@ -1,3 +1,4 @@
+export { AfterFirstPaint } from "./AfterFirstPaint";
 export { BrandMark } from "./BrandMark";
 export { Button, RoundButton, Spinner } from "./Button";
 export { CategoryField, CategoryIcon, CategoryPicker, iconOfCategory } from "./categories";
