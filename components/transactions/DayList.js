@@ -7,11 +7,13 @@ import { useCorrection } from "../../hooks/transactions";
 import { SPACE } from "../../src/design";
 import { monthTitle, relativeDay } from "../../utils/dateLabels.js";
 import { withDayHeadings } from "../../utils/ledger/listing.js";
-import { Inline, Text } from "../ui";
+import { AfterFirstPaint, Inline, Text } from "../ui";
 import { SwipeRow } from "./SwipeRow";
 import { useRowProps } from "./useRowProps";
 
 const ROWS_A_PAGE = 300;
+// The list lays the page out again after each batch of its first rows.
+const A_SCREENFUL_AT_ONCE = { initialDrawBatchSize: 10 };
 // New rows at the top should come into view, not push in above it.
 const FROM_THE_TOP = { disabled: true };
 
@@ -33,23 +35,26 @@ export function DayList({ rows, categoryId, listKey, ...list }) {
 
   return (
     <View style={styles.list}>
-      <FlashList
-        ref={scroller}
-        data={items}
-        keyExtractor={(item) => item.id ?? item.day}
-        getItemType={(item) => (item.day ? "day" : "row")}
-        renderItem={({ item }) =>
-          item.day ? <DayHeading {...item} /> : <SwipeRow {...propsOf(item)} onSwipe={onSwipe} />
-        }
-        onEndReached={() => count < rows.length && setCount(count + ROWS_A_PAGE)}
-        onEndReachedThreshold={3}
-        maintainVisibleContentPosition={FROM_THE_TOP}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.content}
-        ListFooterComponent={count >= rows.length ? OlderHistory : null}
-        {...list}
-      />
+      <AfterFirstPaint>
+        <FlashList
+          ref={scroller}
+          data={items}
+          keyExtractor={(item) => item.id ?? item.day}
+          getItemType={(item) => (item.day ? "day" : "row")}
+          renderItem={({ item }) =>
+            item.day ? <DayHeading {...item} /> : <SwipeRow {...propsOf(item)} onSwipe={onSwipe} />
+          }
+          onEndReached={() => count < rows.length && setCount(count + ROWS_A_PAGE)}
+          overrideProps={A_SCREENFUL_AT_ONCE}
+          onEndReachedThreshold={3}
+          maintainVisibleContentPosition={FROM_THE_TOP}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.content}
+          ListFooterComponent={count >= rows.length ? OlderHistory : null}
+          {...list}
+        />
+      </AfterFirstPaint>
       {picker}
     </View>
   );
