@@ -17,7 +17,7 @@ import { withSafeIds } from "./reconcile/accountNumbers.js";
 import { deliver } from "./reconcile/deliver.js";
 import { reporter } from "./reconcile/reports.js";
 import { openDraft } from "./reconcile/stored.js";
-import { readStatement } from "./statements/index.js";
+import { readAside } from "./statements/readAside.js";
 import { trailWrite } from "./undoing.js";
 
 const COLUMN_ANSWERS = ["date", "description", "amount", "debit", "credit"].map(
@@ -61,7 +61,7 @@ export async function readFor(app, { userId, accountId, bytes, query }) {
       answers,
     };
   });
-  const statement = await readStatement(bytes, { ...options, answers: { ...query, ...answers } });
+  const statement = await readAside(bytes, { ...options, answers: { ...query, ...answers } });
   const { from, through } = spanOf([
     ...[statement.from, statement.through].map((day) =>
       day > options.today ? options.today : day,

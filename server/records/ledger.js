@@ -15,6 +15,7 @@ import { later, timesAfter, winningPart } from "./lastWins.js";
 import { selectByLookup, selectNeeded, shelfNumber, upsertEntries } from "./rows.js";
 
 const ROWS_PER_STATEMENT = 500;
+const WRITES_PER_TURN = 5000;
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 export function isId(text) {
@@ -127,7 +128,10 @@ export class Ledger {
     await this.#fetch({
       records: writes.filter(({ type, isNew }) => !isNew && !this.#wholeTypes.has(type)),
     });
-    for (const write of writes) this.#put(write, this.now);
+    for (const [index, write] of writes.entries()) {
+      if (index > 0 && index % WRITES_PER_TURN === 0) await this.pause();
+      this.#put(write, this.now);
+    }
   }
 
   /**
