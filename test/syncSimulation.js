@@ -3,14 +3,14 @@
 import { deepEqual, equal, ok } from "node:assert/strict";
 import axios, { AxiosError } from "axios";
 import { BUILT_IN_CATEGORIES } from "../constants/categories.js";
-import { DAY_MS } from "../utils/durations.js";
+import { FULL_DAY_MS } from "../utils/durations.js";
 import { FieldError } from "../utils/FieldError.js";
 import { reserveBalance } from "../utils/habits/index.js";
 import { RECORD_TYPES } from "../utils/records/index.js";
 import { diceFor } from "./lives/dice.js";
 import { signedInPhone } from "./phone.js";
 
-const CLOCK_ERRORS = [0, DAY_MS, -DAY_MS];
+const CLOCK_ERRORS = [0, FULL_DAY_MS, -FULL_DAY_MS];
 const MERCHANTS = ["Elm Diner", "Corner Shop", "City Tram"];
 const REWARD = 15_00;
 const send = axios.getAdapter("http");

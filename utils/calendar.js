@@ -1,12 +1,12 @@
 // A day is "YYYY-MM-DD" and a month is "YYYY-MM". Neither has a time zone, and both sort as text.
-import { DAY_MS } from "./durations.js";
+import { FULL_DAY_MS } from "./durations.js";
 import { oncePerKey } from "./remember.js";
 
 /** Days since 1970, for arithmetic. */
-export const dayNumber = oncePerKey((day) => Date.parse(day) / DAY_MS);
+export const dayNumber = oncePerKey((day) => Date.parse(day) / FULL_DAY_MS);
 
 export function shiftDay(day, count) {
-  return new Date((dayNumber(day) + count) * DAY_MS).toISOString().slice(0, 10);
+  return new Date((dayNumber(day) + count) * FULL_DAY_MS).toISOString().slice(0, 10);
 }
 
 /** Positive when `to` is later. */

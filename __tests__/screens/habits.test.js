@@ -2,7 +2,7 @@ import * as healthKit from "@kingstinct/react-native-healthkit";
 import * as notifications from "expo-notifications";
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { openApp } from "../../test/app/openApp.js";
-import { DAY_MS, HOUR_MS } from "../../utils/durations.js";
+import { FULL_DAY_MS, HOUR_MS } from "../../utils/durations.js";
 
 // The test preset poses as Expo Go, which has no health store.
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
@@ -10,7 +10,7 @@ jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () 
 const SLOW = { timeout: 30_000 };
 
 function lateNight(daysAgo) {
-  const date = new Date(Date.now() - daysAgo * DAY_MS).toISOString().slice(0, 10);
+  const date = new Date(Date.now() - daysAgo * FULL_DAY_MS).toISOString().slice(0, 10);
   const time = { postedAt: `${date}T22:00:00Z`, timeKnown: true };
   return ["transactions", { date, amount: -9_00, merchant: "Kiosk", ...time }];
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { rowsMentioning } from "../../test/databases.js";
 import { FIXED_CODE, startStandIn } from "../../test/standIn.js";
-import { DAY_MS } from "../../utils/durations.js";
+import { FULL_DAY_MS } from "../../utils/durations.js";
 
 const PURCHASE = { amount: -5, date: "2024-03-04", merchant: "Kiosk" };
 
@@ -41,7 +41,7 @@ describe("sessions", () => {
   test("one ends after 30 idle days, and any after 180", async () => {
     const states = [];
     for (let step = 0; step < 7; step++) {
-      server.clock.advance(29 * DAY_MS);
+      server.clock.advance(29 * FULL_DAY_MS);
       states.push(...(await signedIn(phone)));
       if (step === 1) expect((await phone.call("GET", "/sessions")).items).toHaveLength(1);
       if (step === 1) expect(await signedIn(tablet)).toEqual([false]);

@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import { randomCode } from "../../server/auth/codes.js";
 import { sweepExpired } from "../../server/auth/sweep.js";
 import { startStandIn } from "../../test/standIn.js";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../utils/durations.js";
+import { FULL_DAY_MS, HOUR_MS, MINUTE_MS } from "../../utils/durations.js";
 
 const SIGN_INS_PER_HOUR = 20;
 
@@ -101,7 +101,7 @@ test("one email gets five codes in a quarter of an hour, and twelve in a day", a
   expect(Number(headers.get("retry-after"))).toBeGreaterThan(800);
   const hourly = await statusesOf(8, () => server.clock.advance(HOUR_MS) && ask());
   expect(hourly).toEqual([...Array(7).fill(200), 429]);
-  server.clock.advance(DAY_MS);
+  server.clock.advance(FULL_DAY_MS);
   expect((await ask()).status).toBe(200);
 });
 
@@ -131,7 +131,7 @@ test("no code, token or email is stored as it is, and what has run out is swept 
   expect(stored).not.toMatch(new RegExp(`[(,]${lastCode()}[,)]|${email}|${token.split(".")[1]}`));
   expect(stored).not.toBe("");
 
-  server.clock.advance(31 * DAY_MS);
+  server.clock.advance(31 * FULL_DAY_MS);
   await sweepExpired(server.app);
   expect(await everything()).toBe("");
 });

@@ -1,7 +1,7 @@
 // One-time codes. A subject, the keyed id of what the code proves, has one code at a time.
 import { randomInt } from "node:crypto";
 import { z } from "zod";
-import { DAY_MS, MINUTE_MS } from "../../utils/durations.js";
+import { FULL_DAY_MS, MINUTE_MS } from "../../utils/durations.js";
 import { FieldError } from "../../utils/FieldError.js";
 import { countAttempt, uncountAttempt } from "./limits.js";
 
@@ -10,7 +10,7 @@ const WRONG_TRIES = 5;
 // Signing in clears these, so they count only codes that went unanswered.
 const CODES_PER_EMAIL = [
   { kind: "codes", most: 5, period: 15 * MINUTE_MS },
-  { kind: "codes-a-day", most: 12, period: DAY_MS },
+  { kind: "codes-a-day", most: 12, period: FULL_DAY_MS },
 ];
 
 const SIX_DIGITS = "Enter the 6 digits of the code.";

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { DAY_MS } from "../../utils/durations.js";
+import { FULL_DAY_MS } from "../../utils/durations.js";
 import { FieldError } from "../../utils/FieldError.js";
 import { profileOf, profiles } from "../../utils/records/types/profiles.js";
 import { enterScope } from "../database/rowSecurity.js";
@@ -11,7 +11,7 @@ import { emailColumns, emailField, emailIdOf, emailOf } from "./emails.js";
 import { addressChangedLetter, newAddressLetter } from "./letters.js";
 import { countAttempt } from "./limits.js";
 
-const CHANGES_PER_MEMBER = [{ kind: "email-changes", most: 10, period: DAY_MS }];
+const CHANGES_PER_MEMBER = [{ kind: "email-changes", most: 10, period: FULL_DAY_MS }];
 const UNIQUE_VIOLATION = "23505";
 
 const { edited: PROFILE_EDIT, shown: PROFILE } = shapesOf(profiles);

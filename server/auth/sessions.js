@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
-import { DAY_MS, HOUR_MS } from "../../utils/durations.js";
+import { FULL_DAY_MS, HOUR_MS } from "../../utils/durations.js";
 import { signedOut } from "../errors.js";
 import { bearerOf, hashToken, newToken } from "./tokens.js";
 
-const IDLE_LIFETIME = 30 * DAY_MS;
-const LIFETIME = 180 * DAY_MS;
+const IDLE_LIFETIME = 30 * FULL_DAY_MS;
+const LIFETIME = 180 * FULL_DAY_MS;
 
 /** A condition on `sessions`. */
 export function hasExpired(now) {

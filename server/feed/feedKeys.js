@@ -1,13 +1,13 @@
 // A feed key lets an automation add rows to one account, and do nothing else. Only its hash is
 // kept, sealed with the account, so it ends with the account or the member.
-import { DAY_MS } from "../../utils/durations.js";
+import { FULL_DAY_MS } from "../../utils/durations.js";
 import { findRecord, recordsOf } from "../../utils/records/book.js";
 import { bearerOf, hashToken, newToken } from "../auth/tokens.js";
 import { Refusal } from "../errors.js";
 import { ACCOUNTS, accountWrite, notesOn, receivingAccount } from "./accountState.js";
 
-const KEY_LIFETIME = 365 * DAY_MS;
-const SILENCE_ALLOWED = 10 * DAY_MS;
+const KEY_LIFETIME = 365 * FULL_DAY_MS;
+const SILENCE_ALLOWED = 10 * FULL_DAY_MS;
 
 export async function issueKey(ledger, accountId) {
   const account = await receivingAccount(ledger, accountId);

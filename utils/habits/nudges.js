@@ -1,6 +1,6 @@
 // A night is named by the day on which its window opens. The window may cross midnight.
 import { dayNumber, shiftDay, wallClock } from "../calendar.js";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "../durations.js";
+import { FULL_DAY_MS, HOUR_MS, MINUTE_MS } from "../durations.js";
 import { profileOf } from "../records/types/profiles.js";
 import { impulsesOn, purchasesOn } from "./days.js";
 
@@ -23,7 +23,7 @@ function openingOn(night, { nudgeFrom, timezone }) {
   const shownAt = (instant) => asUtc(wallClock(instant, timezone));
   const wanted = asUtc({ day: night, minutes: nudgeFrom });
   const [early, late] = [-1, 1]
-    .map((days) => wanted + days * DAY_MS)
+    .map((days) => wanted + days * FULL_DAY_MS)
     .map((probe) => wanted - (shownAt(probe) - probe))
     .sort((a, b) => a - b);
   return shownAt(early) === wanted ? early : late;

@@ -1,5 +1,5 @@
 import { csv, NOW, withBankServer } from "../../../test/bankMember.js";
-import { DAY_MS } from "../../../utils/durations.js";
+import { FULL_DAY_MS } from "../../../utils/durations.js";
 
 const bank = withBankServer();
 const TAP = { amount: -4.5, merchant: "Juniper Coffee", at: "2026-06-15T07:42:10Z" };
@@ -89,7 +89,7 @@ describe("keys", () => {
     const [member, account] = await bank.withAccount();
     const [key, unused] = [await account.newKey(), await member.link("credit")];
     await unused.newKey();
-    bank.server.clock.advance(366 * DAY_MS);
+    bank.server.clock.advance(366 * FULL_DAY_MS);
     expect(await statusWith(key)).toBe(401);
     const { writes } = await (await bank.server.signIn(member.email)).call("POST", "/sync", {});
     const accounts = writes.filter(({ type }) => type === "linked-accounts");
@@ -113,7 +113,7 @@ describe("keys", () => {
     const key = await account.newKey();
     for (let count = 0; count < 600; count++) await bank.server.request(key, "POST", "/feed", {});
     expect(await statusWith(key)).toBe(429);
-    bank.server.clock.advance(DAY_MS);
+    bank.server.clock.advance(FULL_DAY_MS);
     expect(await statusWith(key)).toBe(200);
   });
 });
@@ -135,7 +135,7 @@ describe("coverage", () => {
     await account.send({ ...POSTED, date: "2026-06-01" });
     const covered = [{ from: "2026-05-01", through: "2026-06-01" }];
     expect(await account.read()).toMatchObject({ live: true, covered });
-    bank.server.clock.advance(11 * DAY_MS);
+    bank.server.clock.advance(11 * FULL_DAY_MS);
     await member.sync();
     expect(await account.read()).toMatchObject({ live: false, covered, status: "active" });
   });

@@ -1,5 +1,5 @@
 import { csv, withBankServer } from "../../../test/bankMember.js";
-import { DAY_MS, MINUTE_MS } from "../../../utils/durations.js";
+import { FULL_DAY_MS, MINUTE_MS } from "../../../utils/durations.js";
 import { RECORD_TYPES } from "../../../utils/records/index.js";
 
 const bank = withBankServer();
@@ -40,7 +40,7 @@ test("its pending meal posts on a later sync, and new days keep arriving", async
   expect(after).toHaveLength(before.length);
   expect(after.find(({ id }) => id === held.id)).toMatchObject({ pending: false, amount: -51 });
 
-  bank.server.clock.advance(9 * DAY_MS);
+  bank.server.clock.advance(9 * FULL_DAY_MS);
   await member.sync();
   const sinceJune = async (each) =>
     (await each.rows())

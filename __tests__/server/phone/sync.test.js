@@ -4,7 +4,7 @@ import { selectStage, selectSyncStatus } from "../../../storage/selectors.js";
 import { signedInPhone } from "../../../test/phone.js";
 import { startStandIn } from "../../../test/standIn.js";
 import { simulateSync } from "../../../test/syncSimulation.js";
-import { DAY_MS } from "../../../utils/durations.js";
+import { FULL_DAY_MS } from "../../../utils/durations.js";
 
 const LUNCH = { amount: -1250, date: "2026-03-04", merchant: "Elm Diner" };
 
@@ -55,7 +55,7 @@ test("signing out wipes the phone before the server has answered, and ends the s
 });
 
 test("a change whose reply was lost is not applied over a later one", async () => {
-  const ahead = await signedInPhone(standIn, member.email, { now: () => Date.now() + DAY_MS });
+  const ahead = await signedInPhone(standIn, member.email, { now: () => Date.now() + FULL_DAY_MS });
   const { id } = ahead.create("transactions", { ...LUNCH, note: "first" });
   standIn.switches.loseReply = true;
   await ahead.sync();
@@ -68,7 +68,9 @@ test("a change whose reply was lost is not applied over a later one", async () =
 
 test("a phone whose clock is a day behind still wins over what it read", async () => {
   const { id } = await member.call("POST", "/transactions", { ...LUNCH, amount: -5, note: "old" });
-  const behind = await signedInPhone(standIn, member.email, { now: () => Date.now() - DAY_MS });
+  const behind = await signedInPhone(standIn, member.email, {
+    now: () => Date.now() - FULL_DAY_MS,
+  });
   behind.edit("transactions", id, { note: "new" });
   await behind.sync();
   expect(await onServer("note")).toEqual(["new"]);
@@ -128,7 +130,9 @@ test("a second phone with queued writes brings nothing back after deletion", asy
 test("a phone that is behind keeps an edit made after a rule of its own touched the row", async () => {
   const { id } = phone.create("transactions", LUNCH);
   await phone.sync();
-  const behind = await signedInPhone(standIn, member.email, { now: () => Date.now() - DAY_MS });
+  const behind = await signedInPhone(standIn, member.email, {
+    now: () => Date.now() - FULL_DAY_MS,
+  });
   behind.create("merchant-rules", { merchant: LUNCH.merchant, categoryId: CATEGORY.Travel });
   behind.edit("transactions", id, { amount: -900 });
   await behind.sync();

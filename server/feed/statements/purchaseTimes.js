@@ -1,7 +1,7 @@
 import { tzOffset } from "@date-fns/tz";
 import { daysApart } from "../../../utils/calendar.js";
 import { addTo } from "../../../utils/collections.js";
-import { DAY_MS, MINUTE_MS } from "../../../utils/durations.js";
+import { FULL_DAY_MS, MINUTE_MS } from "../../../utils/durations.js";
 import { oncePerKey } from "../../../utils/remember.js";
 
 const NOON = 12 * 3600;
@@ -27,10 +27,10 @@ function stampTest(rows, postingTimes) {
 export function instantReader(rows, { timezone, postingTimes }) {
   const isStamp = stampTest(rows, postingTimes);
   const offsetAt = (instant) => tzOffset(timezone, new Date(instant));
-  const offsetOnDay = oncePerKey((dayIndex) => offsetAt(dayIndex * DAY_MS));
+  const offsetOnDay = oncePerKey((dayIndex) => offsetAt(dayIndex * FULL_DAY_MS));
 
   function localOffset(wall) {
-    const dayIndex = Math.floor(wall / DAY_MS);
+    const dayIndex = Math.floor(wall / FULL_DAY_MS);
     const before = offsetOnDay(dayIndex - 1);
     return before === offsetOnDay(dayIndex + 2) ? before : offsetAt(wall - before * MINUTE_MS);
   }
