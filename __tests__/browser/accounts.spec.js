@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test, today } from "../../test/browser/fixtures.js";
+import { expect, expectAccessible, test, TODAY } from "../../test/browser/fixtures.js";
 import { csvFile } from "../../test/statementFiles.js";
 
 test.use({ permissions: ["clipboard-read", "clipboard-write"] });
@@ -55,7 +55,7 @@ test("removal keeps the history, and deleting that is a second choice", async ({
   open,
 }) => {
   const { id } = await member.call("POST", "/linked-accounts", { name: "Old", type: "checking" });
-  const file = csvFile([{ date: today(), text: "Elm Diner", amount: -1250 }]);
+  const file = csvFile([{ date: TODAY, text: "Elm Diner", amount: -1250 }]);
   await member.call("POST", `/linked-accounts/${id}/statements`, Buffer.from(file));
   await open(`/accounts/${id}`);
 

@@ -1,5 +1,5 @@
 import { CATEGORY } from "../../constants/categories.js";
-import { expect, expectAccessible, test, today } from "../../test/browser/fixtures.js";
+import { expect, expectAccessible, test, TODAY } from "../../test/browser/fixtures.js";
 import {
   addEntry,
   chipsOf,
@@ -40,11 +40,11 @@ test("a rule fixes past and future rows, spares chosen ones, and can be deleted"
     externalId: `p${age}`,
     merchant: "AMAZON.COM",
     amount: -10 - age,
-    date: shiftDay(today(), -age),
+    date: shiftDay(TODAY, -age),
   });
   await account.send(purchase(1), purchase(2));
   await addEntry(member, "Amazon", -5, {
-    date: shiftDay(today(), -3),
+    date: shiftDay(TODAY, -3),
     categoryId: CATEGORY.Travel,
   });
   await open("/activities");
@@ -124,7 +124,7 @@ test("a long history draws only what is in view, and scrolls to its end", async 
     externalId: `r${age}`,
     merchant: age === 449 ? "NETFLIX.COM" : "AMAZON.COM",
     amount: -1 - age,
-    date: shiftDay(today(), -age),
+    date: shiftDay(TODAY, -age),
   }));
   await account.send(...rows);
   await open("/activities");
@@ -142,7 +142,7 @@ test("a drill-down's total counts splits and refunds", async ({ page, member, op
   await addEntry(member, "Elm Market", 10, { categoryId });
   await addEntry(member, "Elm Market", -500, { categoryId, excluded: true });
   await addEntry(member, "Big Store", -100, { splits: [{ categoryId, amount: -25 }] });
-  await open(`/transactions?month=${monthOf(today())}&categoryId=${categoryId}`);
+  await open(`/transactions?month=${monthOf(TODAY)}&categoryId=${categoryId}`);
   await expect(page.getByTestId("list-total")).toHaveText("$75.00");
   await expect(
     page.getByRole("button", { name: /Big Store −\$25\.00 Part of \$100\.00/ }),

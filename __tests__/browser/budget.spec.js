@@ -1,6 +1,6 @@
 import { CATEGORY } from "../../constants/categories.js";
-import { importRows, test } from "../../test/browser/fixedTime.js";
-import { expect, expectAccessible, signInOn } from "../../test/browser/fixtures.js";
+import { expect, expectAccessible, signInOn, test } from "../../test/browser/fixtures.js";
+import { importRows } from "../../test/browser/transactions.js";
 
 const tileOn = (page, label) => page.getByText(label, { exact: true }).locator("../..");
 const button = (page, name) => page.getByRole("button", { name, exact: typeof name === "string" });

@@ -1,6 +1,6 @@
 // Every route under app/, found by listing the folder, so that a new screen is checked by itself.
 import { readdirSync } from "node:fs";
-import { expect, expectAccessible, signInOn, test, today } from "../../test/browser/fixtures.js";
+import { expect, expectAccessible, signInOn, test, TODAY } from "../../test/browser/fixtures.js";
 import { monthOf, shiftMonth } from "../../utils/calendar.js";
 
 const ROUTES = readdirSync(new URL("../../app", import.meta.url), { recursive: true })
@@ -20,7 +20,7 @@ async function addressesFor(member) {
   await member.call("POST", "/sample-bank", {});
   const [account] = await member.list("linked-accounts");
   const { id, merchant } = await member.call("POST", "/transactions", {
-    date: today(),
+    date: TODAY,
     amount: -1234.56,
     merchant: "The Extraordinarily Long-Named Neighbourhood Delicatessen",
   });
@@ -29,7 +29,7 @@ async function addressesFor(member) {
     "/accounts/[id]": `/accounts/${account.id}`,
     "/accounts/[id]/feed": `/accounts/${account.id}/feed`,
     "/accounts/[id]/import": `/accounts/${account.id}/import`,
-    "/budget/review/[month]": `/budget/review/${shiftMonth(monthOf(today()), -1)}`,
+    "/budget/review/[month]": `/budget/review/${shiftMonth(monthOf(TODAY), -1)}`,
     "/goal/[id]": `/goal/${goal.id}`,
     "/insights/merchant": `/insights/merchant?name=${encodeURIComponent(merchant)}`,
     "/transaction/[id]": `/transaction/${id}`,

@@ -1,8 +1,6 @@
-import { test } from "../../test/browser/fixedTime.js";
-import { expect, expectAccessible } from "../../test/browser/fixtures.js";
+import { expect, expectAccessible, test, TODAY } from "../../test/browser/fixtures.js";
 import { shiftDay } from "../../utils/calendar.js";
 
-const TODAY = "2026-06-20";
 const button = (scope, name) =>
   scope.getByRole("button", { name, exact: typeof name === "string" });
 const region = (page, name) => page.getByRole("region", { name, exact: true });

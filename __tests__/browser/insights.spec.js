@@ -1,9 +1,9 @@
 import { CATEGORY } from "../../constants/categories.js";
-import { expect, expectAccessible, test, today } from "../../test/browser/fixtures.js";
+import { expect, expectAccessible, test, TODAY } from "../../test/browser/fixtures.js";
 import { dayIn, monthOf, shiftDay, shiftMonth } from "../../utils/calendar.js";
 import { monthTitle } from "../../utils/dateLabels.js";
 
-const monthsAgo = (count) => shiftMonth(monthOf(today()), -count);
+const monthsAgo = (count) => shiftMonth(monthOf(TODAY), -count);
 const shown = (locator) => locator.filter({ visible: true });
 const byId = (page, id) => shown(page.getByTestId(id));
 const button = (page, name) => shown(page.getByRole("button", { name }));
@@ -37,7 +37,7 @@ test("Acceptance 12: empty start", async ({ page, open }) => {
 });
 
 test("the wait counts down with the days covered", async ({ page, member, open }) => {
-  await spend(member, shiftDay(today(), -9), 12.5, "Elm Diner", "Dining");
+  await spend(member, shiftDay(TODAY, -9), 12.5, "Elm Diner", "Dining");
   await open("/insights");
   await expect(card(page, "Top merchants")).toContainText("Needs 4 more days");
 });

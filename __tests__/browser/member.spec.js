@@ -1,5 +1,5 @@
 import fs from "node:fs/promises";
-import { expect, expectAccessible, signInOn, test, today } from "../../test/browser/fixtures.js";
+import { expect, expectAccessible, signInOn, test, TODAY } from "../../test/browser/fixtures.js";
 
 const button = (page, name) => page.getByRole("button", { name });
 const inDialog = (page, name) =>
@@ -19,7 +19,6 @@ test("sign-in explains a bad email and a wrong code, resends, and takes a pasted
   page,
   server,
 }) => {
-  await page.clock.install();
   await page.goto("/");
   await page.getByRole("textbox", { name: "Email" }).fill("not an address");
   await button(page, "Send me a code").click();
@@ -100,7 +99,7 @@ test("the browser's storage holds nothing readable, and opens with the server do
 }) => {
   await member.call("POST", "/transactions", {
     amount: -5,
-    date: today(),
+    date: TODAY,
     merchant: "Quokka Market",
     note: "surprise",
   });
@@ -155,15 +154,15 @@ test("a new email is confirmed by a code, and the old one is told", async ({
 test("the export downloads as a CSV", async ({ page, member, open }) => {
   await member.call("POST", "/transactions", {
     amount: -12.5,
-    date: today(),
+    date: TODAY,
     merchant: "Café Süd",
   });
   await open("/profile/export");
   const download = page.waitForEvent("download");
   await button(page, /^Transactions/).click();
-  expect((await download).suggestedFilename()).toBe(`habit-budget-transactions-${today()}.csv`);
+  expect((await download).suggestedFilename()).toBe(`habit-budget-transactions-${TODAY}.csv`);
   expect(await fs.readFile(await (await download).path(), "utf8")).toContain(
-    `${today()},Café Süd,-12.5,USD`,
+    `${TODAY},Café Süd,-12.5,USD`,
   );
 });
 
@@ -183,7 +182,7 @@ test("a second tab takes over from the first", async ({ page, context, open }) =
 test("Acceptance 11: account deletion", async ({ page, server, member, open }) => {
   await member.call("POST", "/transactions", {
     amount: -5,
-    date: today(),
+    date: TODAY,
     merchant: "Corner Shop",
   });
   await open("/profile");

@@ -1,5 +1,5 @@
-import { importRows, test } from "../../test/browser/fixedTime.js";
-import { expect, expectAccessible } from "../../test/browser/fixtures.js";
+import { expect, expectAccessible, test } from "../../test/browser/fixtures.js";
+import { importRows } from "../../test/browser/transactions.js";
 
 const figureOn = (page) => page.getByRole("button", { name: /^Remaining today/ });
 const noticeOn = (page, text) => page.getByRole("status").filter({ hasText: text });

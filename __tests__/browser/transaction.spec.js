@@ -1,5 +1,5 @@
 import { CATEGORY } from "../../constants/categories.js";
-import { expect, expectAccessible, test, today } from "../../test/browser/fixtures.js";
+import { expect, expectAccessible, test, TODAY } from "../../test/browser/fixtures.js";
 import {
   addEntry,
   chipsOf,
@@ -30,7 +30,7 @@ test("a manual entry is added, changed and deleted", async ({ page, member, open
   await expect(chipsOf(page, "Corner Shop")).toHaveText("Groceries");
   await expect
     .poll(() => member.list("transactions"))
-    .toMatchObject([{ amount: -12.5, date: today(), timeKnown: true }]);
+    .toMatchObject([{ amount: -12.5, date: TODAY, timeKnown: true }]);
 
   await page.getByRole("button", { name: /^Corner Shop/ }).click();
   await tap(page, "Edit");
@@ -129,7 +129,7 @@ test("a slow move between accounts is paired and unpaired", async ({
   const to = await feedAccount(member, server, "Joint");
   const out = await addEntry(member, "To joint", -250, {
     accountId: from.id,
-    date: shiftDay(today(), -9),
+    date: shiftDay(TODAY, -9),
   });
   const back = await addEntry(member, "Top up", 250, { accountId: to.id });
   await open(`/transaction/${out.id}`);

@@ -5,17 +5,21 @@ import { goTo, signInOn } from "./signIn.js";
 
 export { expect, goTo, signInOn };
 
+/** In UTC, which is the time zone of the browser and of a default member. */
+export const TODAY = "2026-06-20";
+
 // The browser itself logs a refusal or a lost connection, and the app is meant to handle both.
 const NETWORK_NOISE = /^Failed to load resource/;
 
 /**
  *     test("…", async ({ page, member, open }) => {
- *       await member.call("POST", "/transactions", { amount: -12.5, date: today(), merchant: "Elm" });
+ *       await member.call("POST", "/transactions", { amount: -12.5, date: TODAY, merchant: "Elm" });
  *       await open("/activities");
  *     });
  *
- * - `server`: the stand-in (test/standIn.js), shared by a worker's tests. Its switches and clock are
- *   put back after each.
+ * - `server`: the stand-in (test/standIn.js), shared by a worker's tests. Its switches are put back
+ *   after each.
+ * - `now`: where the server's and the browser's clocks start, by default noon on TODAY. Time runs on.
  * - `member`: a new, onboarded member's API client (test/members.js). `test.use({ plan })` sets
  *   their `incomeEstimate`, `savingsPercent`, `currency` or `timezone`.
  * - `open(route)`: signs that member in the first time, and shows the route. Seed data before it.
@@ -24,6 +28,7 @@ const NETWORK_NOISE = /^Failed to load resource/;
  */
 export const test = base.extend({
   plan: [{}, { option: true }],
+  now: [`${TODAY}T12:00:00Z`, { option: true }],
 
   standIn: [
     async ({ browserName: _ }, use) => {
@@ -34,15 +39,16 @@ export const test = base.extend({
     { scope: "worker" },
   ],
 
-  async server({ standIn }, use) {
+  async server({ standIn, now }, use) {
+    standIn.clock.set(now);
     await use(standIn);
     standIn.switches.reset();
-    standIn.clock.set(Date.now());
   },
 
   baseURL: ({ server }, use) => use(server.url),
 
-  async context({ context }, use) {
+  async context({ context, now }, use) {
+    await context.clock.install({ time: new Date(now) });
     const errors = [];
     context.on("weberror", (event) => errors.push(event.error().stack));
     context.on("console", (line) => {
@@ -62,11 +68,6 @@ export const test = base.extend({
     });
   },
 });
-
-/** The day in UTC, which is the time zone of the browser and of a default member. */
-export function today() {
-  return new Date().toISOString().slice(0, 10);
-}
 
 export async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page })

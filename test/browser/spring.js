@@ -1,6 +1,6 @@
 // A member who joined on 1 January 2026, with 4,000 coming in and 3,200 to spend each month.
 import { CATEGORY } from "../../constants/categories.js";
-import { test as base } from "./fixedTime.js";
+import { test as base } from "./fixtures.js";
 
 export const EARLIER_MONTHS = ["2026-01", "2026-02", "2026-03"];
 

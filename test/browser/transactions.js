@@ -1,5 +1,5 @@
 // Seeding and finding transactions in browser tests.
-import { expect, today } from "./fixtures.js";
+import { expect, TODAY } from "./fixtures.js";
 
 /** An account with a feed address. `send(rows)` delivers bank rows to it, dated today by default. */
 export async function feedAccount(member, server, name = "Everyday", type = "checking") {
@@ -7,13 +7,13 @@ export async function feedAccount(member, server, name = "Everyday", type = "che
   const { key } = await member.call("POST", `/linked-accounts/${id}/feed-key`, {});
   const send = (...rows) =>
     server.withToken(key).call("POST", "/feed", {
-      transactions: rows.map((row) => ({ date: today(), pending: false, ...row })),
+      transactions: rows.map((row) => ({ date: TODAY, pending: false, ...row })),
     });
   return { id, send };
 }
 
 export function addEntry(member, merchant, amount, fields) {
-  return member.call("POST", "/transactions", { merchant, amount, date: today(), ...fields });
+  return member.call("POST", "/transactions", { merchant, amount, date: TODAY, ...fields });
 }
 
 export function tap(page, name) {
@@ -28,4 +28,14 @@ export function chipsOf(page, merchant) {
 /** Waits until the server's copy of a transaction has these fields. */
 export function expectSaved(member, id, fields) {
   return expect.poll(() => member.call("GET", `/transactions/${id}`)).toMatchObject(fields);
+}
+
+/** Imports `[date, description, amount]` rows as a CSV statement, into a new checking account. */
+export async function importRows(member, rows) {
+  const account = await member.call("POST", "/linked-accounts", {
+    name: "Everyday",
+    type: "checking",
+  });
+  const csv = [["Date", "Description", "Amount"], ...rows].map((row) => row.join(",")).join("\n");
+  await member.call("POST", `/linked-accounts/${account.id}/statements`, Buffer.from(csv));
 }
