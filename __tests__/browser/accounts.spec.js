@@ -1,12 +1,11 @@
 import { expect, expectAccessible, test, TODAY } from "../../test/browser/fixtures.js";
+import { exactButton } from "../../test/browser/locators.js";
 import { csvFile } from "../../test/statementFiles.js";
 
 test.use({ permissions: ["clipboard-read", "clipboard-write"] });
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
-
 async function copied(page, name) {
-  await button(page, `Copy ${name.toLowerCase()}`).click();
+  await exactButton(page, `Copy ${name.toLowerCase()}`).click();
   await expect(page.getByText(`${name} copied`)).toBeVisible();
   return page.evaluate(() => navigator.clipboard.readText());
 }
@@ -22,7 +21,7 @@ test("a card tap arrives, and a revoked key is reconnected", async ({ page, memb
   await open("/accounts/new");
   await page.getByRole("textbox", { name: "Name" }).fill("Phone card");
   await page.getByRole("button", { name: /^Track automatically/ }).click();
-  await button(page, "Create a key").click();
+  await exactButton(page, "Create a key").click();
   await expect(page.getByText("Nothing yet")).toBeVisible();
   await expectAccessible(page);
 
@@ -33,17 +32,17 @@ test("a card tap arrives, and a revoked key is reconnected", async ({ page, memb
     { merchant: "Elm Diner", amount: -12.5, pending: true, timeKnown: true },
   ]);
 
-  await button(page, "Revoke the key").click();
-  await button(page, "Revoke").click();
+  await exactButton(page, "Revoke the key").click();
+  await exactButton(page, "Revoke").click();
   await expect(page.getByText("The key no longer works")).toBeVisible();
   expect(await tap({ amount: "$3", merchant: "Tram" })).toBe(401);
 
   await open("/accounts");
   await page.getByRole("button", { name: /^Phone card.*Reconnect/s }).click();
   await expect(page.getByText("$12.50", { exact: true })).toBeVisible();
-  await button(page, "Reconnect").click();
+  await exactButton(page, "Reconnect").click();
   await page.waitForURL(/feed$/);
-  await button(page, "Reconnect").last().click();
+  await exactButton(page, "Reconnect").last().click();
   const newTap = await walletFrom(page);
   expect(await newTap({ amount: "$3", merchant: "Tram" })).toBe(200);
   expect(await member.list("linked-accounts")).toMatchObject([{ status: "active" }]);
@@ -59,18 +58,18 @@ test("removal keeps the history, and deleting that is a second choice", async ({
   await member.call("POST", `/linked-accounts/${id}/statements`, Buffer.from(file));
   await open(`/accounts/${id}`);
 
-  await button(page, "Rename").click();
+  await exactButton(page, "Rename").click();
   await page.getByRole("textbox", { name: "Name" }).fill("Student account");
-  await button(page, "Save").click();
-  await button(page, "Remove account").click();
-  await button(page, "Remove").click();
+  await exactButton(page, "Save").click();
+  await exactButton(page, "Remove account").click();
+  await exactButton(page, "Remove").click();
   await expect
     .poll(() => member.list("linked-accounts"))
     .toMatchObject([{ name: "Student account", status: "removed" }]);
   expect(await member.list("transactions")).toHaveLength(1);
 
-  await button(page, "Delete its history too").click();
-  await button(page, "Delete history").click();
+  await exactButton(page, "Delete its history too").click();
+  await exactButton(page, "Delete history").click();
   await expect.poll(() => member.list("transactions")).toEqual([]);
   await open("/accounts");
   await expect(page.getByText("No accounts linked")).toBeVisible();
@@ -78,10 +77,10 @@ test("removal keeps the history, and deleting that is a second choice", async ({
 
 test("the sample bank is labelled, and goes without a trace", async ({ page, member, open }) => {
   await open("/accounts");
-  await button(page, "Try the sample bank").click();
+  await exactButton(page, "Try the sample bank").click();
   await expect(page.getByText("Sample", { exact: true })).toHaveCount(3, { timeout: 60_000 });
-  await button(page, "Remove the sample bank").click();
-  await button(page, "Remove sample data").click();
+  await exactButton(page, "Remove the sample bank").click();
+  await exactButton(page, "Remove sample data").click();
   await expect(page.getByText("No accounts linked")).toBeVisible();
   expect(await member.list("transactions")).toEqual([]);
 });

@@ -1,12 +1,7 @@
 import { CATEGORY } from "../../constants/categories.js";
 import { expect, expectAccessible, test, TODAY } from "../../test/browser/fixtures.js";
-import {
-  addEntry,
-  chipsOf,
-  expectSaved,
-  feedAccount,
-  tap,
-} from "../../test/browser/transactions.js";
+import { tap } from "../../test/browser/locators.js";
+import { addEntry, chipsOf, expectSaved, feedAccount } from "../../test/browser/transactions.js";
 import { monthOf, shiftDay } from "../../utils/calendar.js";
 
 const allChips = (page) => chipsOf(page, "");

@@ -1,9 +1,9 @@
 import { CATEGORY } from "../../constants/categories.js";
 import { expect, expectAccessible, signInOn, test } from "../../test/browser/fixtures.js";
+import { exactButton } from "../../test/browser/locators.js";
 import { importRows } from "../../test/browser/transactions.js";
 
 const tileOn = (page, label) => page.getByText(label, { exact: true }).locator("../..");
-const button = (page, name) => page.getByRole("button", { name, exact: typeof name === "string" });
 const savedBudget = (member) => member.call("GET", "/budget");
 
 async function liveThreeMonths(member) {
@@ -28,16 +28,16 @@ async function liveThreeMonths(member) {
 test("Acceptance 1: budget from savings percentage", async ({ page }) => {
   await signInOn(page, `new-${Date.now()}@example.test`);
   await page.getByRole("textbox", { name: "Monthly income" }).fill("4,000");
-  await button(page, "Continue").click();
+  await exactButton(page, "Continue").click();
   const slider = page.getByRole("slider", { name: "Savings percentage" });
   for (let step = 20; step < 25; step += 1) await slider.press("ArrowRight");
-  await button(page, "Continue").click();
-  await button(page, /^Skip/).click();
+  await exactButton(page, "Continue").click();
+  await exactButton(page, /^Skip/).click();
 
-  await button(page, "Budget").click();
+  await exactButton(page, "Budget").click();
   await expect(tileOn(page, "Savings target")).toContainText("$1,000.00");
   await expect(tileOn(page, "Spendable")).toContainText("$3,000.00");
-  await expect(button(page, /^Groceries/)).toContainText("$272.73");
+  await expect(exactButton(page, /^Groceries/)).toContainText("$272.73");
   await expectAccessible(page);
 });
 
@@ -61,7 +61,7 @@ test("figures follow the thumb, and are saved when it is let go", async ({
   await expect(page.getByText("0% fits how you spend")).toBeVisible();
   await reach(1);
   await expect(tileOn(page, "Spendable")).toContainText("$800.00");
-  await expect(button(page, /^Housing/)).toContainText("$400.00");
+  await expect(exactButton(page, /^Housing/)).toContainText("$400.00");
   await expect(page.getByText("Bills alone are more than all you could spend")).toBeVisible();
   expect((await savedBudget(member)).savingsPercent).toBe(20);
 
@@ -71,13 +71,13 @@ test("figures follow the thumb, and are saved when it is let go", async ({
 
 test("the estimate can be changed, and a bad one is refused", async ({ page, open }) => {
   await open("/budget");
-  await button(page, "Change your estimate").click();
+  await exactButton(page, "Change your estimate").click();
   const field = page.getByRole("textbox", { name: /^Monthly income/ });
   await field.fill("5000.123");
-  await button(page, "Save").click();
+  await exactButton(page, "Save").click();
   await expect(page.getByText("Use at most 2 decimals.")).toBeVisible();
   await field.fill("5,500");
-  await button(page, "Save").click();
+  await exactButton(page, "Save").click();
   await expect(tileOn(page, "Spendable")).toContainText("$4,400.00");
 });
 
@@ -92,7 +92,7 @@ test("each month says why it counts, and a one-off can be left out", async ({
     ["2026-05-20", "TAX OFFICE DEPOSIT", 900],
   ]);
   await open("/budget");
-  await button(page, /^Income basis.*\$6,900\.00/).click();
+  await exactButton(page, /^Income basis.*\$6,900\.00/).click();
   await expect(page.getByText(/the 17th to the 30th, with 1 payment/)).toBeVisible();
   await expect(page.getByText(/a gap and not a zero/)).toBeVisible();
   await expect(page.getByText(/^May had three paydays/)).toBeVisible();
@@ -108,26 +108,26 @@ test("an overspent category comes first and opens its rows", async ({ page, memb
   const meal = { date: "2026-06-04", amount: -700, merchant: "Elm Diner" };
   await member.call("POST", "/transactions", { ...meal, categoryId: CATEGORY.Dining });
   await open("/budget");
-  const first = button(page, /spent/).first();
+  const first = exactButton(page, /spent/).first();
   await expect(first).toContainText(/Dining.*\$533\.33.*\$700\.00 spent.*\$166\.67 over/);
   await first.click();
   await expect(page).toHaveURL(`/transactions?month=2026-06&categoryId=${CATEGORY.Dining}`);
-  await expect(button(page, /^Elm Diner/)).toBeVisible();
+  await expect(exactButton(page, /^Elm Diner/)).toBeVisible();
 });
 
 test("a category is added, renamed, and removed into another", async ({ page, member, open }) => {
   await open("/budget");
-  await button(page, "Edit categories").click();
-  await button(page, "New category").click();
+  await exactButton(page, "Edit categories").click();
+  await exactButton(page, "New category").click();
   const name = page.getByRole("textbox", { name: "Name" });
   await name.fill("dining");
-  await button(page, "Save").click();
+  await exactButton(page, "Save").click();
   await expect(page.getByText("You already have a category with this name.")).toBeVisible();
   await name.fill("Pest");
-  await button(page, "Save").click();
-  await button(page, /^Pest/).click();
+  await exactButton(page, "Save").click();
+  await exactButton(page, /^Pest/).click();
   await name.fill("Pets");
-  await button(page, "Save").click();
+  await exactButton(page, "Save").click();
 
   const findPets = async () =>
     (await member.list("categories")).find((each) => each.name === "Pets");
@@ -135,11 +135,11 @@ test("a category is added, renamed, and removed into another", async ({ page, me
   const visit = { date: "2026-06-04", amount: -80, merchant: "Vet" };
   await member.call("POST", "/transactions", { ...visit, categoryId: (await findPets()).id });
 
-  await button(page, /^Pets/).click();
-  await button(page, "Remove").click();
-  await button(page, /^Move its transactions to/).click();
-  await button(page, "Health").click();
-  await button(page, "Move and remove").click();
+  await exactButton(page, /^Pets/).click();
+  await exactButton(page, "Remove").click();
+  await exactButton(page, /^Move its transactions to/).click();
+  await exactButton(page, "Health").click();
+  await exactButton(page, "Move and remove").click();
   await expect(page.getByText("None of your own yet")).toBeVisible();
   await expect
     .poll(async () => (await member.list("transactions"))[0].categoryId)

@@ -1,18 +1,16 @@
 import { expect, expectAccessible, test, TODAY } from "../../test/browser/fixtures.js";
+import { exactButton, field } from "../../test/browser/locators.js";
 import { shiftDay } from "../../utils/calendar.js";
 
-const button = (scope, name) =>
-  scope.getByRole("button", { name, exact: typeof name === "string" });
 const region = (page, name) => page.getByRole("region", { name, exact: true });
-const field = (page, name) => page.getByRole("textbox", { name, exact: true });
 const text = (page, words) => page.getByText(words).filter({ visible: true });
 const balanceOf = async (member) => (await member.call("GET", "/reward-reserve")).balance;
 
 async function checkIn(page, mood, ...habits) {
-  await button(page, "Check in").click();
+  await exactButton(page, "Check in").click();
   await page.getByRole("radio", { name: mood }).click();
   for (const name of habits) await page.getByRole("switch", { name }).click();
-  await button(page, "Save check-in").click();
+  await exactButton(page, "Save check-in").click();
 }
 
 async function rewardedHabit(member, reserve) {
@@ -24,13 +22,13 @@ test("Acceptance 5: impulse redirect", async ({ page, member, open }) => {
   const goal = await member.call("POST", "/goals", { name: "Bike", target: 500 });
   await member.call("POST", "/goal-contributions", { goalId: goal.id, amount: 100 });
   await open("/");
-  await expect(button(page, "Feeling the pull?")).toBeInViewport({ ratio: 1 });
-  await button(page, "Feeling the pull?").click();
-  await button(page, "Move to goal").click();
+  await expect(exactButton(page, "Feeling the pull?")).toBeInViewport({ ratio: 1 });
+  await exactButton(page, "Feeling the pull?").click();
+  await exactButton(page, "Move to goal").click();
   await expect(text(page, "Enter the amount to move.")).toBeVisible();
   await field(page, "Amount (optional)").fill("30");
   await expectAccessible(page);
-  await button(page, "Move to goal").click();
+  await exactButton(page, "Move to goal").click();
   await expect(text(page, "$30.00 moved to Bike.")).toBeVisible();
   await page.getByRole("tab", { name: "Goals" }).click();
   await expect(page.getByTestId("saved")).toHaveText("$130.00");
@@ -44,7 +42,7 @@ test("Acceptance 6: reward with sufficient reserve", async ({ page, member, open
   await rewardedHabit(member, 20);
   await open("/");
   await checkIn(page, "Good", "Cook");
-  await button(page, "Cash in reward").click();
+  await exactButton(page, "Cash in reward").click();
   await expect(text(page, "$5.00 in your Reward Reserve")).toBeVisible();
   await expect(text(page, "Already cashed in")).toBeVisible();
   await expect.poll(() => balanceOf(member)).toBe(5);
@@ -57,16 +55,16 @@ test("Acceptance 7: reward with insufficient reserve", async ({ page, member, op
   await rewardedHabit(member, 10);
   await open("/habits");
   await page.getByRole("checkbox", { name: "Kept on Saturday" }).click();
-  await button(page, "Cash in reward").click();
+  await exactButton(page, "Cash in reward").click();
   await expect(text(page, "Set aside more first")).toBeVisible();
   await expect(page.getByTestId("reserve")).toHaveText("$10.00");
   expect(await balanceOf(member)).toBe(10);
   await expectAccessible(page);
 
-  await button(region(page, "Cook"), "Set aside").click();
+  await exactButton(region(page, "Cook"), "Set aside").click();
   await field(page, "Amount").fill("5");
-  await button(page, "Add to reserve").click();
-  await button(page, "Cash in reward").click();
+  await exactButton(page, "Add to reserve").click();
+  await exactButton(page, "Cash in reward").click();
   await expect(page.getByTestId("reserve")).toHaveText("$0.00");
 });
 
@@ -109,7 +107,7 @@ test("Acceptance 9: Sleep vs Spending card", async ({ page, member, open }) => {
 
 test("Acceptance 10: offline check-in", async ({ page, context, member, open }) => {
   await open("/");
-  await expect(button(page, "Check in")).toBeVisible();
+  await expect(exactButton(page, "Check in")).toBeVisible();
   await context.setOffline(true);
   await checkIn(page, "Low");
   await expect(text(page, "1 rep and 1 set this week")).toBeVisible();
@@ -125,15 +123,15 @@ test("an urge can pass, be given in to, or name its goal on the spot", async ({
   open,
 }) => {
   await open("/impulse");
-  await button(page, "It passed").click();
-  await button(page, "Feeling the pull?").click();
-  await button(page, "Bought it anyway").click();
-  await button(page, "Feeling the pull?").click();
+  await exactButton(page, "It passed").click();
+  await exactButton(page, "Feeling the pull?").click();
+  await exactButton(page, "Bought it anyway").click();
+  await exactButton(page, "Feeling the pull?").click();
   await field(page, "Amount (optional)").fill("12.5");
   await field(page, "Name a goal").fill("Piano");
-  await button(page, "Move to goal").click();
+  await exactButton(page, "Move to goal").click();
   await field(page, "Target").fill("900");
-  await button(page, "Move to goal").click();
+  await exactButton(page, "Move to goal").click();
   await expect.poll(() => member.list("goals")).toMatchObject([{ name: "Piano", saved: 12.5 }]);
   const outcomes = (await member.list("impulse-events")).map(({ outcome }) => outcome);
   expect(outcomes).toEqual(["redirected", "purchased", "dismissed"]);
@@ -141,20 +139,20 @@ test("an urge can pass, be given in to, or name its goal on the spot", async ({
 
 test("a goal is made, reached, archived and deleted", async ({ page, open }) => {
   await open("/goals");
-  await button(page, "New goal").click();
+  await exactButton(page, "New goal").click();
   await field(page, "Name").fill("Bike");
   await field(page, "Target amount").fill("130");
-  await button(page, "Save goal").click();
-  await button(page, /Bike/).click();
-  await button(page, "Add a contribution").click();
+  await exactButton(page, "Save goal").click();
+  await exactButton(page, /Bike/).click();
+  await exactButton(page, "Add a contribution").click();
   await field(page, "Amount").fill("130");
-  await button(page, "Add to goal").click();
+  await exactButton(page, "Add to goal").click();
   await expect(text(page, "Reached")).toBeVisible();
   await expectAccessible(page);
-  await button(page, "Archive goal").click();
-  await expect(button(page, "Restore goal")).toBeVisible();
-  await button(page, "Delete goal").click();
-  await button(page, "Delete").click();
+  await exactButton(page, "Archive goal").click();
+  await expect(exactButton(page, "Restore goal")).toBeVisible();
+  await exactButton(page, "Delete goal").click();
+  await exactButton(page, "Delete").click();
   await expect(text(page, "Name the thing you actually want.")).toBeVisible();
 });
 
@@ -166,7 +164,7 @@ test("the cards wait for data, and a browser says that it has no health store", 
   for (const name of ["Mood vs spend", "Habit impact"]) {
     await expect(region(page, name)).toContainText("Needs 14 more days");
   }
-  await button(page, "Connect sleep").click();
+  await exactButton(page, "Connect sleep").click();
   await expect(text(page, "This device has no health store.")).toBeVisible();
 });
 
@@ -196,7 +194,7 @@ test.describe("late at night", () => {
     });
     await open("/");
     await expect(text(page, "This is when you tend to spend")).toBeVisible();
-    const topOf = async (name) => (await button(page, name).boundingBox()).y;
+    const topOf = async (name) => (await exactButton(page, name).boundingBox()).y;
     expect(await topOf("Feeling the pull?")).toBeLessThan(await topOf(/^Remaining today/));
     await open(`/transaction/${row.id}`);
     await expect(text(page, "Low (2 of 5), bored")).toBeVisible();

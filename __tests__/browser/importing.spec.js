@@ -1,12 +1,11 @@
 import { expect, expectAccessible, test } from "../../test/browser/fixtures.js";
+import { button } from "../../test/browser/locators.js";
 import { csvFile, ofxFile } from "../../test/statementFiles.js";
 
 const MARCH = [
   { date: "2025-03-14", text: "CORNER GROCER 0412", amount: -4250 },
   { date: "2025-03-25", text: "ACME PAYROLL", amount: 245000 },
 ];
-
-const button = (page, name) => page.getByRole("button", { name });
 
 async function chooseFile(page, buttonName, text) {
   const [chooser] = await Promise.all([

@@ -1,7 +1,7 @@
 import fs from "node:fs/promises";
 import { expect, expectAccessible, signInOn, test, TODAY } from "../../test/browser/fixtures.js";
+import { button } from "../../test/browser/locators.js";
 
-const button = (page, name) => page.getByRole("button", { name });
 const inDialog = (page, name) =>
   page.getByRole("dialog").getByRole("button", { name, exact: true }).last();
 const codeField = (page) => page.getByRole("textbox", { name: "6-digit code" });

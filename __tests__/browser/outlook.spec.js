@@ -1,5 +1,6 @@
 import { expect, expectAccessible } from "../../test/browser/fixtures.js";
-import { button, EARLIER_MONTHS, receivePay, test } from "../../test/browser/spring.js";
+import { button } from "../../test/browser/locators.js";
+import { EARLIER_MONTHS, receivePay, test } from "../../test/browser/spring.js";
 
 test("a new member is told what the usual month and the review need", async ({
   page,

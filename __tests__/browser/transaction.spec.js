@@ -1,17 +1,8 @@
 import { CATEGORY } from "../../constants/categories.js";
 import { expect, expectAccessible, test, TODAY } from "../../test/browser/fixtures.js";
-import {
-  addEntry,
-  chipsOf,
-  expectSaved,
-  feedAccount,
-  tap,
-} from "../../test/browser/transactions.js";
+import { field, tap } from "../../test/browser/locators.js";
+import { addEntry, chipsOf, expectSaved, feedAccount } from "../../test/browser/transactions.js";
 import { shiftDay } from "../../utils/calendar.js";
-
-function field(page, name) {
-  return page.getByRole("textbox", { name, exact: true });
-}
 
 test("a manual entry is added, changed and deleted", async ({ page, member, open }) => {
   await open("/activities");

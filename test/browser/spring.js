@@ -31,7 +31,3 @@ export const test = base.extend({
 export async function receivePay(spend) {
   for (const month of EARLIER_MONTHS) await spend(`${month}-01`, -4000, "Payroll", "Income");
 }
-
-export function button(page, name) {
-  return page.getByRole("button", { name });
-}

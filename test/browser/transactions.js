@@ -16,10 +16,6 @@ export function addEntry(member, merchant, amount, fields) {
   return member.call("POST", "/transactions", { merchant, amount, date: TODAY, ...fields });
 }
 
-export function tap(page, name) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
-
 /** The category chip of each of a merchant's rows. */
 export function chipsOf(page, merchant) {
   return page.getByRole("button", { name: `change category of ${merchant}` });
