@@ -1,12 +1,10 @@
-import { useMemo, useState } from "react";
-import { openInsight, useInsightParams, useInsights } from "../../hooks/insights";
-import { shortDate } from "../../utils/dateLabels.js";
-import { spendingTimes } from "../../utils/insights/index.js";
-import { countOf } from "../../utils/wording.js";
+import { useState } from "react";
+import { openInsight, useSpendingTimes } from "../../hooks/insights";
+import { bucketText } from "../../utils/insights/index.js";
 import { BarChart } from "../charts";
-import { EmptyView, Footnote, Screen, Text } from "../ui";
+import { Footnote, Screen, Text } from "../ui";
 import { EvidenceCard } from "./EvidenceCard";
-import { Headline, Readout, RowsBehind } from "./parts";
+import { Readout } from "./parts";
 
 const PATTERNS = {
   weekday: {
@@ -29,19 +27,6 @@ const PATTERNS = {
     peakText: (name, high) => `Most goes from ${name}: ${high} on an average day.`,
   },
 };
-
-function countsText({ visits, daily }) {
-  return `${countOf(visits, "purchase")} over ${countOf(daily.length, "day")}`;
-}
-
-function useTimes() {
-  const insights = useInsights();
-  const { book, today } = insights;
-  const times = useMemo(() => spendingTimes(book, today), [book, today]);
-  const span =
-    times.from && `${shortDate(times.from, today)} to ${shortDate(times.through, today)}`;
-  return { ...insights, times, subtitle: span && `${span}, without bills.` };
-}
 
 function PatternChart({ by, pattern: { buckets, peak }, money }) {
   const [tapped, setTapped] = useState(null);
@@ -72,7 +57,7 @@ function PatternChart({ by, pattern: { buckets, peak }, money }) {
       <Readout
         testID={`${by}-readout`}
         title={selected.name}
-        subtitle={countsText(selected)}
+        subtitle={bucketText(selected)}
         value={money(selected.spent)}
         {...(selected.rows.length > 0 && {
           onPress: () => openInsight("times", { by, at: selected.key }),
@@ -84,7 +69,7 @@ function PatternChart({ by, pattern: { buckets, peak }, money }) {
 }
 
 export function WhenScreen() {
-  const { times, subtitle, money, daysNeeded } = useTimes();
+  const { times, subtitle, money, daysNeeded } = useSpendingTimes();
   return (
     <Screen back="/insights" title="When you spend" subtitle={subtitle}>
       {Object.entries(PATTERNS).map(([by, { title, promise, unknown }]) => {
@@ -104,25 +89,6 @@ export function WhenScreen() {
           </EvidenceCard>
         );
       })}
-    </Screen>
-  );
-}
-
-/** The rows behind one bar. */
-export function TimesScreen() {
-  const { times, subtitle, money } = useTimes();
-  const { by, at } = useInsightParams();
-  const bucket = times[by]?.buckets?.find(({ key }) => String(key) === at);
-  return (
-    <Screen back="/insights/when" title={bucket?.name ?? "When you spend"} subtitle={subtitle}>
-      {bucket ? (
-        <>
-          <Headline amount={money(bucket.spent)} notes={[countsText(bucket)]} />
-          <RowsBehind rows={bucket.rows} />
-        </>
-      ) : (
-        <EmptyView icon="clock" title="Nothing to show" message="Go back and choose a bar." />
-      )}
     </Screen>
   );
 }

@@ -6,5 +6,6 @@ export { MerchantsScreen } from "./MerchantsScreen";
 export { MonthScreen } from "./MonthScreen";
 export { ReviewScreen } from "./ReviewScreen";
 export { SubscriptionsScreen } from "./SubscriptionsScreen";
-export { TimesScreen, WhenScreen } from "./WhenScreen";
+export { TimesScreen } from "./TimesScreen";
 export { TrendsScreen } from "./TrendsScreen";
+export { WhenScreen } from "./WhenScreen";

@@ -72,6 +72,11 @@ export function monthNotes(book, month, today, scope, money) {
   ];
 }
 
+/** "12 purchases over 26 days" */
+export function bucketText({ visits, daily }) {
+  return `${countOf(visits, "purchase")} over ${countOf(daily.length, "day")}`;
+}
+
 export function savingDaysText(days) {
   return days < 0.95 ? "Less than a day" : countOf(Math.round(days), "day");
 }
