@@ -12,11 +12,9 @@ import {
   usualMonthFor,
 } from "../../utils/outlook/index.js";
 import { nextPercent } from "../../utils/outlook/review.js";
-import { bookOf, changed, row, written } from "../../test/books.js";
-import { bankAccount } from "../../test/budgetBooks.js";
+import { bookOf, changed, row } from "../../test/books.js";
+import { bankAccount, plan } from "../../test/budgetBooks.js";
 
-const plan = (periodStart = "2026-01-01") =>
-  written("budget-plans", { periodStart, incomeEstimate: 4000_00, savingsPercent: 20 });
 const daily = (month, amount, category, through = lengthOfMonth(month)) =>
   Array.from({ length: through }, (_, at) =>
     row(dayIn(month, at + 1), -amount, category, { category }),
@@ -63,9 +61,9 @@ describe("the forecast", () => {
 
   test("does not multiply a new member's first rent, or warn from two days", () => {
     const rent = row("2026-04-01", -1500_00, "Oakwood", { category: "Housing" });
-    const book = bookOf(plan("2026-04-01"), rent, april(20_00));
+    const book = bookOf(plan({ periodStart: "2026-04-01" }), rent, april(20_00));
     expect(forecastFor(book, "2026-04-10").total).toBeLessThan(3200_00);
-    const splurge = bookOf(plan("2026-04-01"), rent, april(120_00, 2));
+    const splurge = bookOf(plan({ periodStart: "2026-04-01" }), rent, april(120_00, 2));
     expect(forecastFor(splurge, "2026-04-02").runOut).toBeNull();
   });
 
@@ -106,7 +104,7 @@ describe("the pace", () => {
 });
 
 test("a month before the first budget with no income on record is not a loss", () => {
-  const book = bookOf(plan("2026-04-01"), daily("2026-03", 20_00, "Dining"));
+  const book = bookOf(plan({ periodStart: "2026-04-01" }), daily("2026-03", 20_00, "Dining"));
   expect(reviewOf(book, "2026-03", "2026-04-10")).toMatchObject({
     usesBasis: true,
     leftOver: 3380_00,
@@ -186,7 +184,7 @@ describe("the month review", () => {
   );
 
   test("passes no judgement on a month that was only partly recorded", () => {
-    const joined = bookOf(plan("2026-03-01"), row("2026-03-20", -40_00));
+    const joined = bookOf(plan({ periodStart: "2026-03-01" }), row("2026-03-20", -40_00));
     expect(reviewOf(joined, "2026-03", "2026-04-02")).toMatchObject({
       isWhole: false,
       differences: [],
@@ -203,7 +201,7 @@ describe("the month review", () => {
   });
 
   test("months can be browsed back to before the first plan", () => {
-    const late = bookOf(plan("2026-03-01"), HISTORY);
+    const late = bookOf(plan({ periodStart: "2026-03-01" }), HISTORY);
     expect(closedMonths(late, "2026-04-02")).toEqual(["2026-03", "2026-02", "2026-01"]);
     expect(reviewOf(late, "2026-01", "2026-04-02")).toMatchObject({
       budget: null,

@@ -1,14 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { CATEGORY } from "../../../constants/categories.js";
+import { plan } from "../../../test/budgetBooks.js";
 import { billsInMonth, billStandings } from "../../../utils/bills/index.js";
 import { budgetFor } from "../../../utils/budget/index.js";
 import { bookOf, changed, row, written } from "../../../test/books.js";
 
-const PLAN = written("budget-plans", {
-  periodStart: "2026-01-01",
-  incomeEstimate: 4000_00,
-  savingsPercent: 20,
-});
+const PLAN = plan();
 
 const bill = (fields) =>
   written("bills", {
