@@ -20,7 +20,7 @@ jest.mock("expo-crypto", () => {
   return {
     randomUUID: require("node:crypto").randomUUID,
     AESEncryptionKey: { generate: async () => key, import: async () => key },
-    AESSealedData: { fromCombined: (text) => text },
+    AESSealedData: { fromParts: (iv, rest) => iv + rest },
     aesEncryptAsync: async (bytes) => ({ combined: (form) => Buffer.from(bytes).toString(form) }),
     aesDecryptAsync: async (text) => Buffer.from(text, "base64"),
   };
