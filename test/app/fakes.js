@@ -34,6 +34,17 @@ jest.mock("expo-haptics", () => ({ selectionAsync: async () => {} }));
 
 jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
 
+// The preset's modal never reports that it has closed, as the one on iOS does.
+jest.mock("react-native/Libraries/Modal/Modal", () => {
+  const { useEffect, useEffectEvent } = require("react");
+  function Modal({ visible = true, onDismiss, children }) {
+    const report = useEffectEvent(() => onDismiss?.());
+    useEffect(() => void (visible || report()), [visible]);
+    return visible ? children : null;
+  }
+  return { __esModule: true, default: Modal };
+});
+
 // No request leaves a screen test: the phone is always out of signal.
 jest.mock("axios", () => {
   const axios = jest.requireActual("axios");

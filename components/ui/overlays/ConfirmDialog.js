@@ -1,4 +1,5 @@
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useState } from "react";
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { themedStyles } from "../../../context/theme";
 import { RADIUS, SIZE, SPACE } from "../../../src/design";
 import { Button } from "../Button";
@@ -15,9 +16,20 @@ export function ConfirmDialog({
   answer,
 }) {
   const styles = useStyles();
-  const cancel = () => answer(false);
+  const [given, setGiven] = useState(null);
+  // iOS can neither close the sheet below nor show another modal until this one has gone.
+  const give = Platform.OS === "ios" ? setGiven : answer;
+  const cancel = () => give(false);
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={cancel}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={given === null}
+      aria-label={title}
+      onRequestClose={cancel}
+      onDismiss={() => answer(given)}
+    >
       <View style={styles.scrim}>
         <Arrival style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.words}>
@@ -29,7 +41,7 @@ export function ConfirmDialog({
             <Button
               title={confirmTitle}
               variant={destructive ? "destructive" : "primary"}
-              onPress={() => answer(true)}
+              onPress={() => give(true)}
             />
           </Column>
         </Arrival>

@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useId, useMemo, useState } from "react";
+import { createContext, useContext, useEffect, useId, useMemo, useRef, useState } from "react";
 import { ConfirmDialog } from "./ConfirmDialog";
 import { Toast } from "./Toast";
 
@@ -22,13 +22,14 @@ export function OverlayProvider({ children }) {
   const [question, setQuestion] = useState(null);
   const [toast, setToast] = useState(null);
   const [outlets, setOutlets] = useState([]);
+  const asked = useRef(0);
 
   const actions = useMemo(
     () => ({
       confirm: (wording) =>
-        new Promise((answer) => setQuestion({ ...wording, answer })).finally(() =>
-          setQuestion(null),
-        ),
+        new Promise((answer) =>
+          setQuestion({ ...wording, answer, number: ++asked.current }),
+        ).finally(() => setQuestion(null)),
       toast: (message, action) => setToast({ message, action }),
       hideToast: () => setToast(null),
       addOutlet(id) {
@@ -58,7 +59,7 @@ export function OverlayOutlet({ withToasts }) {
   return (
     <>
       {withToasts && <Toast toast={toast} onHide={hideToast} />}
-      {question && topOutlet === id && <ConfirmDialog {...question} />}
+      {question && topOutlet === id && <ConfirmDialog key={question.number} {...question} />}
     </>
   );
 }
