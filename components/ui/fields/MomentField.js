@@ -1,4 +1,4 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { format } from "date-fns/format";
 import { parse } from "date-fns/parse";
 import { useState } from "react";
@@ -19,17 +19,20 @@ export function MomentField({ mode, value, onChange, min, max, optional, ...fiel
   const [isOpen, setOpen] = useState(false);
   const scheme = useScheme();
   const { pattern, icon, show, iosDisplay } = MODES[mode];
-  const isDialog = Platform.OS === "android";
   const toDate = (text) => (text ? parse(text, pattern, new Date()) : undefined);
+  const picker = {
+    mode,
+    value: toDate(value) ?? new Date(),
+    minimumDate: toDate(min),
+    maximumDate: toDate(max),
+    onValueChange: (_, date) => onChange(format(date, pattern)),
+  };
 
   function toggle() {
     Keyboard.dismiss();
-    setOpen(!isOpen);
-  }
-
-  function choose(_, date) {
-    if (isDialog || mode === "date") setOpen(false);
-    onChange(format(date, pattern));
+    // As a component, Android's dialog would lose the member's choice at each render.
+    if (Platform.OS === "android") DateTimePickerAndroid.open(picker);
+    else setOpen(!isOpen);
   }
 
   return (
@@ -41,18 +44,7 @@ export function MomentField({ mode, value, onChange, min, max, optional, ...fiel
         endIcon={icon}
         onPress={toggle}
       />
-      {isOpen && (
-        <DateTimePicker
-          mode={mode}
-          display={isDialog ? "default" : iosDisplay}
-          themeVariant={scheme}
-          value={toDate(value) ?? new Date()}
-          minimumDate={toDate(min)}
-          maximumDate={toDate(max)}
-          onValueChange={choose}
-          onDismiss={() => setOpen(false)}
-        />
-      )}
+      {isOpen && <DateTimePicker {...picker} display={iosDisplay} themeVariant={scheme} />}
       {optional && value ? (
         <Button small variant="quiet" title={`Clear ${mode}`} onPress={() => onChange(null)} />
       ) : null}
