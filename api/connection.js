@@ -1,4 +1,5 @@
 // Joins the store to the server: who is signed in, the HTTP client, and the sync loop.
+import { selectOwnChanges } from "../storage/selectors.js";
 import { emailChanged, memberForgotten, sessionEnded, signedIn } from "../storage/slices/member.js";
 import { openStore } from "../storage/store.js";
 import { createClient } from "./client.js";
@@ -40,6 +41,7 @@ export async function connect(device) {
     ...loop,
     http,
     forgetMember,
+    waiting: () => selectOwnChanges(store.getState()).length,
 
     requestCode: (email) => http.post("/auth/request-code", { email }),
 

@@ -49,9 +49,19 @@ export function selectStage(state) {
   return state.cache.caughtUp && state.cache.cursor ? "onboarding" : "loading";
 }
 
+/** The queued changes that the member made. The app stores the readiness score by itself. */
+export const selectOwnChanges = createSelector([(state) => state.outbox.changes], (changes) =>
+  changes.filter(({ type }) => type !== "readiness-scores"),
+);
+
 export const selectSyncStatus = createSelector(
-  [(state) => state.status, (state) => state.outbox, (state) => state.cache.caughtUp],
-  ({ download, cacheUnsaved, queueUnsaved, ...status }, { changes, refusals }, caughtUp) => ({
+  [
+    (state) => state.status,
+    selectOwnChanges,
+    (state) => state.outbox.refusals,
+    (state) => state.cache.caughtUp,
+  ],
+  ({ download, cacheUnsaved, queueUnsaved, ...status }, changes, refusals, caughtUp) => ({
     ...status,
     storageFull: cacheUnsaved || queueUnsaved,
     waiting: changes.length,

@@ -1,5 +1,10 @@
+import axios from "axios";
+import { readinessKeeper } from "../../storage/readinessKeeper.js";
+import { selectSyncStatus } from "../../storage/selectors.js";
+import { statusChanged } from "../../storage/slices/status.js";
 import { signedInPhone } from "../../test/phone.js";
 import { startStandIn } from "../../test/standIn.js";
+import { wallClock } from "../../utils/calendar.js";
 import { goalsOf, reserveBalance } from "../../utils/habits/index.js";
 
 let standIn, member;
@@ -141,6 +146,48 @@ test.each([
     expect(await member.list("check-ins")).toHaveLength(1);
   },
 );
+
+test("two phones that disagree on readiness each store their score once", async () => {
+  const date = wallClock(Date.now(), "Asia/Tokyo").day;
+  await post("profiles", { sleepConnected: true });
+  await post("sleep-nights", { date, minutesAsleep: 210 });
+  const phones = await twoPhones();
+  phones[1].store.dispatch(statusChanged({ sleepDenied: true }));
+  const keepers = phones.map(({ store }) => readinessKeeper(store));
+  const sent = [];
+  for (const turn of [0, 1, 0, 1, 0, 1]) {
+    await phones[turn].sync();
+    keepers[turn](date);
+    sent.push(...phones[turn].state().outbox.changes.map(({ fields }) => fields.score));
+    await phones[turn].sync();
+  }
+  expect(sent).toEqual([71, 100]);
+  expect(await member.list("readiness-scores")).toMatchObject([{ date, score: 100 }]);
+});
+
+test("a day spent offline keeps its score, which is not counted among the member's changes", async () => {
+  const date = wallClock(Date.now(), "Asia/Tokyo").day;
+  let hasSignal = true;
+  const adapter = (request) =>
+    hasSignal ? axios.getAdapter("http")(request) : Promise.reject(new Error("No signal"));
+  const yesterdays = await signedInPhone(standIn, member.email, { adapter });
+  await yesterdays.save();
+  hasSignal = false;
+  const phone = await yesterdays.restart();
+  const keep = readinessKeeper(phone.store);
+  phone.create("check-ins", { mood: 1, date });
+  keep(date);
+  expect(phone.records("readiness-scores")).toEqual([]);
+
+  await phone.sync();
+  keep(date);
+  expect(selectSyncStatus(phone.state())).toMatchObject({ offline: true, waiting: 1 });
+  hasSignal = true;
+  await phone.sync();
+  expect(await member.list("readiness-scores")).toMatchObject([
+    { date, score: 50, band: "steady" },
+  ]);
+});
 
 test("disconnecting sleep removes the member's nights, and the sample keeps apart from them", async () => {
   await post("sample-bank");

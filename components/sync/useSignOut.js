@@ -4,9 +4,8 @@ import { useConfirm } from "../ui";
 
 /** Asks, sends what it can, warns of what it could not, and only then runs `end`. */
 export function useSignOut() {
-  const { store, sync, signOut } = useServer();
+  const { waiting, sync, signOut } = useServer();
   const confirm = useConfirm();
-  const waiting = () => store.getState().outbox.changes.length;
 
   return async ({ title = "Sign out?", end = signOut } = {}) => {
     if (waiting() > 0) await sync();

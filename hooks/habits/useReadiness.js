@@ -1,32 +1,18 @@
-import { useRef } from "react";
-import { recordsOn } from "../../utils/habits/days.js";
+import { useState } from "react";
+import { useSelector, useStore } from "react-redux";
+import { readinessKeeper, selectIsInformed } from "../../storage/readinessKeeper.js";
 import { readinessFor } from "../../utils/habits/index.js";
-import { recordsOf } from "../../utils/records/book.js";
-import { useBook, useRecordActions, useSyncStatus, useToday } from "../store";
-import { useWhenSettled } from "./useWhenSettled";
+import { useBook, useToday } from "../store";
 import { useSleepDenied } from "./useSleep";
+import { useWhenSettled } from "./useWhenSettled";
 
 export function useReadiness() {
   return readinessFor(useBook(), useToday(), { sleepDenied: useSleepDenied() });
 }
 
-/** Stores the day's score when this phone's own figure moves, never in answer to another phone's. */
 export function useStoredReadiness() {
-  const { create } = useRecordActions();
-  const sleepDenied = useSleepDenied();
-  // A stale phone's score would overwrite a better informed one.
-  const isCurrent = useSyncStatus(
-    ({ caughtUp, offline, lastSyncedAt, waiting }) =>
-      caughtUp && Boolean(lastSyncedAt) && !offline && waiting === 0,
-  );
-  const lastSeen = useRef(null);
-
-  useWhenSettled((book, date) => {
-    if (!isCurrent || recordsOf(book, "linked-accounts").some(({ sample }) => sample)) return;
-    const { score } = readinessFor(book, date, { sleepDenied });
-    if (lastSeen.current === `${date} ${score}`) return;
-    lastSeen.current = `${date} ${score}`;
-    const [stored] = recordsOn(book, "readiness-scores", date);
-    if (stored?.score !== score) create("readiness-scores", { date, score });
-  }, `${isCurrent} ${sleepDenied}`);
+  const store = useStore();
+  const [keep] = useState(() => readinessKeeper(store));
+  const isInformed = useSelector(selectIsInformed);
+  useWhenSettled((_, today) => keep(today), `${isInformed} ${useSleepDenied()}`);
 }
