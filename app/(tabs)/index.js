@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { PullButton, ReadinessCard } from "../../components/habits";
+import { HabitChips, PullButton, ReadinessCard } from "../../components/habits";
 import { RecentActivity, RemainingCard, TodayNotices } from "../../components/today";
 import { AfterFirstPaint, Button, Inline, RoundButton, Screen } from "../../components/ui";
 import { useToday } from "../../hooks/store";
@@ -24,10 +24,11 @@ export default function TodayRoute() {
     >
       <PullButton leading />
       <RemainingCard />
+      <ReadinessCard />
       <PullButton />
       <AfterFirstPaint>
         <TodayNotices />
-        <ReadinessCard />
+        <HabitChips />
         <RecentActivity />
       </AfterFirstPaint>
     </Screen>

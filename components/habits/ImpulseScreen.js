@@ -16,7 +16,7 @@ export function ImpulseScreen() {
       footer={
         <>
           <Button haptic title="Move to goal" onPress={() => finish("redirected")} />
-          <Inline>
+          <Inline align="stretch">
             <Button
               grow
               variant="secondary"

@@ -31,7 +31,7 @@ export function ReadinessDial({ score, band, tone }) {
     >
       <Svg width={SIDE} height={SIDE} style={StyleSheet.absoluteFill}>
         <Arc share={1} color={colors.line} />
-        {score > 0 && <Arc share={score / 100} color={colors[tone]} />}
+        <Arc share={Math.max(score, 1) / 100} color={colors[tone]} />
       </Svg>
       <Text variant="metric">{score}</Text>
     </View>

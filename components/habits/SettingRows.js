@@ -63,7 +63,7 @@ export function NudgeRows() {
         <Row
           icon="clock"
           title="Notification window"
-          value={
+          subtitle={
             nudgeFrom === nudgeUntil ? "Off" : `${clockTime(nudgeFrom)}–${clockTime(nudgeUntil)}`
           }
           onPress={() => setEditing(true)}

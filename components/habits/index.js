@@ -1,3 +1,4 @@
+export { HabitChips } from "./HabitChips";
 export { HabitKeeper } from "./HabitKeeper";
 export { HabitsScreen } from "./HabitsScreen";
 export { ImpulseScreen } from "./ImpulseScreen";
