@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet } from "react-native";
+import { Platform, Pressable, StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { DISABLED_OPACITY, MOTION } from "../../src/design";
 import { hapticTick } from "./haptics";
@@ -12,12 +12,20 @@ export function Touchable({ label, role = "button", haptic, disabled, onPress, s
     onPress(event);
   }
 
+  // In a browser, Space presses only a button by itself, and scrolls past a switch or a choice.
+  function pressOnSpace(event) {
+    if (event.key !== " " || event.target !== event.currentTarget) return;
+    event.preventDefault();
+    if (!disabled && !event.repeat) press(event);
+  }
+
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
       onPress={press}
+      onKeyDown={Platform.OS === "web" && role !== "button" ? pressOnSpace : undefined}
       style={({ pressed }) => [
         style,
         pressed && styles.dimmed,
