@@ -47,6 +47,30 @@ import { createInstallation } from "../../test/serverProcess.js";
     }
   });
 
+  test("a reward is paid once, and the reserve is never overdrawn, when both are asked at once", async () => {
+    const both = through(await servers[0].signIn());
+    const post = (type, fields) => both[0].call("POST", `/${type}`, fields);
+    const { id: habitId } = await post("habits", { name: "Cook", rewardAmount: 15 });
+    async function race(reserve, ...dates) {
+      await post("reserve-entries", { amount: reserve });
+      const logs = await Promise.all(dates.map((date) => post("habit-logs", { habitId, date })));
+      const replies = await Promise.all(
+        both.map(({ attempt }, index) =>
+          attempt("POST", "/reward-payouts", { habitLogId: logs.at(-index).id }),
+        ),
+      );
+      expect(statuses(replies)).toEqual([201, 422]);
+      return replies.find(({ status }) => status === 422).body.message;
+    }
+    for (let day = 10; day < 20; day++) {
+      expect(await race(15, `2024-03-${day}`, `2024-04-${day}`)).toBe("Set aside more first");
+    }
+    for (let day = 10; day < 20; day++) {
+      expect(await race(30, `2024-05-${day}`)).toBe("Already cashed in");
+    }
+    expect(await both[1].call("GET", "/reward-reserve")).toEqual({ balance: 150 });
+  });
+
   test("a phone that syncs while both write misses nothing", async () => {
     const both = through(await servers[0].signIn());
     const written = Array.from({ length: 120 }, () => randomUUID());
