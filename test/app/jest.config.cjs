@@ -1,5 +1,8 @@
+const { resolve } = require("node:path");
 const { transform } = require("jest-expo/jest-preset");
 
+const SCRIPTS = "\\.[jt]sx?$";
+const [babelJest, babelOptions] = transform[SCRIPTS];
 const SHIPPED_AS_SOURCE = [
   "(jest-)?react-native",
   "@react-native",
@@ -20,13 +23,22 @@ const SHIPPED_AS_SOURCE = [
   "axios",
 ];
 
+function project(platform, tests) {
+  // A platform's preset leaves out the Babel options that a project with no Babel config needs.
+  const babel = [babelJest, { ...babelOptions, caller: { ...babelOptions.caller, platform } }];
+  return {
+    displayName: platform,
+    rootDir: resolve(__dirname, "../.."),
+    preset: `jest-expo/${platform}`,
+    testMatch: [`<rootDir>/__tests__/screens/${tests}.test.js`],
+    transform: { [SCRIPTS]: babel, "\\.mjs$": babel },
+    transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_AS_SOURCE.join("|")})`],
+    setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/app/fakes.js"],
+  };
+}
+
 module.exports = {
-  rootDir: "../..",
-  preset: "jest-expo",
-  testMatch: ["<rootDir>/__tests__/screens/**/*.test.js"],
-  transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
-  transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_AS_SOURCE.join("|")})`],
-  setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/app/fakes.js"],
+  projects: [project("ios", "**/*"), project("android", "everyRoute")],
   testTimeout: 180_000,
   maxWorkers: 1,
 };

@@ -11,8 +11,9 @@ const PLAN = [
 ];
 
 /**
- * Renders the whole app, as on an iPhone with no signal, for a member who has made `records`: each
- * is `[type, fields]`. They are written through the real store, and the app reads them from its disk.
+ * Renders the whole app, as on a phone with no signal, for a member who has made `records`: each is
+ * `[type, fields]`. They are written through the real store, and the app reads them from its disk.
+ * `fields` may be a function of the latest record of each type, which is also what is returned.
  */
 export async function openApp(route, records = []) {
   await AsyncStorage.clear();
@@ -22,8 +23,13 @@ export async function openApp(route, records = []) {
   store.dispatch(
     signedIn({ userId: device.newId(), email: "member@example.test", deviceId: device.newId() }),
   );
-  for (const record of [PLAN, ...records]) store.dispatch(createRecord(...record));
+  const latest = {};
+  for (const [type, fields] of [PLAN, ...records]) {
+    const given = typeof fields === "function" ? fields(latest) : fields;
+    latest[type] = store.dispatch(createRecord(type, given));
+  }
   await saveQueue();
   renderRouter("app", { initialUrl: route });
   await screen.findAllByRole("heading", {}, { timeout: 30_000 });
+  return latest;
 }
