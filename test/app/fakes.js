@@ -30,6 +30,18 @@ jest.mock("expo-notifications", () => require("../fakeNotifications.js").fakeNot
 
 jest.mock("@kingstinct/react-native-healthkit", () => require("../fakeHealth.js").fakeHealthKit());
 
+// Android's date and time dialogs.
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker", () => ({}));
+jest.mock(
+  "@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker",
+  () => ({}),
+);
+jest.mock(
+  "@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker",
+  () => ({}),
+);
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () => ({}));
+
 jest.mock("expo-haptics", () => ({ selectionAsync: async () => {} }));
 
 jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
