@@ -125,11 +125,11 @@ test("the score is in view above any notice, and a check-in needs only the keybo
   await member.call("POST", "/habits", { name: "Cook" });
   await open("/");
   await expect(region(page, "Readiness")).toBeInViewport({ ratio: 1 });
-  await button(page, "Check in").press("Enter");
+  await exactButton(page, "Check in").press("Enter");
   await page.getByRole("radio", { name: "Good" }).press("Space");
-  await button(page, "Bored").press("Space");
+  await exactButton(page, "Bored").press("Space");
   await page.getByRole("switch", { name: "Cook" }).press("Space");
-  await button(page, "Save check-in").press("Enter");
+  await exactButton(page, "Save check-in").press("Enter");
   await expect.poll(() => member.list("check-ins")).toMatchObject([{ mood: 4, tags: ["bored"] }]);
   await expect.poll(() => member.list("habit-logs")).toMatchObject([{ kept: true }]);
 });
