@@ -15,8 +15,9 @@ export function firstRecentMonth(now) {
   return shiftMonth(monthOf(new Date(now).toISOString()), -HISTORY_MONTHS);
 }
 
-// In slices, so that taps are answered meanwhile.
-async function readInSlices(files, entries) {
+// After the first screen and in slices, so that taps are answered meanwhile.
+async function readInSlices(files, entries, firstScreenShown) {
+  if (entries.length > 0) await firstScreenShown;
   const whole = { book: {}, intact: true };
   for (let start = 0; start < entries.length; start += SHELVES_PER_SLICE) {
     await nextTurn();
@@ -29,12 +30,12 @@ async function readInSlices(files, entries) {
   return whole;
 }
 
-export async function keepCache(store, files, now) {
-  const { recent, older } = await files.open(firstRecentMonth(now));
+export async function keepCache(store, files, { now, firstScreenShown }) {
+  const { recent, older } = await files.open(firstRecentMonth(now()));
   store.dispatch(recentShelvesRead(recent));
 
   let saved;
-  const loaded = readInSlices(files, older).then((shelves) => {
+  const loaded = readInSlices(files, older, firstScreenShown).then((shelves) => {
     store.dispatch(olderShelvesRead(shelves));
     saved = store.getState().cache;
   });

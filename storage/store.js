@@ -70,7 +70,7 @@ export async function openStore(device) {
 
   const files = shelfFiles(values, { room: device.cacheRoom, newId: device.newId });
   if (!store.getState().member.userId) await files.erase();
-  const cache = await keepCache(store, files, device.now());
+  const cache = await keepCache(store, files, device);
 
   return {
     store,

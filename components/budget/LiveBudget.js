@@ -1,8 +1,9 @@
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import { LIMITS } from "../../constants/limits.js";
 import { useMoney } from "../../hooks/store";
 import { useBudget } from "../../hooks/useBudget";
 import { usePlanChoice } from "../../hooks/usePlanChoice";
+import { useRestingValue } from "../../hooks/useRestingValue";
 import { AfterFirstPaint, Card, Column, Inline, Slider, Text, Tile, Tiles } from "../ui";
 import { CategoryProgress } from "./CategoryProgress";
 import { RealityCheck } from "./RealityCheck";
@@ -13,7 +14,7 @@ export function LiveBudget() {
   const { book, today, budget } = useBudget(trialPercent);
   const choose = usePlanChoice();
   // The thumb and its two figures never wait for the longer lists below them.
-  const settled = useDeferredValue(budget);
+  const settled = useRestingValue(budget);
   if (!budget || !settled) return null;
 
   function save(savingsPercent) {

@@ -1,10 +1,11 @@
-import { createContext, useContext, useEffect, useState } from "react";
+import { createContext, useContext, useEffect, useRef, useState } from "react";
 import { Provider } from "react-redux";
 import { connect } from "../../api/connection.js";
 import { claimDevice, watchForeground } from "../../storage/device";
 import { clockTicked } from "../../storage/slices/device.js";
 import { MINUTE_MS } from "../../utils/durations.js";
 
+const FIRST_SCREEN_MS = 400;
 const DISPLACED = "The app is open in another tab. Everything you entered here is there too.";
 
 const ConnectionContext = createContext(null);
@@ -47,13 +48,20 @@ export function ConnectionProvider({ connection, children }) {
 /** Renders its children once the cache is read. If it cannot be, the error boundary says why. */
 export function StoreGate({ children }) {
   const [{ connection, error }, setOpened] = useState({});
+  const onShown = useRef(null);
 
   useEffect(() => {
     const fail = (cause) => setOpened({ error: cause });
+    const firstScreenShown = new Promise((resolve) => (onShown.current = resolve));
     claimDevice(() => fail(Object.assign(new Error(DISPLACED), { displaced: true })))
-      .then(connect)
+      .then((device) => connect({ ...device, firstScreenShown }))
       .then((opened) => setOpened((state) => ({ ...state, connection: opened })), fail);
   }, []);
+
+  useEffect(() => {
+    const timer = connection && setTimeout(onShown.current, FIRST_SCREEN_MS);
+    return () => clearTimeout(timer);
+  }, [connection]);
 
   if (error) throw error;
   return connection ? (

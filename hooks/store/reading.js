@@ -1,5 +1,5 @@
 import { useNavigation } from "expo-router";
-import { useCallback, useEffect, useSyncExternalStore } from "react";
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from "react";
 import { useSelector, useStore } from "react-redux";
 import {
   selectBook,
@@ -12,21 +12,26 @@ import { momentLabel } from "../../utils/dateLabels.js";
 import { showMoney } from "../../utils/money.js";
 import { useServer } from "./StoreGate";
 
+function bookWhileShown(store, navigation) {
+  let book = selectBook(store.getState());
+  return {
+    subscribe(notify) {
+      const stops = [store.subscribe(notify), navigation.addListener("focus", notify)];
+      return () => stops.forEach((stop) => stop());
+    },
+    read() {
+      if (navigation.isFocused()) book = selectBook(store.getState());
+      return book;
+    },
+  };
+}
+
 /** The member's records with queued edits on top. A hidden screen catches up when it is shown. */
 export function useBook() {
   const store = useStore();
   const navigation = useNavigation();
-  const subscribe = useCallback(
-    (notify) => {
-      const stops = [
-        store.subscribe(() => navigation.isFocused() && notify()),
-        navigation.addListener("focus", notify),
-      ];
-      return () => stops.forEach((stop) => stop());
-    },
-    [store, navigation],
-  );
-  return useSyncExternalStore(subscribe, () => selectBook(store.getState()));
+  const { subscribe, read } = useMemo(() => bookWhileShown(store, navigation), [store, navigation]);
+  return useSyncExternalStore(subscribe, read);
 }
 
 export function useProfile() {
