@@ -38,7 +38,8 @@ try {
   });
   await page.clock.install({ time: NOW });
   await signInOn(page, member.email);
-  await page.getByRole("button", { name: "Set all aside" }).click();
+  await goTo(page, "/budget/bills");
+  await page.getByRole("button", { name: "Set all aside" }).last().click();
   await page.clock.fastForward("01:00");
 
   for (const colorScheme of ["dark", "light"]) {

@@ -117,14 +117,14 @@ test("Acceptance 10: offline check-in", async ({ page, context, member, open }) 
   await expect.poll(() => member.list("check-ins")).toMatchObject([{ mood: 2, date: TODAY }]);
 });
 
-test("the score is in view above any notice, and a check-in needs only the keyboard", async ({
+test("a notice about the daily figure is in view, and a check-in needs only the keyboard", async ({
   page,
   member,
   open,
 }) => {
   await member.call("POST", "/habits", { name: "Cook" });
   await open("/");
-  await expect(region(page, "Readiness")).toBeInViewport({ ratio: 1 });
+  await expect(exactButton(page, "Count it")).toBeInViewport({ ratio: 1 });
   await exactButton(page, "Check in").press("Enter");
   await page.getByRole("radio", { name: "Good" }).press("Space");
   await exactButton(page, "Bored").press("Space");

@@ -24,10 +24,10 @@ export default function TodayRoute() {
     >
       <PullButton leading />
       <RemainingCard />
-      <ReadinessCard />
       <PullButton />
       <AfterFirstPaint>
         <TodayNotices />
+        <ReadinessCard />
         <HabitChips />
         <RecentActivity />
       </AfterFirstPaint>
