@@ -49,7 +49,7 @@ export async function readFor(app, { userId, accountId, bytes, query }) {
     throw new FieldError("file", "Send the file's bytes as application/octet-stream.");
   }
   const { answers, ...options } = await app.readLedger(userId, async (ledger) => {
-    const book = await ledger.load({ types: ["profiles", "linked-accounts"] });
+    const book = await ledger.load({ types: ["profiles", "linked-accounts", "imports"] });
     const account = await receivingAccount(ledger, accountId);
     const { currency, timezone } = profileOf(book);
     const answers = answersWith(query, notesOn(ledger, account).answers);
@@ -58,6 +58,7 @@ export async function readFor(app, { userId, accountId, bytes, query }) {
       currency,
       timezone,
       today: memberDay(book, ledger.now),
+      earlierFormats: importsOf(book, account).map(({ format }) => format),
       answers,
     };
   });

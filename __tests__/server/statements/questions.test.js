@@ -76,6 +76,53 @@ describe("the sign of a purchase", () => {
       (await readSample(rowsFrom(["Payroll", "Payroll", "Interest", "Aunt"]))).rows,
     ).toHaveLength(4);
   });
+
+  const checking = (...rows) => table(...rows.map((row) => `2026-03-14,${row}`));
+  const amountsIn = async (...file) => (await readSample(...file)).rows.map((row) => row.amount);
+
+  test.each([
+    ["one unknown payee", checking("Zorblax,20"), "Zorblax"],
+    ["two shops", checking("Elm Grocer,20", "Roxy Cinema,9"), "Elm Grocer"],
+    ["pay and rent alike", checking("Acme Payroll,2000", "Oak Lettings,900"), "Oak Lettings"],
+    ["a move out", checking("Transfer to savings,200"), "Transfer to savings"],
+    [
+      "shops against a minus",
+      checking("Acme,-900", "Elm Grocer,20", "Roxy Cinema,9"),
+      "Elm Grocer",
+    ],
+  ])("is asked for a short checking file with %s", async (_, file, descriptor) => {
+    await expect(readSample(file)).rejects.toMatchObject({
+      field: "purchases",
+      details: { example: { descriptor } },
+    });
+  });
+
+  test.each([
+    ["only pay", checking("Acme Payroll,20"), [2000]],
+    ["a refund", checking("Elm Grocer refund,20"), [2000]],
+    ["a plus", checking("Zorblax,+20"), [2000]],
+    ["a type", ["Date,Name,Type,Amount", "2026-03-14,Zorblax,Debit,20"], [-2000]],
+    ["a heading", ["Date,Name,Expense", "2026-03-14,Zorblax,20"], [-2000]],
+    [
+      "balances",
+      ["Date,Name,Amount,Balance", "2026-03-14,Zorblax,20,80", "2026-03-15,Quux,5,75"],
+      [-2000, -500],
+    ],
+  ])("is plain from %s", async (_, file, amounts) => {
+    expect(await amountsIn(file)).toEqual(amounts);
+  });
+
+  test("is known from the account's earlier files of the format", async () => {
+    const file = checking("Elm Grocer,20");
+    expect(await amountsIn(file, { earlierFormats: ["csv"] })).toEqual([2000]);
+    await expect(amountsIn(file, { earlierFormats: ["ofx"] })).rejects.toThrow(/purchases/);
+  });
+
+  test("leaves pay coming in where a file has no signs at all", async () => {
+    const file = checking("Acme Payroll,2000", "Oak Lettings,900");
+    const answers = { purchases: "positive" };
+    expect(await amountsIn(file, { answers })).toEqual([2000_00, -900_00]);
+  });
 });
 
 test("several accounts are offered without their full numbers", async () => {

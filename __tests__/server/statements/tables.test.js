@@ -46,6 +46,23 @@ describe("one ledger, as banks write it", () => {
       "dates with times",
       'Date,Name,Amount\n"3/14/26, 9:30 PM",Café Olé,-4.50\n"3/25/26, 8:05 AM",Acme,2450',
     ],
+    [
+      "a request for money, which is from the one who is paid",
+      "Date,Type,From,To,Amount\n2026-03-14,Charge,Café Olé,Me,- $4.50\n2026-03-25,Payment,Acme,Me,+ $2450",
+    ],
+    [
+      "a fee before the amount that it was taken from",
+      "Direction,Created on,Source fee amount,Source name,Source amount (after fees),Target name,Target amount (after fees)\n" +
+        "OUT,2026-03-14,0.05,Me,4.45,Café Olé,3.90\nIN,2026-03-25,0,Acme,2450,Me,2450",
+    ],
+    [
+      "timestamps under Time",
+      "Time,Name,Amount\n2026-03-14T09:10:00+11:00,Café Olé,-4.50\n2026-03-25T07:00:10+11:00,Acme,2450",
+    ],
+    [
+      "a heading that starts with a month",
+      "利用日,利用店名,利用金額,4月支払金額\n2026/03/14,Café Olé,-4.50,0\n2026/03/25,Acme,2450,0",
+    ],
     ["brackets", "Date,Description,Amount\n3/14/26,Café Olé,($4.50)\n3/25/26,Acme,$2450.00"],
     [
       "a trailing minus",
@@ -248,5 +265,12 @@ test("text that an export guarded against formulas comes back as it was", async 
   ]);
   expect(rows).toMatchObject([
     { descriptor: "=Sum Bar", memo: "+1 guest", amount: -450, fileCategory: "Dining" },
+  ]);
+});
+
+test("an authorisation that moves no money is not a second purchase", async () => {
+  const rows = ["Memo", "Debit"].map((impact) => `2026-03-14,Kiosk,-4.50,${impact}`);
+  expect(await sampleLines(["Date,Name,Net,Balance Impact", ...rows])).toEqual([
+    "2026-03-14 -450 Kiosk",
   ]);
 });

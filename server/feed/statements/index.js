@@ -2,7 +2,7 @@ import { LIMITS } from "../../../constants/limits.js";
 import { FieldError } from "../../../utils/FieldError.js";
 import { chooseAccount, lastFourOf } from "./accounts.js";
 import { readByFormat } from "./formats.js";
-import { orientationOf } from "./purchaseSign.js";
+import { orientationOf, oriented } from "./purchaseSign.js";
 import { instantReader } from "./purchaseTimes.js";
 import { STATEMENT_LIMITS, inMegabytes, unreadable } from "./refusals.js";
 
@@ -47,7 +47,7 @@ function tidy(text) {
     .toWellFormed();
 }
 
-function finishedRow(entry, at, orientation) {
+function finishedRow(entry, at) {
   const [descriptor, memo, bankType] = [
     tidy(entry.descriptor),
     tidy(entry.memo),
@@ -58,7 +58,7 @@ function finishedRow(entry, at, orientation) {
     externalId: tidy(entry.externalId) || null,
     date: entry.date,
     at,
-    amount: entry.amount * orientation,
+    amount: entry.amount,
     descriptor: descriptor || memo || bankType,
     memo: descriptor && memo !== descriptor ? memo : "",
     pending: entry.pending ?? false,
@@ -66,9 +66,7 @@ function finishedRow(entry, at, orientation) {
     merchantCode: tidy(entry.merchantCode) || null,
     bankType: bankType || null,
   };
-  if (entry.splits) {
-    row.splits = entry.splits.map((part) => ({ ...part, amount: part.amount * orientation }));
-  }
+  if (entry.splits) row.splits = entry.splits;
   return row;
 }
 
@@ -78,7 +76,7 @@ function finishedRow(entry, at, orientation) {
  */
 export async function readStatement(
   bytes,
-  { accountType, currency, timezone, today, answers = {} },
+  { accountType, currency, timezone, today, answers = {}, earlierFormats = [] },
 ) {
   if (bytes.length === 0) throw unreadable("This file is empty.");
   if (bytes.length > STATEMENT_LIMITS.bytes) {
@@ -106,7 +104,8 @@ export async function readStatement(
     throw unreadable(`No row of this file can be taken. Line ${line}: ${reason}`);
   }
 
-  const orientation = account.signsAreOpen ? orientationOf(entries, options) : 1;
+  const isFamiliar = earlierFormats.includes(format);
+  const orientation = account.signsAreOpen ? orientationOf(entries, { ...options, isFamiliar }) : 1;
   const instantOf = instantReader(entries, { timezone, postingTimes });
   const hasBalance = Number.isSafeInteger(account.closingBalance) && Boolean(account.balanceDate);
   const balanceSign = account.balanceFollowsRows ? orientation : 1;
@@ -121,7 +120,7 @@ export async function readStatement(
     balanceDate: hasBalance ? account.balanceDate : null,
     balancesChecked: account.balancesChecked ?? false,
     balanceGapLine: account.balanceGapLine ?? null,
-    rows: entries.map((entry) => finishedRow(entry, instantOf(entry), orientation)),
+    rows: oriented(entries, orientation).map((entry) => finishedRow(entry, instantOf(entry))),
     skippedLines,
     firstFault,
   };

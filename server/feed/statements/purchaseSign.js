@@ -1,14 +1,23 @@
+// Which way the money went, in a file whose columns do not say.
+import { CATEGORY } from "../../../constants/categories.js";
 import { sumOf } from "../../../utils/collections.js";
 import { FieldError } from "../../../utils/FieldError.js";
 import { toDecimal } from "../../../utils/money.js";
 import { foldText } from "../../../utils/wording.js";
+import { describeMerchant } from "../merchants/index.js";
 
 const CARD_PAYMENT =
   /^payment$|payment.{0,12}(?:thank|received)|^(?:auto(?:matic)?|online|mobile|internet) ?(?:payment|pay)\b(?! to)|^pagamento (?:recebido|efetuado)|paiement.{0,12}merci|^ausgleich kreditkarte|^payment from|^directpay|^direct debit payment/;
 const PURCHASE_TYPE = /^(?:sale|purchase|card payment|card purchase|pos)$/i;
-const PAY = /\b(?:payroll|salary|direct dep(?:osit)?|wages|gehalt|lohn|salaire|nomina|salaris)\b/;
-const OTHER_INCOME = /interest|dividend|refund|deposit|transfer|invoice|client|income|bonus|from /;
+const SURELY_RECEIVED = new Set(["income", "interest", "refund"]);
+const PAID = /\b(?:to|withdrawal|purchase|debit|pos)\b/;
+const RECEIVED =
+  /deposit|transfer|invoice|client|income|bonus|cash ?back|received|gutschrift|\b(?:from|pay$)\b/;
 const MANY_PAYERS = 4;
+const MOST_ROWS_JUDGED = 200;
+
+const payerOf = (row) => foldText(row.descriptor ?? "").replace(/\P{L}+/gu, " ");
+const payersIn = (rows) => new Set(rows.map(payerOf)).size;
 
 // Positive when the rows say that purchases are written as negative, as they are stored.
 function cardEvidence(rows) {
@@ -20,46 +29,77 @@ function cardEvidence(rows) {
   );
 }
 
-const payerOf = (row) => foldText(row.descriptor ?? "").replace(/\P{L}+/gu, " ");
-
 // Nearly all of a card's rows are purchases. Many shops do not refund in one statement.
 function cardHabit(rows) {
   return [-1, 1].find((sign) => {
     const alike = rows.filter((row) => Math.sign(row.amount) === sign);
-    return alike.length >= rows.length * 0.75 && new Set(alike.map(payerOf)).size >= MANY_PAYERS;
+    return alike.length >= rows.length * 0.75 && payersIn(alike) >= MANY_PAYERS;
   });
 }
 
-// Money leaving a bank account is negative nearly everywhere, so only an odd file is asked about.
-function looksMirrored(rows) {
-  const inflows = rows.filter((row) => row.amount > 0);
-  if (inflows.length * 2 <= rows.length) return false;
-  const payers = inflows.map(payerOf);
-  const unusual = new Set(payers.filter((payer) => !PAY.test(payer) && !OTHER_INCOME.test(payer)));
-  if (inflows.length >= rows.length * 0.75 && unusual.size >= MANY_PAYERS) return true;
-  const pay = rows.filter((row) => PAY.test(foldText(row.descriptor ?? "")));
-  return pay.length > 0 && pay.every((row) => row.amount < 0);
+/** What a bank account's row reads as, whatever its sign: "pay", "in", "out" or null. */
+function readingOf(row) {
+  const { hint, categoryId } = describeMerchant(row);
+  if (SURELY_RECEIVED.has(hint)) return hint === "income" ? "pay" : "in";
+  if (PAID.test(payerOf(row))) return "out";
+  if (RECEIVED.test(payerOf(row).trim())) return "in";
+  return hint || categoryId !== CATEGORY.Other ? "out" : null;
 }
 
-/** 1 where a file writes purchases as negative and -1 where positive. Asks when it cannot tell. */
-export function orientationOf(rows, { accountType, answers }) {
-  if (rows.length === 0) return 1;
-  const isCard = accountType === "credit";
-  const proven = isCard && cardEvidence(rows);
-  if (proven) return proven;
-  if (answers.askAgain !== "purchases") {
-    if (answers.purchases) return answers.purchases === "positive" ? -1 : 1;
-    if (!isCard && !(accountType === "checking" && looksMirrored(rows))) return 1;
-    const habit = isCard && cardHabit(rows);
-    if (habit) return -habit;
-  }
+// Money leaving a bank account is negative nearly everywhere, so only an odd file is asked about.
+// This gives the row that makes it odd.
+function rowInDoubt(all, isFamiliar) {
+  if (all.filter(({ amount }) => amount > 0).length * 2 <= all.length) return null;
+  const rows = all.slice(0, MOST_ROWS_JUDGED);
+  const found = (sign, ...readings) =>
+    rows.filter((row) => Math.sign(row.amount) === sign && readings.includes(readingOf(row)));
+  const [purchases, unclear, received] = [found(1, "out"), found(1, null), found(1, "pay", "in")];
+  const doubted = [...purchases, ...unclear];
+  const doubts = [
+    doubted.length * 2 > rows.length && payersIn(doubted) >= MANY_PAYERS,
+    found(-1, "pay").length > 0 && found(1, "pay").length === 0,
+    all.some(({ amount }) => amount < 0)
+      ? !isFamiliar && payersIn(purchases) > 1 && found(-1, "out").length + received.length === 0
+      : !isFamiliar && purchases.length >= received.length,
+  ];
+  return doubts.includes(true) ? (doubted[0] ?? rows[0]) : null;
+}
 
-  const usualSign = Math.sign(sumOf(rows, (row) => Math.sign(row.amount))) || -1;
-  const { date, descriptor, amount } = rows.find((row) => Math.sign(row.amount) === usualSign);
+function questionAbout({ date, descriptor, amount }) {
   const question = "Does this file write purchases as negative or as positive amounts?";
-  throw Object.assign(new FieldError("purchases", question, ["negative", "positive"]), {
+  return Object.assign(new FieldError("purchases", question, ["negative", "positive"]), {
     details: {
       example: { date, descriptor: descriptor?.slice(0, 80) ?? "", amount: toDecimal(amount) },
     },
   });
+}
+
+/**
+ * 1 where a file writes purchases as negative and -1 where positive. Asks when it cannot tell.
+ * `isFamiliar` says that the account has taken files of this format before.
+ */
+export function orientationOf(rows, { accountType, answers, isFamiliar }) {
+  if (rows.length === 0) return 1;
+  const isCard = accountType === "credit";
+  const proven = isCard && cardEvidence(rows);
+  if (proven) return proven;
+  const mustAsk = answers.askAgain === "purchases";
+  if (!mustAsk && answers.purchases) return answers.purchases === "positive" ? -1 : 1;
+  const doubted = accountType === "checking" && rowInDoubt(rows, isFamiliar);
+  if (doubted) throw questionAbout(doubted);
+  const habit = !mustAsk && (isCard ? cardHabit(rows) : -1);
+  if (habit) return -habit;
+  const usualSign = Math.sign(sumOf(rows, (row) => Math.sign(row.amount))) || -1;
+  throw questionAbout(rows.find((row) => Math.sign(row.amount) === usualSign));
+}
+
+/** The rows with outflows negative. In a file with no signs at all, pay and refunds still come in. */
+export function oriented(rows, orientation) {
+  if (orientation === 1) return rows;
+  const isUnsigned = rows.every(({ amount }) => amount > 0);
+  const comesIn = (row) => ["income", "refund"].includes(describeMerchant(row).hint);
+  const turned = (part) => ({ ...part, amount: -part.amount });
+  return rows.map((row) =>
+    isUnsigned && comesIn(row) ? row : { ...turned(row), splits: row.splits?.map(turned) },
+  );
 }

@@ -20,6 +20,10 @@ function sampleOf(body) {
   return transactions.length > 0 ? transactions : spread;
 }
 
+function isTimestamp(text) {
+  return isDate(text) && !readTimeOfDay(text);
+}
+
 function describeColumns(headings, sample) {
   const width = Math.max(headings.length, ...sample.map(({ cells }) => cells.length));
   if (width > STATEMENT_LIMITS.columns) {
@@ -30,7 +34,10 @@ function describeColumns(headings, sample) {
     const cells = sample.map((row) => row.cells[index] ?? "");
     const values = cells.filter((cell) => cell !== "");
     const share = (test) => values.filter(test).length / (values.length || 1);
-    return { index, heading, role: roleOfHeading(heading), cells, values, share };
+    const named = roleOfHeading(heading);
+    // Some banks head a whole timestamp "Time".
+    const role = named === "time" && share(isTimestamp) > 0.9 ? null : named;
+    return { index, heading, role, cells, values, share };
   });
 }
 

@@ -9,6 +9,7 @@ import { isBlankAmount } from "./moneyColumns.js";
 import { cellOf, datedRows } from "./rows.js";
 import { layoutKey, sectionsOf } from "./sections.js";
 import { readTitles } from "./titles.js";
+import { REQUEST_TYPE } from "./vocabulary.js";
 
 const SHORTEST_ID = 5;
 const MOST_TABLES = 50;
@@ -17,8 +18,9 @@ function textsOf(row, amount, { texts, type }) {
   if (texts.length === 1 && !row.continued && /[a-z]/i.test(cellOf(row, texts[0]))) {
     return { descriptor: cellOf(row, texts[0]) };
   }
-  const ownSide = amount < 0 ? "payer" : "recipient";
-  const hasBothSides = texts.some(({ role }) => role === (amount < 0 ? "recipient" : "payer"));
+  const isSender = amount < 0 !== REQUEST_TYPE.test(cellOf(row, type));
+  const [ownSide, otherSide] = isSender ? ["payer", "recipient"] : ["recipient", "payer"];
+  const hasBothSides = texts.some(({ role }) => role === otherSide);
   const filled = texts.filter(
     (column) => cellOf(row, column) && !(hasBothSides && column.role === ownSide),
   );

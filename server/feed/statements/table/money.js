@@ -5,7 +5,7 @@ import { decimalMarkOf, sizeOfAmount, splitAmount, valueOfAmount } from "../amou
 import { currencyNamed } from "../currencies.js";
 import { followBalances } from "./balances.js";
 import { cellOf } from "./rows.js";
-import { directionOf, directionOfType } from "./vocabulary.js";
+import { AFTER_FEES, directionOf, directionOfType } from "./vocabulary.js";
 
 const MONEY_COLUMNS = ["amount", "debit", "credit", "balance", "fee"];
 
@@ -34,11 +34,14 @@ function fromTwoColumns({ debit, credit }) {
   });
 }
 
-function directionsOf(rows, { direction, type }, { written }) {
+function directionsOf(rows, { amount, direction, type }, { written }) {
   const read = (column, sideOf) =>
     rows.map(({ cells }) => cells[column.index] ?? "").map(oncePerKey(sideOf));
   if (direction) return read(direction, directionOf);
-  if (!type || written.some((amount) => amount?.sign)) return null;
+  if (written.some((each) => each?.sign)) return null;
+  const headed = { debit: -1, credit: 1 }[amount.role];
+  if (headed) return rows.map(() => headed);
+  if (!type) return null;
   const sides = read(type, directionOfType);
   return sides.filter(Boolean).length >= rows.length * 0.6 ? sides : null;
 }
@@ -65,7 +68,7 @@ function fromOneColumn({ written, values, mark }, directions, isSigned) {
       isProven: true,
     };
   }
-  if (isUnsigned && has("sign", 1) && has("sign", 0)) {
+  if (isUnsigned && has("sign", 1)) {
     return { amounts: sizes(({ sign }) => sign || -1), isProven: true };
   }
   return { amounts: values, isProven: false, isUnsigned };
@@ -89,6 +92,10 @@ export function readMoney(rows, layout, options) {
   const read = layout.amount
     ? fromOneColumn(columns.amount, directions, layout.isSigned)
     : { amounts: fromTwoColumns(columns), isProven: !layout.sidesAreGuessed };
+  if (columns.fee && AFTER_FEES.test(layout.amount.heading)) {
+    const withFee = (value, at) => (value < 0 ? value - Math.abs(columns.fee.values[at]) : value);
+    read.amounts = read.amounts.map(withFee);
+  }
   const written = (columns.amount ?? columns.debit).written;
   const currencies = written.map((amount, at) => (amount ?? columns.credit?.written[at])?.currency);
   const result = { amounts: read.amounts, currencies, signsAreOpen: !read.isProven };

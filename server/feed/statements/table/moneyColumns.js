@@ -95,8 +95,17 @@ function byContents(columns, knownBalance, accountType) {
   return { amount: full[0], balance: full[1] };
 }
 
+// A list of only expenses, or only income, has its direction in its heading.
+function loneSide(columns) {
+  const sides = columns.filter(({ role }) => role === "debit" || role === "credit");
+  const isUnsigned = (column) => holdsAmounts(column) && column.share(isNegative) === 0;
+  return sides.length === 1 ? sides.find(isUnsigned) : undefined;
+}
+
 /** `{ amount }` or `{ debit, credit }`, with `balance` and `fee` where there are such columns. */
 export function chooseMoneyColumns(columns, accountType) {
   const named = byHeadings(columns);
-  return named.amount || named.debit ? named : byContents(columns, named.balance, accountType);
+  if (named.amount || named.debit) return named;
+  const guessed = byContents(columns, named.balance, accountType);
+  return guessed.amount || guessed.debit ? guessed : { ...guessed, amount: loneSide(columns) };
 }

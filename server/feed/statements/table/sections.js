@@ -10,7 +10,8 @@ const MOST_HEADING_CANDIDATES = 2000;
 const DAY_NUMBER = /^[3-5]\d{4}(?:[.,]\d+)?$/;
 const DAY_NUMBER_OF_1970 = 25_569;
 const UNSEPARATED = /^(?!20\d\d[01]\d[0-3]\d)(\d\d)(\d\d)((?:20)?\d\d)$/;
-const STARTS_WITH_NUMBER = /^[-+(]?\d/;
+// A heading may start with a month, as "4月支払金額" does.
+const STARTS_WITH_NUMBER = /^[-+(]?\d(?!\d?月\D)/;
 
 export function looksLikeTransaction(cells) {
   const dateAt = cells.findIndex(isDate);

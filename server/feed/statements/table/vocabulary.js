@@ -52,8 +52,12 @@ function within(...lines) {
 const ROLES = [
   [
     "ignored",
-    within("exchange|\\brate\\b|kurs\\b|\\bdue\\b|limit|\\bvat\\b|\\btax\\b|split|cashback"),
+    within(
+      "exchange|\\brate\\b|kurs\\b|\\bdue\\b|limit|\\bvat\\b|\\btax\\b|split|cashback",
+      "\\btip\\b|fee currency|^target (?:fee|amount|currency)",
+    ),
   ],
+  ["status", whole("balance impact")],
   [
     "payeeAccount",
     within(
@@ -84,7 +88,7 @@ const ROLES = [
     "postedDate",
     within(
       "post(?:ed|ing)? ?date|date posted|book(?:ing|ed)? date|buchungs? ?(?:tag|datum)|^buchung$|completed date|clear(?:ing|ed) date|settle\\w* date|process\\w* date",
-      "boek\\w*datum|bokfor\\w*|bogfor\\w*|comptab|contab|ksiegowania|kirjauspaiva",
+      "boek\\w*datum|bo[kg]for(?!\\w* saldo)|comptab|contab|ksiegowania|kirjauspaiva",
     ),
   ],
   ["date", within(DATE, "^(?:created|day|when|posted|completed)(?: at| on)?$")],
@@ -95,7 +99,7 @@ const ROLES = [
   [
     "balance",
     within(
-      "balance|\\bbal\\b|running total|saldo|\\bsolde?\\b|kontostand|egyenleg|zustatek|bakiye|остаток|残高|余额|υπολοιπο|יתרה",
+      "balance|\\bbal\\b|running total|^disponible$|saldo|\\bsolde?\\b|kontostand|egyenleg|zustatek|bakiye|остаток|残高|余额|υπολοιπο|יתרה",
     ),
   ],
   [
@@ -107,7 +111,10 @@ const ROLES = [
   ],
   ["debit", whole(`${AMOUNT_FIRST}${OUT}${UNIT}`)],
   ["credit", whole(`${AMOUNT_FIRST}${IN}${UNIT}`)],
-  ["fee", whole("(?:total )?fees?(?: amount)?|gebuhr(?:en)?|frais|comision")],
+  [
+    "fee",
+    whole("(?:amount |total |source |transaction )?fees?(?: amount)?|gebuhr(?:en)?|frais|comision"),
+  ],
   ["netAmount", whole("net(?: amount)?|netto|(?:billing|billed|settled|account) amount.*")],
   [
     "currency",
@@ -164,17 +171,19 @@ const ROLES = [
   [
     "payer",
     within(
-      "zahlungspflichtig|auftraggeber|^payer|^sender|^from$|avs[ae]nder|afsender|nadawca|maksaja",
+      "zahlungspflichtig|auftraggeber|^payer|^sender|^from$|^source name$|avs[ae]nder|afsender|nadawca|maksaja",
     ),
   ],
   [
     "recipient",
-    within("empfa?e?nger|beg[u]e?nstig|recipient|^to$|mottag|mottak|modtager|odbiorca|saaja"),
+    within(
+      "empfa?e?nger|beg[u]e?nstig|recipient|^to$|^target name$|mottag|mottak|modtager|odbiorca|saaja",
+    ),
   ],
   [
     "party",
     within(
-      "payee|merchant|counter ?party|partner|beneficia|vendor|tegenpartij|^naam|zahlungsbeteiligter|kontrahent|comercio|estabelecimento|esercente|^name$|^nom$|^nombre$|^navn$|^namn$|other party|handelaar|gavejas|店名|交易对方",
+      "payee|merchant|counter ?party|partner|beneficia|vendor|tegenpartij|^naam|zahlungsbeteiligter|kontrahent|comercio|estabelecimento|esercente|^name$|^nom$|^nombre$|^navn$|^namn$|other party|handelaar|gavejas|店名|交易对方|摘要内容",
     ),
   ],
   [
@@ -222,6 +231,12 @@ export function directionOfType(text) {
   return /\b(?:withdrawal|purchase|debit|fee|charge|check|atm|pos)\b/.test(words) ? -1 : 0;
 }
 
+/** The heading of an amount from which a fee beside it has been left out. */
+export const AFTER_FEES = /after fees?/i;
+
+/** A request for money is from the one who receives it. */
+export const REQUEST_TYPE = /^(?:charge|(?:payment |money )?request)$/i;
+
 export const PENDING = whole(
   "pending(?: transactions?)?|authori[sz](?:ed|ation)|processing|(?:on )?hold|uncleared|reserv[ae]\\w+",
   "(?:umsatz )?vorgemerkt\\w*(?: umsatze)?|offen|en attente|en cours|pendiente|pendente|in attesa|blokada|varaus",
@@ -229,7 +244,7 @@ export const PENDING = whole(
 
 export const NOT_CARRIED_OUT = whole(
   "declined|denied|reverted|failed|cancell?ed|rejected|void(?:ed)?|expired|abgelehnt|storniert",
-  "refuse|annule|rechazad[oa]|cancelad[oa]",
+  "memo|refuse|annule|rechazad[oa]|cancelad[oa]",
 );
 
 const MAY_BE_BALANCE = /bal|forward|s ?a ?l ?d ?o|solde|kontostand|limit|likutis|apyvarta/i;
