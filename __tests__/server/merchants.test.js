@@ -41,6 +41,12 @@ describe("names and categories", () => {
     ["AUTOMATIC SLIMS BAR", "Automatic Slims Bar", "Dining"],
     ["FASTER PAYMENT TO PAUL", "Paul", "Other"],
     ["ZELLE PAYMENT TO COMCAST", "Comcast", "Bills"],
+    ["PAYROLL NORTHWIND INC", "Northwind", "Other"],
+    ["Gehalt Mai Nordlicht GmbH", "Nordlicht", "Other"],
+    ["SALARY MARCH", "Salary", "Other"],
+    ["BEST BUY00412345 YORK", "Best Buy", "Shopping"],
+    ["[PR]ELM DINER 12", "Elm Diner", "Dining"],
+    ["ＩＫＥＡ", "IKEA", "Shopping"],
     ["RENT MARCH 2026", "Rent", "Housing"],
     ["MONTHLY SERVICE FEE", "Monthly Service Fee", "Bills"],
     ["ATM WITHDRAWAL 0042 12 MILL RD", "ATM", "Other"],
@@ -73,6 +79,16 @@ describe("names and categories", () => {
     ["Harbor Cafe", ["SQ *HARBOR CAFE Tacoma WA", "POS 04/11 HARBOR CAFE #2", "HARBOR CAFE LLC"]],
   ])("gives one name to the spellings of %s", (name, spellings) => {
     expect(spellings.map((spelling) => read(spelling).merchant)).toEqual(spellings.map(() => name));
+  });
+
+  test.each([
+    ["OVERDRAFT FEE", "OVERDRAFT FEE REVERSAL"],
+    ["MONTHLY SERVICE FEE", "REVERSAL: MONTHLY SERVICE FEE"],
+    ["Late Fee", "Late Fee Waived"],
+    ["Zorblax", "Zorblax Refund"],
+    ["RIVER TELECOM", "RETURNED DIRECT DEBIT RIVER TELECOM"],
+  ])("%s and %s have one name and category", (charge, reversal) => {
+    expect(read(reversal)).toEqual({ ...read(charge), hint: "refund" });
   });
 
   test("keeps apart merchants that share a word", () => {
@@ -122,6 +138,11 @@ test.each([
   ["Transfer to Rainy Day Savings", "saving"],
   ["AUTOPAY PAYMENT - THANK YOU", "cardPayment"],
   ["ATM FEE REFUND", "refund"],
+  ["TAX REFUND", "income"],
+  ["CRAFTMART PAYOUT", "income"],
+  ["OVERDRAFT TRANSFER FROM SAVINGS", "saving"],
+  ["Withdrawal to Rainy Day Savings", "saving"],
+  ["CONTRIBUTION ROTH IRA", "saving"],
   ["RETRAIT DAB 12/04", "cash"],
   ["CARD PAYMENT TO ELM DINER", null],
   ["PAYMENT RECEIVED FROM A PATEL", null],
@@ -129,6 +150,18 @@ test.each([
   ["COFFEE HOUSE", null],
 ])("%s hints at %s", (descriptor, hint) => {
   expect(read(descriptor).hint).toBe(hint);
+});
+
+test.each([
+  ["IKEA", { bankType: "CARD_REFUND" }, "refund"],
+  ["ZORBLAX", { bankType: "SRVCHG" }, "fee"],
+  ["ZORBLAX", { bankType: "Transfer" }, null],
+  ["ZORBLAX", { fileCategory: "Credit Card Payment" }, "cardPayment"],
+  ["ZORBLAX", { fileCategory: "Payments and refunds" }, null],
+  ["IKEA", { fileCategory: "Paycheck" }, "income"],
+  ["OAK LETTINGS", { fileCategory: "Transfer" }, null],
+])("%s filed with %j hints at %s", (descriptor, more, hint) => {
+  expect(read(descriptor, more).hint).toBe(hint);
 });
 
 test("no spelling in the brand list belongs to two brands", () => {

@@ -172,6 +172,22 @@ describe("money coming in", () => {
     expect((await member.rows())[1]).toMatchObject({ type: "expense", category: "Health" });
   });
 
+  test("a fee's reversal follows the fee into the category that the member gave it", async () => {
+    const [member, account] = await withAccount();
+    await account.upload(csv([june(2), "OVERDRAFT FEE", -3500]));
+    await member.edit((await member.rows())[0], { categoryId: CATEGORY.Other });
+    await account.upload(csv([june(5), "OVERDRAFT FEE REVERSAL", 3500]));
+    expect((await member.rows())[1]).toMatchObject({ type: "expense", category: "Other" });
+  });
+
+  test("the file's type tells a refund with no purchase on record, and a card's payment", async () => {
+    const [member, account] = await withAccount();
+    const file = (line) => `Date,Description,Type,Amount\n${line}`;
+    await account.upload(file(`${june(2)},ZORBLAX,Card refund,20.00`));
+    await (await member.link("credit")).upload(file(`${june(3)},FIRST BANK,Payment,50.00`));
+    expect((await member.rows()).map(countsAs)).toEqual(["expense", "transfer"]);
+  });
+
   test("pay from a place where the member shops is income", () =>
     expectInEitherOrder(
       [

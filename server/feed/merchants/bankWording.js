@@ -1,11 +1,11 @@
 import { lazily } from "../../../utils/remember.js";
 import { startsLongBrand } from "./brands.js";
-import { hintOf } from "./hints.js";
+import { hintOf, refundWordsEnd } from "./hints.js";
 import { phraseAt, phrasesIn, phraseTree, readList } from "./lists.js";
 import { isRegionWord } from "./places.js";
 import { sureTradeOf } from "./trades.js";
 
-const OPENINGS = new Set(["Opening", "Loose opening", "Personal opening"]);
+const OPENINGS = new Set(["Opening", "Loose opening", "Personal opening", "Pay opening"]);
 const LONGEST_PROCESSOR_CODE = 3;
 
 // Formats that label the other party somewhere inside the text.
@@ -16,6 +16,8 @@ const LABELLED_NAME = new RegExp(
     /\bCO NAME: ?(.{2,40}?)(?= {2}| (?:ORIG|CO ENTRY)|$)/,
     /\b(?:your purchase at|ihr einkauf bei|votre achat chez) (.{2,70})/,
     /\b(?:card transaction of .{4,20} issued by|receipt ref.{1,40} from) (.{2,70})/,
+    /^Buchungstext: ?(.{2,70})/,
+    /^\[[A-Z]{2}\](.{2,70})/,
     /\b(?:auftraggeber|empfänger|empfaenger): ?(.{2,70}?)(?= Buchungstext|$)/,
   ]
     .map(({ source }) => source)
@@ -40,6 +42,15 @@ function isOpening(word) {
   return OPENINGS.has(openings().get(word.key)?.value);
 }
 
+function openingAt(words, start) {
+  const end = refundWordsEnd(words, start);
+  return end ? { value: "Opening", end } : phraseAt(openings(), words, start);
+}
+
+export function isMonthAt(words, index) {
+  return phraseAt(closings(), words, index)?.value === "Month";
+}
+
 function isNoise(word, next) {
   if (word.isReference || word.key === "") return true;
   if (!next) return word.isNumber || (word.mark !== "" && isRegionWord(word));
@@ -61,7 +72,7 @@ function processorAt(words, start) {
 export function nameStart(words) {
   let [start, isOpen, processor] = [0, false, undefined];
   while (start < words.length) {
-    const opening = phraseAt(openings(), words, start);
+    const opening = openingAt(words, start);
     const through = processorAt(words, start);
     const isSkipped = opening || through || isNoise(words[start], words[start + 1]);
     if (!isSkipped || startsLongBrand(words, start)) break;
@@ -77,6 +88,7 @@ export function nameStart(words) {
           : OPENINGS.has(opening.value) || isOpen || standsAlone;
       if (!isBanks || opening.value === "Account") break;
       [start, isOpen] = [opening.end, opening.value !== "Last link"];
+      if (opening.value === "Pay opening" && isMonthAt(words, start)) start += 1;
     } else start += 1;
   }
   return { start, processor };
@@ -103,6 +115,7 @@ function isMonthly(words) {
 }
 
 function closesName(words, index, isPlain) {
+  if (refundWordsEnd(words, index)) return true;
   const closing = phraseAt(closings(), words, index);
   const next = closing && words[closing.end];
   switch (closing?.value) {

@@ -51,7 +51,12 @@ function brandsAt(words, start) {
     if (word.isReference && word.key.length > LONGEST_NUMBER_IN_BRAND) break;
     if (word.key === "" || word.key === "and") continue;
     key += word.key;
-    const brand = (word.domain && table.get(key + word.domain)) || table.get(key);
+    // A store's number may be glued to the brand's last word.
+    const isGlued = word.isReference && index > first;
+    const brand =
+      (word.domain && table.get(key + word.domain)) ||
+      table.get(key) ||
+      (isGlued && /^\D+\d+$/.test(word.key) && table.get(key.replace(/\d+$/, "")));
     if (brand) found.unshift({ brand, end: index + 1 });
   }
   return found;

@@ -1,5 +1,5 @@
 import { lazily } from "../../../utils/remember.js";
-import { phrasesIn, phraseTree, readList } from "./lists.js";
+import { phraseAt, phrasesIn, phraseTree, readList } from "./lists.js";
 
 const hints = lazily(() => {
   const sections = readList("hints");
@@ -11,9 +11,19 @@ export function hintOf(words) {
   const { tree, order } = hints();
   const found = phrasesIn(tree, words);
   if (found.length === 0) return null;
-  if (found.includes("savingsAccount") && (found.includes("transfer") || words.length === 1)) {
-    return order.find((hint) => hint === "saving" || found.includes(hint));
-  }
+  const moves = found.includes("transfer") || found.includes("movement");
+  if (found.includes("savingsAccount") && (moves || words.length === 1)) found.push("saving");
   const hint = order.find((each) => found.includes(each));
-  return hint === "savingsAccount" || hint === "none" ? null : hint;
+  return ["savingsAccount", "movement", "none"].includes(hint) ? null : hint;
+}
+
+/** Whether the wording is of a fee, or of a fee given back. */
+export function mentionsFee(words) {
+  return phrasesIn(hints().tree, words).includes("fee");
+}
+
+/** Where the words that make a row a refund end, if they start here. They are no part of a name. */
+export function refundWordsEnd(words, start) {
+  const found = phraseAt(hints().tree, words, start);
+  return found?.value === "refund" && hintOf(words) === "refund" ? found.end : undefined;
 }

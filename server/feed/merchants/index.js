@@ -2,19 +2,21 @@ import { CATEGORY } from "../../../constants/categories.js";
 import { LIMITS } from "../../../constants/limits.js";
 import { rememberRecent } from "../../../utils/remember.js";
 import { categoryOfCode, categoryOfLabel } from "./fileCategories.js";
-import { hintOf } from "./hints.js";
+import { hintOf, mentionsFee } from "./hints.js";
 import { partyOf } from "./naming.js";
 import { sureTradeOf, tradeOf } from "./trades.js";
 import { wordsOf } from "./words.js";
 
 const REFERENCES = /\d{4,}|\d\d[/.:]\d\d(?:[/.:]\d+)?/g;
 const NEEDS_TIDYING = /[^ -~]/;
+const FULL_WIDTH = /[！-～]+/g;
 const CATEGORY_BY_PROCESSOR = { Restaurants: "Dining", Shops: "Shopping" };
 
 function tidy(text) {
   const cut = (text ?? "").slice(0, LIMITS.descriptorLength);
   if (!NEEDS_TIDYING.test(cut)) return cut.trim();
   return cut
+    .replace(FULL_WIDTH, (letters) => letters.normalize("NFKC"))
     .replace(/[^\P{Cc}\t\n]|[\p{Cf}\p{Cs}]/gu, "")
     .normalize()
     .trim();
@@ -30,7 +32,7 @@ function shorten(name) {
 
 function categoryOf(party, words, hint) {
   if (party?.brand) return party.brand.category;
-  if (hint === "fee") return sureTradeOf(words) ?? "Bills";
+  if (hint && mentionsFee(words)) return sureTradeOf(words) ?? "Bills";
   return (
     tradeOf(party?.words ?? []) ?? CATEGORY_BY_PROCESSOR[party?.processor] ?? sureTradeOf(words)
   );
@@ -39,8 +41,6 @@ function categoryOf(party, words, hint) {
 const readMaskedText = rememberRecent((text) => {
   const words = wordsOf(text);
   const hint = hintOf(words);
-  // Every cash machine is one merchant, whichever street it stands in.
-  if (hint === "cash") return { name: "ATM", category: "Other", hint };
   const party = partyOf(text, words);
   const isBankWording = !party || party.isBankWording;
   return { name: party?.name, isBankWording, category: categoryOf(party, words, hint), hint };
@@ -53,23 +53,41 @@ function readText(text) {
 
 const NOTHING = { isBankWording: true, hint: null };
 
+// A type such as "Transfer" or "Direct deposit" says how money travelled, and not what for.
+const TELLING_TYPES = new Set(["fee", "interest"]);
+
+/** What the file's type and category say. A known shop can be a refund, but no fee or transfer. */
+function filedHint({ bankType, fileCategory }, isShop) {
+  const [typed, filed] = [bankType, fileCategory].map((text) => text && readText(tidy(text)).hint);
+  if (typed === "refund") return typed;
+  // "Payments and refunds" says neither.
+  if (filed === "refund") return /pay/i.test(fileCategory) ? null : filed;
+  if (isShop && filed !== "income") return null;
+  return (TELLING_TYPES.has(typed) ? typed : filed) || null;
+}
+
 /**
  * Turns a bank's text into the name a person would say, a built-in expense category, and a hint
  * at the row's type: income, interest, transfer, cardPayment, saving, refund, fee, cash or null.
  */
-export function describeMerchant({ descriptor, memo, fileCategory, merchantCode }) {
+export function describeMerchant(row) {
+  const { descriptor, memo, fileCategory, merchantCode } = row;
   const text = tidy(descriptor);
   const main = readText(text);
   const extra = memo ? readText(tidy(memo)) : NOTHING;
   // Some banks put "POS PURCHASE" in the payee's field and the merchant in the memo.
   const isInMemo = !main.name || (main.isBankWording && !main.hint && !extra.isBankWording);
-  const hint = main.hint ?? extra.hint;
+  const isShop = (main.category ?? extra.category ?? "Other") !== "Other";
+  const hint = main.hint ?? extra.hint ?? filedHint(row, isShop);
+  // Every cash machine is one merchant, whichever street it stands in.
+  if ((main.hint ?? extra.hint) === "cash")
+    return { merchant: "ATM", categoryId: CATEGORY.Other, hint };
   const category =
     categoryOfLabel(tidy(fileCategory)) ??
     categoryOfCode(merchantCode) ??
     main.category ??
     extra.category ??
-    "Other";
+    (hint === "fee" ? "Bills" : "Other");
   return {
     merchant: shorten((isInMemo ? extra.name : main.name) || text || "Unknown"),
     categoryId: CATEGORY[category],

@@ -1,4 +1,5 @@
 import {
+  isMonthAt,
   nameEnd,
   namesAnAccount,
   nameStart,
@@ -60,7 +61,9 @@ function bankWordingIn(words) {
     ({ isReference, isNumber, key }) => key && !isReference && !isNumber,
   );
   if (start < 0) return undefined;
-  const end = words.findIndex(({ isReference }, index) => isReference && index > start);
+  const end = words.findIndex(
+    ({ isReference }, index) => index > start && (isReference || isMonthAt(words, index)),
+  );
   const name = words.slice(start, end < 0 ? undefined : end);
   return { words: name, name: inNameCase(textOfWords(name)), isBankWording: true };
 }

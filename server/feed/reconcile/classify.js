@@ -35,8 +35,9 @@ function readsAsPay(entry) {
   return PAY_HINTS.has(bankView(entry).hint);
 }
 
+/** A fee counts too: its reversal is a refund like any other. */
 export function isPurchase(entry) {
-  return entry.row.amount < 0 && !bankView(entry).hint;
+  return entry.row.amount < 0 && (bankView(entry).hint ?? "fee") === "fee";
 }
 
 export function couldBeRefund(entry) {

@@ -17,9 +17,10 @@ const PAYING_A_CARD =
 const MOVING_SAVINGS = /\b(?:withdrawal|checking|chequing|current account)\b/i;
 
 // Words that mean little by themselves say more in a certain kind of account.
-function hintIn(accountType, { amount, descriptor }) {
-  if (accountType === "credit" && amount > 0 && PAYING_A_CARD.test(descriptor))
-    return "cardPayment";
+function hintIn(accountType, { amount, descriptor, bankType }) {
+  if (accountType === "credit" && amount > 0) {
+    return PAYING_A_CARD.test(descriptor) || /^payment$/i.test(bankType) ? "cardPayment" : null;
+  }
   return accountType === "savings" && MOVING_SAVINGS.test(descriptor) ? "transfer" : null;
 }
 
@@ -34,10 +35,11 @@ export function reporter(book, { format, importId }, accountType) {
   const ownCategory = ownCategoryFinder(book);
   const described = new Map();
 
-  function describe({ descriptor, memo, fileCategory, merchantCode }) {
-    const key = `${descriptor}\n${memo}\n${fileCategory}\n${merchantCode}`;
+  function describe(row) {
+    const { descriptor, memo, fileCategory, merchantCode, bankType } = row;
+    const key = `${descriptor}\n${memo}\n${fileCategory}\n${merchantCode}\n${bankType}`;
     if (!described.has(key)) {
-      const found = describeMerchant({ descriptor, memo, fileCategory, merchantCode });
+      const found = describeMerchant(row);
       const text = withoutAccountNumbers(descriptor || memo || "");
       described.set(key, {
         descriptor: text.slice(0, LIMITS.descriptorLength).trim(),
