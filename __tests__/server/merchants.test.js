@@ -43,6 +43,7 @@ describe("names and categories", () => {
     ["ZELLE PAYMENT TO COMCAST", "Comcast", "Bills"],
     ["PAYROLL NORTHWIND INC", "Northwind", "Other"],
     ["Gehalt Mai Nordlicht GmbH", "Nordlicht", "Other"],
+    ["CULVERS OF DAYTON DAYTON OH", "Culver's", "Dining"],
     ["SALARY MARCH", "Salary", "Other"],
     ["BEST BUY00412345 YORK", "Best Buy", "Shopping"],
     ["[PR]ELM DINER 12", "Elm Diner", "Dining"],

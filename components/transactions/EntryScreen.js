@@ -3,6 +3,7 @@ import { KIND_OPTIONS } from "../../constants/categories.js";
 import { useBook } from "../../hooks/store";
 import { useEntryForm } from "../../hooks/transactions";
 import { SPACE } from "../../src/design";
+import { CASH } from "../../utils/ledger/manualEntry.js";
 import {
   AmountField,
   Button,
@@ -19,6 +20,10 @@ import {
 import { accountOptions } from "./labels";
 
 const ENTRY_KINDS = [...KIND_OPTIONS, { value: "refund", label: "Refund" }];
+const WITHOUT_ACCOUNT = [
+  { value: null, label: "Any account" },
+  { value: CASH, label: "Cash" },
+];
 const NAME_HINTS = {
   expense: "Where you spent it",
   income: "Who paid you",
@@ -70,7 +75,7 @@ export function EntryScreen({ row }) {
       {accounts.length > 0 && (
         <ChoiceField
           label="Account"
-          options={[{ value: null, label: "Cash or other" }, ...accounts]}
+          options={[...WITHOUT_ACCOUNT, ...accounts]}
           {...form.field("accountId")}
         />
       )}

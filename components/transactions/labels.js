@@ -8,7 +8,8 @@ function nameOf(account) {
 
 export function accountLabel(book, row) {
   const account = findRecord(book, "linked-accounts", row.accountId);
-  return account ? nameOf(account) : "Manual entry";
+  if (account) return nameOf(account);
+  return row.cash ? "Cash" : "Manual entry";
 }
 
 /** Picker options for the member's accounts that pass `test`, by name. */

@@ -9,6 +9,9 @@ import { accountTypeOf } from "./pairing.js";
 
 const ROWS_TO_RECALL = 600;
 
+/** What the form holds in place of an account's id for an entry paid in cash. */
+export const CASH = "cash";
+
 export function typeOfEntry(kind) {
   return kind === "refund" ? "expense" : kind;
 }
@@ -30,7 +33,8 @@ export function blankEntry(today) {
 }
 
 export function entryOf(row) {
-  const { merchant, note, categoryId, date, accountId } = row;
+  const { merchant, note, categoryId, date } = row;
+  const accountId = row.accountId ?? (row.cash ? CASH : null);
   const amount = toTypedAmount(Math.abs(row.amount));
   return { kind: kindOfRow(row), amount, merchant, note, categoryId, date, accountId };
 }
@@ -40,6 +44,7 @@ function fieldsOf(book, { kind, amount, categoryId, ...rest }) {
     kind === "expense" || (kind === "saving" && accountTypeOf(book, rest) !== "savings");
   return {
     ...rest,
+    ...(rest.accountId === CASH && { accountId: null, cash: true }),
     amount: readUnsigned(amount, "amount") * (isOutflow ? -1 : 1),
     type: typeOfEntry(kind),
     ...(categoryId && { categoryId }),
@@ -57,7 +62,8 @@ export function newRowFields(book, entry, today, now) {
 /** Only what differs from the row, so that another phone's edits to the rest are kept. */
 export function changedRowFields(book, entry, row) {
   const fields = fieldsOf(book, entry);
-  const keepsDirection = entry.kind === kindOfRow(row) && entry.accountId === row.accountId;
+  const keepsDirection = entry.kind === kindOfRow(row) && fields.accountId === row.accountId;
+  if (row.cash) fields.cash ??= false;
   if (keepsDirection) fields.amount = Math.abs(fields.amount) * Math.sign(row.amount);
   if (entry.date !== row.date) Object.assign(fields, { postedAt: null, timeKnown: false });
   return changedFields(row, fields);

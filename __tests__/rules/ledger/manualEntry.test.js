@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { bookOf, row, written } from "../../../test/books.js";
 import {
   blankEntry,
+  CASH,
   changedRowFields,
   entryOf,
   newRowFields,
@@ -48,4 +49,11 @@ test("an edit holds only what changed, and a withdrawal stays one", () => {
     postedAt: null,
     timeKnown: false,
   });
+});
+
+test("cash is a choice of account, and can be taken back", () => {
+  expect(fieldsFor({ accountId: CASH })).toMatchObject({ accountId: null, cash: true });
+  const { record } = row(TODAY, -5_00, "Kiosk", { cash: true });
+  const edited = (fields) => changedRowFields(book, { ...entryOf(record), ...fields }, record);
+  expect([edited({}), edited({ accountId: null })]).toEqual([{}, { cash: false }]);
 });

@@ -167,6 +167,14 @@ describe("pending to posted", () => {
     expect(await member.amounts()).toEqual([-1, -2, -3]);
   });
 
+  test("a tap that comes after statements have listed its ten days is not kept", async () => {
+    const [member, account] = await withAccount();
+    await account.upload(csv([may(5), "KIOSK", -100], [may(20), "KIOSK", -200]));
+    const taps = [4, 10, 11].map((day) => tap(day, -day, "Harbour Hotel"));
+    expect(await account.send(...taps)).toMatchObject({ added: 2, skipped: 1 });
+    expect(await member.amounts()).toEqual([-4, -1, -11, -2]);
+  });
+
   test("an old file does not bring back a pending row that never posted", async () => {
     const [member, account] = await withAccount();
     await account.upload(csv([may(25), "KIOSK", -100]));
@@ -199,6 +207,27 @@ describe("two sources", () => {
     expect(await member.amounts()).toHaveLength(13);
   });
 
+  test("the purchase's day wins over the posting day, whichever file comes first", async () => {
+    const around = [
+      [may(20), "KIOSK", -100],
+      ["2026-06-09", "KIOSK", -200],
+    ];
+    const files = [
+      csv(...around, [may(31), "VOLT ELECTRONICS", -8000]),
+      ofx(...around, ["2026-06-02", "VOLT ELECTRONICS", -8000]),
+    ];
+    for (const [first, second] of [files, files.toReversed()]) {
+      const [member, account] = await withAccount();
+      const dayOfPurchase = async () => (await member.rows())[1].date;
+      await account.upload(first);
+      const alone = await dayOfPurchase();
+      const imported = await account.upload(second);
+      expect([await member.amounts(), await dayOfPurchase()]).toEqual([[-1, -80, -2], may(31)]);
+      await member.undo(imported);
+      expect(await dayOfPurchase()).toBe(alone);
+    }
+  });
+
   test("tomorrow's fare in another format is another fare", async () => {
     const [member, account] = await withAccount();
     await account.upload(csv([may(1), "KIOSK", -100], [may(10), "CITY TRAM", -310]));
@@ -226,7 +255,15 @@ describe("two sources", () => {
     expect(await member.rows()).toMatchObject([{ ...typed, source: "manual", accountId: null }]);
   });
 
-  test("cash stays apart from the same purchase by card some days later", async () => {
+  test("an entry marked as cash is never taken over", async () => {
+    const [member, account] = await withAccount();
+    const typed = { amount: -20, date: may(4), merchant: "Elm Diner", cash: true };
+    await member.call("POST", "/transactions", typed);
+    await account.upload(csv([may(5), "ELM DINER 0042", -2000]));
+    expect(await member.rows()).toMatchObject([typed, { source: "feed" }]);
+  });
+
+  test("an entry without an account stays apart from the same purchase six days later", async () => {
     const [member, account] = await withAccount();
     await member.call("POST", "/transactions", {
       amount: -20,

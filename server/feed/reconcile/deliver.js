@@ -6,8 +6,8 @@ import { daysApart } from "../../../utils/calendar.js";
 import { sumOf } from "../../../utils/collections.js";
 import { findCategory } from "../../../utils/ledger/categories.js";
 import { ROW_LOOKUP } from "../../../utils/ledger/lookups.js";
-import { recordsOf } from "../../../utils/records/book.js";
 import { validFields } from "../../../utils/records/changes.js";
+import { importsOf, joinedSpans } from "../accountState.js";
 import { amend } from "./draft.js";
 import { matchReports } from "./match.js";
 import { withUsableIds } from "./matchExactly.js";
@@ -26,6 +26,16 @@ const BLANK_ROW = validFields("transactions", {
 
 function isPassedBy(through, date) {
   return Boolean(through) && daysApart(date, through) >= DAYS_TO_DROP;
+}
+
+// Whether the statements that are in have passed a pending row by. An old file's own may come from
+// any time, while a card tap is given up only if they list the days on which it would have posted.
+function lateness(draft, accountId, delivery) {
+  const stated = joinedSpans(importsOf(draft.book, { id: accountId }));
+  return ({ date }) =>
+    stated.some(
+      ({ from, through }) => (delivery.through || from <= date) && isPassedBy(through, date),
+    );
 }
 
 // A row whose id is the bank's can be found by it in any month, however far its date has moved.
@@ -85,16 +95,14 @@ export async function deliver(draft, accountId, delivery) {
   const rowIds = await loadCandidates(draft, accountId, usable);
   const { reports, matches } = await matchReports(draft, accountId, delivery, usable);
 
-  const statedThrough = recordsOf(draft.book, "imports")
-    .filter((each) => each.accountId === accountId && each.through)
-    .reduce((latest, { through }) => (through > latest ? through : latest), "");
+  const neverPosted = lateness(draft, accountId, delivery);
   const [added, revised, listed, repeats, filedSplits] = [[], [], new Set(), {}, new Map()];
   await draft.inTurns(reports, (report) => {
     let entry = matches.get(report);
     const { splits } = report;
     if (splits) delete report.splits;
     if (!entry) {
-      if (report.pending && delivery.through && isPassedBy(statedThrough, report.date)) return;
+      if (report.pending && neverPosted(report)) return;
       entry = addRow(draft, accountId, report, rowIds.get(report.externalId));
       added.push(entry);
       if (splits) filedSplits.set(entry, splits);

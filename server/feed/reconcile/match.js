@@ -12,11 +12,12 @@ function byTime(a, b) {
  * Gives the reports, less the ids that proved unusable, and a map from report to entry.
  */
 export async function matchReports(draft, accountId, delivery, given) {
-  // What a member types before linking an account, or without choosing one, may be in any.
+  // What a member types without choosing an account may be in any, unless it was cash.
   const takesTyped = !draft.accountOf(accountId).sample;
+  const mayBeHere = (row) => takesTyped && row.accountId === null && !row.cash;
   const entries = draft
     .standing()
-    .filter(({ row }) => row.accountId === accountId || (takesTyped && row.accountId === null))
+    .filter(({ row }) => row.accountId === accountId || mayBeHere(row))
     .sort((a, b) => !a.row.accountId - !b.row.accountId || byTime(a.reports[0], b.reports[0]));
   const { inTurns } = draft;
   const [matches, taken] = [new Map(), new Set()];

@@ -114,12 +114,20 @@ export function leadingReport(reports) {
   });
 }
 
+// Of two sources, one may give the day of posting and the other the day of the purchase.
+function dayOfPurchase(lead, reports) {
+  if (reports.length === 1) return lead.date;
+  const peers = reports.filter((report) => stageOf(report) === stageOf(lead));
+  const dayBySource = new Map([...peers, lead].map(({ format, date }) => [format, date]));
+  return [...dayBySource.values()].sort()[0];
+}
+
 export function bankFields(id, reports) {
   const lead = leadingReport(reports);
   const at = reports.find((report) => report.at)?.at ?? null;
   const manual = lead.format === MANUAL;
   return {
-    date: lead.date,
+    date: dayOfPurchase(lead, reports),
     amount: lead.amount,
     descriptor: lead.descriptor,
     pending: lead.pending,

@@ -102,6 +102,8 @@ export const transactions = declareType({
     type: field.oneOf(KINDS),
     categoryId: field.id,
     accountId: field.optional(field.id),
+    /** Set on a manual entry that no bank will list. */
+    cash: z.boolean("Use true or false.").optional(),
     note: field.note,
     /** The purchase's own time when `timeKnown`. */
     postedAt: field.optional(field.instant),
