@@ -192,6 +192,19 @@ describe("the month review", () => {
     });
   });
 
+  test("does not take one typed purchase for the rest of a statement that stops early", () => {
+    const statement = bankAccount([
+      ["2026-02-01", 2000_00, "Payroll"],
+      ["2026-03-10", -40_00],
+    ]);
+    const typed = bookOf(plan(), statement, row("2026-03-12", -18_50));
+    expect(reviewOf(typed, "2026-03", "2026-04-01")).toMatchObject({
+      isWhole: false,
+      covered: { extent: "part", through: "2026-03-10" },
+      suggestion: null,
+    });
+  });
+
   test("is offered until it is put away, and again at the next month's turn", () => {
     expect(monthAwaitingReview(book, "2026-04-02")).toBe("2026-03");
     const fields = planChange(book, "2026-04-02", { reviewedOn: "2026-04-02" });

@@ -29,7 +29,9 @@ function outcomeOf(book, month, today) {
   const shifted = sumOf(shifts, ({ amount }) => amount);
   const spent = inMonth + shifted;
   const coveredFor = (subject) => coverageIn(coverageOf(book, lastDayOf(month), subject), month);
-  const covered = coveredFor("spending");
+  // A few typed purchases do not stand in for the rest of a statement that stops partway.
+  const ofAll = coveredFor("allSpending");
+  const covered = ofAll.extent === "none" ? coveredFor("spending") : ofAll;
   // A month before the first budget borrows today's basis.
   const basis = (budget ?? budgetFor(book, today))?.incomeBasis;
   const usesBasis =
