@@ -142,4 +142,11 @@ test("a merchant is placed, renamed and merged, with one rule", async ({ page, m
   await button(page, /^Zed Kiosk/).click();
   await button(page, /^Merge$/).click();
   await expect(byId(page, "merchant-readout")).toContainText("$100.00");
+
+  await button(page, "Undo").click();
+  await expect(byId(page, "merchant-readout")).toContainText("$70.00");
+  await expect
+    .poll(async () => (await member.list("transactions")).filter(({ amount }) => amount === -70))
+    .toMatchObject([{ merchant: "Bargains", categoryId: CATEGORY.Shopping }]);
+  expect(await member.list("merchant-rules")).toMatchObject([{ renameTo: "Bargains" }]);
 });

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "expo-router";
 import { useState } from "react";
 import { LIMITS } from "../../constants/limits.js";
 import { useMerchantRule } from "../../hooks/insights";
@@ -42,6 +42,7 @@ export function MerchantSettings({ book, name, categoryId }) {
   const saveRule = useMerchantRule();
   const confirm = useConfirm();
   const toast = useToast();
+  const navigation = useNavigation();
   const close = () => setSheet(null);
 
   // Taking another merchant's name is a merge, however it was asked for.
@@ -49,12 +50,19 @@ export function MerchantSettings({ book, name, categoryId }) {
     const other = mergeCandidates(book, name).find(({ key }) => key === merchantKey(renameTo));
     const question = other && {
       title: `Merge into ${other.name}?`,
-      message: `${name} will count as ${other.name}, in the past and in later imports. They cannot be split again in one step.`,
+      message: `${name} will count as ${other.name}, in the past and in later imports.`,
       confirmTitle: "Merge",
     };
     if (question && !(await confirm(question))) return false;
-    router.setParams({ name: saveRule(name, { renameTo: other?.name ?? renameTo }) });
-    toast(other ? `Merged into ${other.name}` : "Renamed");
+    const saved = saveRule(name, { renameTo: other?.name ?? renameTo });
+    navigation.setParams({ name: saved.name });
+    toast(other ? `Merged into ${other.name}` : "Renamed", {
+      title: "Undo",
+      onPress() {
+        saved.undo();
+        navigation.setParams({ name });
+      },
+    });
     return true;
   }
 
