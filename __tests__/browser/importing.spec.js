@@ -168,3 +168,34 @@ test("a file chosen without a connection goes through on a retry", async ({
   await button(page, "Try again").click();
   await expect(page.getByText("2 new transactions")).toBeVisible();
 });
+
+test("a file of several accounts goes on to the next one", async ({ page, member, open }) => {
+  const file = [
+    "Date,Account,Description,Amount",
+    "2025-03-14,Everyday,CORNER GROCER,-42.50",
+    "2025-03-25,Everyday,ACME PAYROLL,2450.00",
+    "2025-03-15,Travel card,SKYHOP AIR,-310.00",
+    "2025-03-28,Travel card,PAYMENT THANK YOU,100.00",
+    "2025-03-16,Rainy day,INTEREST,1.20",
+  ].join("\n");
+  await open("/accounts/new");
+  await chooseFile(page, /^Import a statement/, file);
+  await button(page, /^Everyday/).click();
+  await button(page, "Import 2 transactions").click();
+  await button(page, "Import Travel card").click();
+  await expectAccessible(page);
+  await button(page, "New credit card account").click();
+  await button(page, "Import 2 transactions").click();
+  await expect(page.getByText("Travel card is updated")).toBeVisible();
+  await expect(button(page, "Import Everyday")).toHaveCount(0);
+
+  // The third is begun and then left, which keeps no empty account.
+  await button(page, "Import Rainy day").click();
+  await button(page, "New savings account").click();
+  await button(page, "Close").click();
+  await expect(page.getByRole("heading", { name: "Travel card" })).toBeVisible();
+  const kinds = async () =>
+    (await member.list("linked-accounts")).map(({ name, type }) => `${name}: ${type}`).sort();
+  await expect.poll(kinds).toEqual(["Checking: checking", "Travel card: credit"]);
+  expect(await storedRows(member)).toHaveLength(4);
+});

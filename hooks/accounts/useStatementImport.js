@@ -15,10 +15,13 @@ function isQuestion(error) {
 
 /**
  * One statement, from choosing the file to undoing it. `step` is null, "reading", "question",
- * "preview", "importing", "updating", "done", "undoing" or "failed".
+ * "preview", "importing", "updating", "done", "undoing", "placing" or "failed".
  *
  * `start({ account })` imports into an account. `start({ wanted: { type, name } })` makes one, which
  * is kept only if something is imported. `onClosed` gets the account if anything was.
+ *
+ * A file of several accounts has the rest in `waiting`. `place(name)` asks where one of them goes,
+ * and `importNext` takes the answer, in the same form as `start`.
  */
 export function useStatementImport(onClosed) {
   const { http, sync } = useServer();
@@ -51,8 +54,8 @@ export function useStatementImport(onClosed) {
     return data;
   }
 
-  function preview({ account, wanted, wasSent, file, answers }, askAgain) {
-    const base = { account, wanted, wasSent, file, answers };
+  function preview({ account, wanted, wasSent, file, answers, filled, waiting }, askAgain) {
+    const base = { account, wanted, wasSent, file, answers, filled, waiting };
     return run(base, "reading", async (show) => {
       // The server may not have heard of an account that was only just made.
       await sync();
@@ -62,16 +65,17 @@ export function useStatementImport(onClosed) {
     });
   }
 
-  async function start({ account, wanted, wasSent }) {
+  async function start({ account, wanted, wasSent, filled }) {
     const file = await pickFile(LIMITS.statementMegabytes * 2 ** 20).catch(() => {
       const error = new FieldError("file", "That file could not be opened. Try saving it again.");
-      setJob({ account, wanted, wasSent, step: "failed", error });
+      setJob({ account, wanted, wasSent, filled, step: "failed", error });
     });
     if (file)
       await preview({
         account: account ?? newAccount.add(wanted),
         wanted,
         wasSent,
+        filled,
         file,
         answers: {},
       });
@@ -84,7 +88,8 @@ export function useStatementImport(onClosed) {
         show({ step: "importing", sent }),
       );
       show({ step: "updating" });
-      return { step: "done", result, isOnPhone: await sync() };
+      const waiting = job.waiting ?? result.otherAccounts;
+      return { step: "done", result, waiting, isOnPhone: await sync() };
     });
   }
 
@@ -93,6 +98,17 @@ export function useStatementImport(onClosed) {
       await http.post(`/imports/${job.result.importId}/undo`, {}, { timeout: BANK_TIMEOUT_MS });
       await sync();
       return { step: "preview", result: null, wasSent: false, isUndone: true };
+    });
+  }
+
+  function importNext({ account, wanted }) {
+    return preview({
+      account: account ?? newAccount.add(wanted),
+      wanted,
+      file: job.file,
+      answers: { statementAccount: job.placing },
+      filled: [...(job.filled ?? []), job.account],
+      waiting: job.waiting.filter((name) => name !== job.placing),
     });
   }
 
@@ -107,11 +123,10 @@ export function useStatementImport(onClosed) {
     if (BUSY_STEPS.includes(job.step)) return;
     attempt.current++;
     setJob({ step: null });
-    if (job.result) onClosed?.(job.account);
     // An import whose reply was lost may have gone through, so its account stays.
-    else if (job.wanted && job.account && !job.wasSent) {
-      remove("linked-accounts", job.account.id);
-    }
+    if (job.wanted && job.account && !job.wasSent) remove("linked-accounts", job.account.id);
+    const imported = job.result ? job.account : job.filled?.at(-1);
+    if (imported) onClosed?.(imported);
   }
 
   return {
@@ -121,6 +136,8 @@ export function useStatementImport(onClosed) {
     undo,
     changeType,
     close,
+    importNext,
+    place: (placing) => setJob({ ...job, step: "placing", placing }),
     chooseAnother: () => start(job),
     retry: () => preview(job),
     askAgain: (question) => preview(job, question),

@@ -113,6 +113,7 @@ function summaryOf(book, statement) {
     format,
     mask: statement.mask,
     accountType: statement.accountType,
+    otherAccounts: statement.otherAccounts,
     from: statement.from,
     through: statement.through,
     count: rows.length,

@@ -34,7 +34,7 @@ const WORDINGS = {
   },
   statementAccount: ({ choices }) => ({
     options: choices.map((choice) => ({ choice, title: choice })),
-    footnote: "To bring in another, import the same file into that account.",
+    footnote: "You can go on to the others afterwards.",
   }),
   otherAccount: (_, { job }) => ({
     options: [

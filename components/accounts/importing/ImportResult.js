@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { countOf } from "../../../utils/wording.js";
 import { Column, IconDisc, Notice, Text } from "../../ui";
+import { WaitingAccounts } from "./OtherAccounts";
 
 const FIRST_NAMED = 3;
 
@@ -37,7 +38,8 @@ export function SkippedLines({ summary: { skippedLines, skippedLineCount } }) {
   );
 }
 
-export function ImportResult({ job: { result, account, isOnPhone, error } }) {
+export function ImportResult({ job }) {
+  const { result, account, isOnPhone, error } = job;
   return (
     <>
       <Column role="status" align="center">
@@ -52,6 +54,7 @@ export function ImportResult({ job: { result, account, isOnPhone, error } }) {
       {!isOnPhone && <Notice icon="offline" message="They show here once you are back online." />}
       <Notice tone="bad" message={error?.message} />
       <SkippedLines summary={result} />
+      <WaitingAccounts job={job} />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { ColumnsQuestion } from "./ColumnsQuestion";
 import { ImportPreview } from "./ImportPreview";
 import { ImportQuestion } from "./ImportQuestion";
 import { ImportResult } from "./ImportResult";
+import { DestinationQuestion } from "./OtherAccounts";
 
 // Sending, matching and updating the phone each take a third of the bar.
 function progressOf({ step, sent = 0, summary }, synced) {
@@ -78,6 +79,7 @@ function ResultFooter({ job }) {
 
 const VIEWS = {
   question: { title: "One question", Body: ImportQuestion },
+  placing: { title: "The next account", Body: DestinationQuestion },
   columns: { title: "Point out the columns", Body: ColumnsQuestion },
   preview: { title: "Does this look right?", Body: ImportPreview, Footer: PreviewFooter },
   done: { Body: ImportResult, Footer: ResultFooter },

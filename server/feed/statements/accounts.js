@@ -48,7 +48,8 @@ export function chooseAccount(statements, { currency, answers }) {
     labels.indexOf(label) === labels.lastIndexOf(label) ? label : `${label} (${index + 1})`,
   );
   const chosen = accounts[choices.indexOf(answers.statementAccount)];
-  if (chosen) return chosen;
+  const otherAccounts = choices.filter((choice) => choice !== answers.statementAccount);
+  if (chosen) return { ...chosen, otherAccounts };
   const question = `This file holds ${accounts.length} accounts. Which one is this?`;
   throw new FieldError("statementAccount", question, choices);
 }

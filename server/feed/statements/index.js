@@ -114,6 +114,7 @@ export async function readStatement(
     currency: account.currency ?? entries[0]?.currency ?? null,
     mask: lastFourOf(account.number),
     accountType: account.type ?? null,
+    otherAccounts: account.otherAccounts ?? [],
     from: account.from ?? null,
     through: account.through ?? null,
     closingBalance: hasBalance ? account.closingBalance * balanceSign + 0 : null,
