@@ -129,6 +129,17 @@ describe("the question about bills", () => {
     );
   });
 
+  test("takes in the bills that are already paid this month", () => {
+    const fibre = ["02", "03", "04"].map((month) =>
+      row(`2026-${month}-02`, -50_00, "Fibre", { category: "Bills" }),
+    );
+    expect(questionOn("2026-04-06", HISTORY, fibre)).toBe(
+      "Oakwood of 1500 is due on the 28th. That leaves 66 a day. Set it aside, with 1 bill already paid?",
+    );
+    const { repeats } = billOfferFor(bookOf(plan(), HISTORY, fibre), "2026-04-06");
+    expect(repeats.map(({ merchant }) => merchant).sort()).toEqual(["Fibre", "Oakwood"]);
+  });
+
   test("is asked about this month's rent when it was paid last month", () => {
     expect(questionOn("2026-04-01", rentOn("2026-02-01", "2026-03-01", "2026-03-30"))).toBe(
       "Rent of 1500 for April was paid on 30 Mar. That leaves 57 a day. Set it aside?",

@@ -82,11 +82,11 @@ function Cuts({ check: { usualSpending, shortfall, cuts, saved }, percent, money
       title={`${percent}% means spending ${money(shortfall)} less`}
       detail={detail}
     >
-      {cuts.slice(0, cuts.length - hidden).map(({ category, amount, allocated, excess }) => (
+      {cuts.slice(0, cuts.length - hidden).map(({ category, amount, limit, excess }) => (
         <ExcessLine
           key={category.id}
           category={category}
-          detail={`${money(amount)} to ${money(allocated)}`}
+          detail={`${money(amount)} to ${money(limit)}`}
           value={money(-excess)}
         />
       ))}

@@ -14,6 +14,9 @@ export const PURCHASE_CATEGORIES = idsOf(
   ...["Groceries", "Dining", "Transport", "Shopping", "Entertainment", "Travel"],
 );
 
+/** The bills that run a home, which cannot be cancelled as a subscription can. */
+export const HOUSEHOLD_CATEGORIES = idsOf("Housing", "Bills");
+
 const byMerchant = oncePerObject((newestFirst) =>
   groupBy(newestFirst.filter((row) => row.amount < 0).reverse(), (row) =>
     merchantKey(row.merchant),

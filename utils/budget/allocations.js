@@ -22,8 +22,9 @@ export function spendingShares(book, months) {
     .map(({ id }) => ({ categoryId: id, amount: Math.max(0, spent.get(id) ?? 0) }));
 }
 
-// Largest remainder. An amount times a share can pass 2^53, hence BigInt.
-function apportion(total, shares) {
+/** Splits a total by `{ categoryId, amount }` shares so that the parts add up: largest remainder. */
+export function apportion(total, shares) {
+  // An amount times a share can pass 2^53.
   const whole = BigInt(sumOf(shares, ({ amount }) => amount));
   const parts = shares.map(({ categoryId, amount }) => {
     const product = BigInt(total) * BigInt(amount);

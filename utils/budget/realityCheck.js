@@ -1,13 +1,19 @@
 // Holds a savings percentage against what the member has really been doing.
-import { CADENCES, standingsWith, suggestedBills } from "../bills/index.js";
+import { CATEGORY } from "../../constants/categories.js";
+import { CADENCES, HOUSEHOLD_CATEGORIES, standingsWith, suggestedBills } from "../bills/index.js";
 import { addTo, sumOf } from "../collections.js";
 import { findCategory } from "../ledger/categories.js";
 import { monthTotals, savedInMonth } from "../ledger/monthTotals.js";
 import { roundHalfAway } from "../money.js";
 import { oncePerBookAndDay } from "../remember.js";
-import { spendingShares } from "./allocations.js";
+import { apportion, spendingShares } from "./allocations.js";
 import { coverageOf, coversMonth } from "./coverage.js";
 import { incomeMonths, windowBefore } from "./income.js";
+
+/** Bills over an allocation by less than this share of spendable are no news. */
+const NOTICEABLE_EXCESS = 0.01;
+
+const totalOf = (amounts) => sumOf(amounts, ({ amount }) => amount);
 
 function wholeMonths(book, today, subject) {
   const coverage = coverageOf(book, today, subject);
@@ -53,32 +59,56 @@ const habitsOf = oncePerBookAndDay((book, today) => {
   return { saved: savingRecord(book, today, fullyKnown), usual, bills: monthlyBills(book, today) };
 });
 
+function amountIn(amounts, categoryId) {
+  return amounts.find((each) => each.categoryId === categoryId)?.amount ?? 0;
+}
+
+// Nobody cuts their rent by a tenth, so bills give way only once everything else is gone.
+function targetsFor(usual, bills, shortfall) {
+  const fixed = usual.map(({ categoryId, amount }) => {
+    const billed = categoryId === CATEGORY.Subscriptions ? 0 : amountIn(bills, categoryId);
+    return {
+      categoryId,
+      amount: HOUSEHOLD_CATEGORIES.has(categoryId) ? amount : Math.min(amount, billed),
+    };
+  });
+  const flexible = usual.map((each, at) => ({ ...each, amount: each.amount - fixed[at].amount }));
+  const fromFlexible = Math.min(shortfall, totalOf(flexible));
+  const take = (total, shares) => (total > 0 ? apportion(total, shares) : []);
+  const cuts = [take(fromFlexible, flexible), take(shortfall - fromFlexible, fixed)];
+  return usual.map(({ categoryId, amount }) => ({
+    categoryId,
+    amount: amount - sumOf(cuts, (each) => amountIn(each, categoryId)),
+  }));
+}
+
+function excessesOver(limits, amounts, book) {
+  return amounts
+    .map(({ categoryId, amount }) => {
+      const limit = amountIn(limits, categoryId);
+      return { category: findCategory(book, categoryId), amount, limit, excess: amount - limit };
+    })
+    .filter(({ category, excess }) => category && excess > 0)
+    .sort((a, b) => b.excess - a.excess);
+}
+
 /**
  * `saved`: the monthly average kept and moved to savings, or null without a whole month.
- * `cuts`: the categories whose usual month is over their allocation, when the total is too.
- * `billsOver`: those whose bills alone are. Both hold `{ category, amount, allocated, excess }`.
+ * `cuts`: what a usual month must give up to fit spendable. `billsOver`: the categories whose bills
+ * alone pass their allocation. Both hold `{ category, amount, limit, excess }`.
  */
 export function realityCheck(book, today, { spendable, allocations }) {
   const { saved, usual, bills } = habitsOf(book, today);
-  const allocatedTo = new Map(allocations.map(({ categoryId, amount }) => [categoryId, amount]));
-  const overAllocation = (amounts) =>
-    amounts
-      .map(({ categoryId, amount }) => {
-        const allocated = allocatedTo.get(categoryId) ?? 0;
-        const category = findCategory(book, categoryId);
-        return { category, amount, allocated, excess: amount - allocated };
-      })
-      .filter(({ category, excess }) => category && excess > 0)
-      .sort((a, b) => b.excess - a.excess);
-  const usualSpending = sumOf(usual, ({ amount }) => amount);
-  const billsTotal = sumOf(bills, ({ amount }) => amount);
+  const shortfall = Math.max(0, totalOf(usual) - spendable);
   return {
     saved,
-    usualSpending,
-    shortfall: Math.max(0, usualSpending - spendable),
-    cuts: usualSpending > spendable ? overAllocation(usual) : [],
-    billsTotal,
-    billsExceedSpendable: billsTotal > spendable,
-    billsOver: overAllocation(bills),
+    usualSpending: totalOf(usual),
+    shortfall,
+    cuts: excessesOver(targetsFor(usual, bills, shortfall), usual, book),
+    billsTotal: totalOf(bills),
+    billsExceedSpendable: totalOf(bills) > spendable,
+    billsOver: excessesOver(allocations, bills, book).filter(
+      ({ excess }) => excess >= spendable * NOTICEABLE_EXCESS,
+    ),
   };
 }

@@ -1,9 +1,6 @@
-import { CATEGORY } from "../../constants/categories.js";
-import { detectRepeats, standingsWith } from "../bills/index.js";
+import { detectRepeats, HOUSEHOLD_CATEGORIES, standingsWith } from "../bills/index.js";
 import { sumOf } from "../collections.js";
 import { roundHalfAway } from "../money.js";
-
-const HOUSEHOLD = new Set([CATEGORY.Housing, CATEGORY.Bills]);
 
 /**
  * The latest change of a price that had been steady, as `{ from, to, date }`, if it was a rise. A
@@ -39,7 +36,7 @@ export function repeatingCosts(book, today) {
     rise: priceRiseOf(repeat),
   }));
   return {
-    subscriptions: groupOf(lines.filter(({ categoryId }) => !HOUSEHOLD.has(categoryId))),
-    household: groupOf(lines.filter(({ categoryId }) => HOUSEHOLD.has(categoryId))),
+    subscriptions: groupOf(lines.filter(({ categoryId }) => !HOUSEHOLD_CATEGORIES.has(categoryId))),
+    household: groupOf(lines.filter(({ categoryId }) => HOUSEHOLD_CATEGORIES.has(categoryId))),
   };
 }

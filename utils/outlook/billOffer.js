@@ -15,8 +15,9 @@ function withSetAside(book, repeats) {
 
 /**
  * The suggestions that today's figure does not count yet and what setting them aside would do, or
- * null with none: `{ repeats, uncounted, total, remainingToday, overspend }`. `uncounted` is
- * `[{ bill, date, amount, paidOn }]`, dearest first: those still due, and those paid last month.
+ * null with none: `{ repeats, uncounted, total, alreadyPaid, remainingToday, overspend }`.
+ * `uncounted` is `[{ bill, date, amount, paidOn }]`, dearest first: those still due, and those paid
+ * last month. `repeats` also holds the month's other bills, which `alreadyPaid` counts.
  */
 export const billOfferFor = oncePerBookAndDay((book, today) => {
   const suggested = suggestedBills(book, today);
@@ -25,12 +26,15 @@ export const billOfferFor = oncePerBookAndDay((book, today) => {
   const paidAhead = payments
     .filter(({ row }) => monthOf(row.date) < monthOf(today))
     .map(({ bill, date, row }) => ({ bill, date, amount: -row.amount, paidOn: row.date }));
+  const suggestedAmong = (items) =>
+    suggested.filter(({ key }) => items.some(({ bill }) => bill.id === key));
   const uncounted = [...due, ...paidAhead]
-    .filter(({ bill }) => suggested.some(({ key }) => key === bill.id))
+    .filter((item) => suggestedAmong([item]).length > 0)
     .sort((a, b) => b.amount - a.amount);
   if (uncounted.length === 0) return null;
-  const repeats = suggested.filter(({ key }) => uncounted.some(({ bill }) => bill.id === key));
+  const repeats = suggestedAmong([...due, ...payments]);
+  const alreadyPaid = repeats.length - suggestedAmong(uncounted).length;
   const { remainingToday, overspend } = budgetFor(withSetAside(book, repeats), today);
   const total = sumOf(uncounted, ({ amount }) => amount);
-  return { repeats, uncounted, total, remainingToday, overspend };
+  return { repeats, uncounted, total, alreadyPaid, remainingToday, overspend };
 });

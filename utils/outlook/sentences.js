@@ -3,6 +3,7 @@ import { dayIn } from "../calendar.js";
 import { monthName, ordinalDay, shortDate } from "../dateLabels.js";
 import { findCategory } from "../ledger/categories.js";
 import { WHOLE } from "../money.js";
+import { countOf } from "../wording.js";
 
 /** A gap within this share of the usual is no news. */
 const ABOUT_USUAL = 0.03;
@@ -14,7 +15,7 @@ function whenDue({ date, paidOn }, today) {
 }
 
 export function billQuestion(
-  { repeats, uncounted, total, remainingToday, overspend },
+  { repeats, uncounted, total, alreadyPaid, remainingToday, overspend },
   today,
   money,
 ) {
@@ -28,7 +29,9 @@ export function billQuestion(
     overspend > 0
       ? `That puts the month ${money(overspend, WHOLE)} over.`
       : `That leaves ${money(remainingToday, WHOLE)} a day.`;
-  return `${dearest}${rest}. ${effect} Set ${repeats.length > 1 ? "them" : "it"} aside?`;
+  const them = repeats.length - alreadyPaid > 1 ? "them" : "it";
+  const withPaid = alreadyPaid > 0 ? `, with ${countOf(alreadyPaid, "bill")} already paid` : "";
+  return `${dearest}${rest}. ${effect} Set ${them} aside${withPaid}?`;
 }
 
 /** `{ title, message }`, or null while the money is on course to last. */

@@ -181,18 +181,26 @@ describe("categories and the reality check", () => {
     });
   });
 
-  test("the cuts add up to the shortfall", () => {
+  test("the cuts add up to the shortfall, and leave rent alone", () => {
     const { shortfall, cuts } = checkAt(25);
     expect(shortfall).toBe(600_00);
     expect(excesses(cuts)).toEqual([
-      ["Housing", 300_00],
-      ["Groceries", 200_00],
-      ["Dining", 100_00],
+      ["Groceries", 400_00],
+      ["Dining", 200_00],
+    ]);
+  });
+
+  test("rent is cut only by what nothing else can give", () => {
+    expect(excesses(checkAt(60).cuts)).toEqual([
+      ["Groceries", 1200_00],
+      ["Dining", 600_00],
+      ["Housing", 200_00],
     ]);
   });
 
   test("bills are held against their allocation and against all of spendable", () => {
     expect(excesses(checkAt(25).billsOver)).toEqual([["Housing", 300_00]]);
+    expect([11, 12].map((percent) => checkAt(percent).billsOver.length)).toEqual([0, 1]);
     expect([55, 56].map((percent) => checkAt(percent).billsExceedSpendable)).toEqual([false, true]);
   });
 });
