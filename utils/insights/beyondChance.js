@@ -5,7 +5,9 @@ import { spentBy } from "../ledger/counting.js";
 import { totalOf } from "./spending.js";
 
 /** As a share of a usual month's everyday spending. */
-const LARGE_MOVE = 0.2;
+const LARGE_MOVE = 0.35;
+const DEARER = 1.5;
+const LEAST_DEARER_VISITS = 3;
 const LEAST_MOVE = 0.25;
 // Some twenty categories and merchants are tried each month, so the usual 2 would always find one.
 const SPREADS_FOR_A_MOVE = 3;
@@ -34,11 +36,14 @@ export function isBeyondChance(measured, { least, scale, throughDay }) {
   // A few months can agree by luck. Their weeks are four times the evidence.
   const weeks = earlier.flatMap((each) => weeklyTotals(each, categoryId));
   const byWeeks = (varianceOf(weeks) * (throughDay ?? DAYS_IN_A_MONTH)) / 7;
-  // One dear purchase is no change of habit, unless it is large.
+  // A dear purchase is no change of habit, unless it is large or they all are.
+  const prices = rows.map((row) => spentBy(row, categoryId));
+  const allDearer =
+    prices.length >= LEAST_DEARER_VISITS && prices.every((price) => price >= usual.price * DEARER);
   const ownPurchases =
-    change >= scale * LARGE_MOVE
+    allDearer || change >= scale * LARGE_MOVE
       ? 0
-      : sumOf(rows, (row) => spentBy(row, categoryId) ** 2) / PURCHASES_DISCOUNT;
+      : sumOf(prices, (price) => price ** 2) / PURCHASES_DISCOUNT;
   // The usual amount is itself an estimate, and a rougher one from fewer months.
   const variance = Math.max(varianceOf(amounts), byWeeks, ownPurchases) * (1 + 1 / earlier.length);
   const byChance = SPREADS_FOR_A_MOVE * Math.sqrt(variance);

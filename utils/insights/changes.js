@@ -15,6 +15,8 @@ const LEAST_DAYS = 7;
 const LEAST_USUAL_MONTHS = 2;
 // Shares of a usual month's everyday spending, so that they hold in any currency and for any means.
 const WORTH_SAYING = 0.03;
+const NEW_HABIT = 0.05;
+const NEW_SPLURGE = 0.15;
 const LARGE_RISE = 0.1;
 const SMALL_PURCHASE = 0.007;
 const SMALL_ONES_TOGETHER = 0.08;
@@ -81,6 +83,10 @@ function merchantMovers(frame) {
     const scope = { merchant: name };
     const measured = measure(frame, (each) => rowsIn(each, scope));
     if (yearBefore.every((each) => spendingRows(book, each, today, scope).length === 0)) {
+      // Every month has a first visit somewhere, so it takes a new habit or a large sum.
+      const leastSpent =
+        frame.scale * (measured.visits >= REGULAR_VISITS ? NEW_HABIT : NEW_SPLURGE);
+      if (measured.spent < leastSpent) return [];
       return { ...mover("newMerchant", key, name, measured), weight: measured.spent * 0.9 };
     }
     // Among many merchants some always rise by chance, so it takes a regular or a large rise.
