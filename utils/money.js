@@ -50,6 +50,11 @@ const formatsOf = oncePerKey((currency) => {
   };
 });
 
+/** The hundredths in a currency's smallest coin: 1 for dollars, 100 for yen. */
+export const smallestUnitOf = oncePerKey((currency) =>
+  formatsOf(currency).exact.resolvedOptions().maximumFractionDigits === 0 ? 100 : 1,
+);
+
 export const WHOLE = { whole: true };
 
 /** `whole` rounds to whole units; `signed` puts a plus before money coming in. */

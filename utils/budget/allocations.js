@@ -2,7 +2,8 @@ import { BUILT_IN_CATEGORIES } from "../../constants/categories.js";
 import { addTo, ascending, sumOf } from "../collections.js";
 import { categoriesOf } from "../ledger/categories.js";
 import { monthTotals } from "../ledger/monthTotals.js";
-import { roundHalfAway } from "../money.js";
+import { roundHalfAway, smallestUnitOf } from "../money.js";
+import { profileOf } from "../records/types/profiles.js";
 
 const isSpending = ({ kind }) => kind === "expense";
 
@@ -43,12 +44,19 @@ export function savingsTargetOf({ total, count }, savingsPercent) {
   return roundHalfAway((total * savingsPercent) / (count * 100));
 }
 
-/** Divides a mean income, `{ total, count }`, into savings and one allocation for each share. */
-export function divideIncome({ total, count }, savingsPercent, shares) {
-  const incomeBasis = roundHalfAway(total / count);
-  const savingsTarget = savingsTargetOf({ total, count }, savingsPercent);
+/**
+ * Divides a mean income, `{ total, count }`, into savings and one allocation for each share. It
+ * works in the currency's smallest coin, so that figures in yen add up as they are shown.
+ */
+export function divideIncome(book, { total, count }, savingsPercent, shares) {
+  const unit = smallestUnitOf(profileOf(book).currency);
+  const inUnits = { total, count: count * unit };
+  const incomeBasis = roundHalfAway(total / inUnits.count) * unit;
+  const savingsTarget = savingsTargetOf(inUnits, savingsPercent) * unit;
   const spendable = incomeBasis - savingsTarget;
   const hasHistory = shares.some(({ amount }) => amount > 0);
-  const allocations = apportion(spendable, hasHistory ? shares : EVEN_SHARES);
+  const allocations = apportion(spendable / unit, hasHistory ? shares : EVEN_SHARES).map(
+    ({ categoryId, amount }) => ({ categoryId, amount: amount * unit }),
+  );
   return { savingsPercent, incomeBasis, savingsTarget, spendable, allocations };
 }

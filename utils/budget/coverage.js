@@ -1,62 +1,10 @@
 // Which days the member's history speaks for. On any other day, no rows means "unknown", not zero.
-import { HISTORY_MONTHS } from "../../constants/limits.js";
-import {
-  dayOfMonth,
-  daysOf,
-  lastDayOf,
-  lengthOfMonth,
-  monthOf,
-  monthsEndingWith,
-} from "../calendar.js";
-import { countsAs } from "../ledger/counting.js";
-import { recordsIn, recordsOf } from "../records/book.js";
-import { oncePerObject } from "../remember.js";
+import { dayOfMonth, daysOf, lastDayOf, lengthOfMonth, monthOf } from "../calendar.js";
+import { sourcesOf } from "./sources.js";
 
 export const EDGE_DAYS = 3;
 /** Statements without dates of their own leave quiet days between them. More is a missing one. */
 const QUIET_DAYS = 7;
-
-const sourcesIn = oncePerObject((rows) => {
-  const found = { paidAccounts: new Set(), firstManual: null, firstManualIncome: null };
-  // Rows come newest first, so the last one seen is the first.
-  for (const row of rows) {
-    const isIncome = countsAs(row) === "income" && row.amount > 0;
-    if (isIncome) found.paidAccounts.add(row.accountId);
-    if (row.source !== "manual") continue;
-    found.firstManual = row.date;
-    if (isIncome) found.firstManualIncome = row.date;
-  }
-  return found;
-});
-
-function spansOf({ covered, live, status }, today) {
-  const last = covered.at(-1);
-  if (!last || !live || status !== "active" || last.through >= today) return covered;
-  return [...covered.slice(0, -1), { from: last.from, through: today }];
-}
-
-/**
- * Every source of history, as `{ account, paid, spans }`. `account` is null for manual entries, and
- * `paid` says whether the source has received income.
- */
-function sourcesOf(book, today) {
-  const months = monthsEndingWith(monthOf(today), HISTORY_MONTHS).map((month) =>
-    sourcesIn(recordsIn(book, "transactions", month)),
-  );
-  const first = (field) => months.map((month) => month[field]).find((day) => day && day <= today);
-  const accounts = recordsOf(book, "linked-accounts").map((account) => ({
-    account,
-    paid: months.some(({ paidAccounts }) => paidAccounts.has(account.id)),
-    spans: spansOf(account, today),
-  }));
-  const from = first("firstManual");
-  const manual = {
-    account: null,
-    paid: Boolean(first("firstManualIncome")),
-    spans: from ? [{ from, through: today }] : [],
-  };
-  return [...accounts, manual].filter(({ spans }) => spans.length > 0);
-}
 
 const isChecking = ({ account }) => account?.type === "checking";
 

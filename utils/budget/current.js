@@ -39,7 +39,7 @@ export function budgetFor(book, today, { savingsPercent } = {}) {
   if (!facts) return null;
   const { plan, months, bills, spent, spentToday, unknownDays } = facts;
   const income = meanIncome(months, plan.incomeEstimate);
-  const division = divideIncome(income, savingsPercent ?? plan.savingsPercent, facts.shares);
+  const division = divideIncome(book, income, savingsPercent ?? plan.savingsPercent, facts.shares);
   const { incomeBasis, spendable } = division;
   const seenBasis = plan.seenBasis ?? plan.incomeEstimate;
 

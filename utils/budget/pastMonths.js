@@ -19,7 +19,7 @@ function budgetAtClose(book, month, plan) {
   const day = lastDayOf(month);
   const income = meanIncome(incomeMonths(book, day), plan.incomeEstimate);
   const shares = spendingShares(book, windowBefore(day));
-  return { periodStart: `${month}-01`, ...divideIncome(income, plan.savingsPercent, shares) };
+  return { periodStart: `${month}-01`, ...divideIncome(book, income, plan.savingsPercent, shares) };
 }
 
 /**
@@ -39,7 +39,7 @@ export function budgetOfMonth(book, month, today) {
   if (kept.savingsPercent === plan.savingsPercent) return { ...kept, allocations: shares };
   // The percentage was chosen within the month, on a phone that synced only after it had closed.
   const income = { total: kept.incomeBasis, count: 1 };
-  return { ...kept, ...divideIncome(income, plan.savingsPercent, shares) };
+  return { ...kept, ...divideIncome(book, income, plan.savingsPercent, shares) };
 }
 
 /** The closed months whose budget has not been kept yet, oldest first. */

@@ -27,6 +27,16 @@ describe("dividing the income", () => {
     expect(allocations.map(({ amount }) => amount)).toEqual([...Array(10).fill(290_91), 290_90]);
   });
 
+  test("yen are divided whole, so that what is shown adds up", () => {
+    const salary = [280_000, 280_000, 290_000].map((yen, at) =>
+      pay(`2026-0${3 + at}-25`, yen * 100),
+    );
+    const account = bankAccount(salary, { spans: [["2026-03-01", TODAY]] });
+    const budget = budgetWith(written("profiles", { currency: "JPY" }), account);
+    expect(budget).toMatchObject({ incomeBasis: 283_333_00, savingsTarget: 56_667_00 });
+    expect(budget.allocations.map(({ amount }) => amount)).toEqual(Array(11).fill(20_606_00));
+  });
+
   test("shares are net of refunds, floored at zero, and follow splits", () => {
     const splits = [{ categoryId: CATEGORY.Health, amount: -100_00 }];
     const budget = budgetWith(

@@ -46,6 +46,18 @@ describe("the income basis", () => {
     expect(adjustmentStory(budget, money)).toMatch("No income came in April.");
   });
 
+  test("takes no coverage from a spare account's interest or a typed gift", () => {
+    const may = bankAccount([pay("2026-05-26", 6000_00)], { spans: [["2026-05-01", TODAY]] });
+    const spare = (amount) =>
+      bankAccount(["02-28", "03-31", "04-30"].map((day) => [`2026-${day}`, amount, "Interest"]));
+    const gift = row("2026-02-10", 50_00, "Aunt");
+    expect([spare(12), spare(300_00), gift].map((more) => basisWith(may, more))).toEqual([
+      6000_00, 6000_00, 6000_00,
+    ]);
+    expect([spare(12), gift].map((alone) => basisWith(alone))).toEqual([4000_00, 4000_00]);
+    expect(basisWith(spare(300_00))).toBe(300_00);
+  });
+
   test("does not count a part month without income beside a zero month", () => {
     const rows = [["2026-03-20", -5_00], pay("2026-05-29", 6000_00)];
     expect(verdictsOf(budgetWith(bankAccount(rows)))).toEqual(["noPayment", "whole", "whole"]);

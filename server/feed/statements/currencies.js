@@ -1,3 +1,5 @@
+import { smallestUnitOf } from "../../../utils/money.js";
+
 const CODES = new Set(Intl.supportedValuesOf("currency"));
 
 // Only signs that one currency has to itself.
@@ -42,6 +44,5 @@ export function currencyInHeading(heading) {
 
 /** True for pesos, yen and others that are seldom or never written with a fraction. */
 export function isWrittenWhole(currency) {
-  const format = new Intl.NumberFormat("en", { style: "currency", currency });
-  return format.resolvedOptions().maximumFractionDigits === 0 || /HUF|COP|IDR/.test(currency);
+  return smallestUnitOf(currency) > 1 || /HUF|COP|IDR/.test(currency);
 }
