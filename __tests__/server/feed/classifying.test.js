@@ -45,6 +45,42 @@ describe("moves", () => {
       6,
       ["expense", "transfer"],
     ],
+    [
+      "a supermarket's bank",
+      "checking",
+      "TESCO BANK 5186",
+      "credit",
+      "PAYMENT",
+      2,
+      paired("transfer"),
+    ],
+    [
+      "a pot with a trade's name",
+      "checking",
+      "CAR FUND",
+      "savings",
+      "J MORROW CAR FUND",
+      2,
+      paired("saving"),
+    ],
+    [
+      "a purchase and a deposit",
+      "checking",
+      "ALDI 0042",
+      "savings",
+      "DEPOSIT",
+      2,
+      ["expense", "saving"],
+    ],
+    [
+      "a move by direct deposit",
+      "savings",
+      "WITHDRAWAL",
+      "checking",
+      "DIRECT DEPOSIT TRANSFER",
+      2,
+      paired("saving"),
+    ],
     ["a move to savings", "checking", "TRANSFER 0042", "savings", "DEPOSIT", 2, paired("saving")],
     ["a withdrawal", "savings", "WITHDRAWAL", "checking", "TRANSFER IN", 2, paired("saving")],
     [
@@ -187,6 +223,18 @@ describe("money coming in", () => {
     await (await member.link("credit")).upload(file(`${june(3)},FIRST BANK,Payment,50.00`));
     expect((await member.rows()).map(countsAs)).toEqual(["expense", "transfer"]);
   });
+
+  test("pay that is taken back lowers income", () =>
+    expectInEitherOrder(
+      [
+        [
+          "checking",
+          [june(1), "NORTHWIND PAYROLL", 900_00],
+          [june(3), "NORTHWIND PAYROLL REVERSAL", -900_00],
+        ],
+      ],
+      ["income", "income"],
+    ));
 
   test("pay from a place where the member shops is income", () =>
     expectInEitherOrder(

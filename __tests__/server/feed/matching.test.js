@@ -119,6 +119,22 @@ describe("pending to posted", () => {
     }
   });
 
+  test.each([
+    ["The Blue Heron", 11, "CKE*BLUE HERON TAPROOM"],
+    ["Nonna Rosa Osteria", 11, "TST* NONNA ROSAS - DOWNTOWN"],
+    ["Bäckerei Müller", 11, "BAECKEREI MUELLER FIL 3"],
+    ["Salt & Smoke", 11, "SALT AND SMOKE BBQ"],
+    ["Elm Diner", 9, "ELM DINER"],
+  ])("a tap at %s is the row of the %ith, %s, whichever arrives first", async (name, day, text) => {
+    for (const order of ["slice", "toReversed"]) {
+      const [member, account] = await withAccount();
+      const file = csv([may(1), "KIOSK", -100], [may(day), text, -2000], [may(14), "KIOSK", -200]);
+      const steps = [() => account.send(tap(10, -20, name)), () => account.upload(file)];
+      for (const step of steps[order]()) await step();
+      expect(await member.amounts()).toEqual([-1, -20, -2]);
+    }
+  });
+
   test("the exact amount wins, then the likely tip", async () => {
     const [member, account] = await withAccount();
     await account.send(tap(10, -30, "Elm Diner"), tap(11, -8, "Elm Diner"));

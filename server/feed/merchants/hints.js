@@ -13,7 +13,9 @@ export function hintOf(words) {
   if (found.length === 0) return null;
   const moves = found.includes("transfer") || found.includes("movement");
   if (found.includes("savingsAccount") && (moves || words.length === 1)) found.push("saving");
+  if (found.includes("refund") && found.includes("income")) return "payReversal";
   const hint = order.find((each) => found.includes(each));
+  if (hint === "likelyIncome") return "income";
   return ["savingsAccount", "movement", "none"].includes(hint) ? null : hint;
 }
 

@@ -68,7 +68,7 @@ function filedHint({ bankType, fileCategory }, isShop) {
 
 /**
  * Turns a bank's text into the name a person would say, a built-in expense category, and a hint
- * at the row's type: income, interest, transfer, cardPayment, saving, refund, fee, cash or null.
+ * at the row's type: one of the headings of data/hints.txt, "payReversal" or null.
  */
 export function describeMerchant(row) {
   const { descriptor, memo, fileCategory, merchantCode } = row;

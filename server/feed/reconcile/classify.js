@@ -9,7 +9,7 @@ import { oncePerKey } from "../../../utils/remember.js";
 import { FEED, leadingReport, MANUAL } from "./reports.js";
 
 const MOVE_HINTS = new Set(["transfer", "cardPayment", "saving"]);
-const PAY_HINTS = new Set(["income", "interest"]);
+const PAY_HINTS = new Set(["income", "interest", "payReversal"]);
 
 // Pay from an employer whose canteen the member uses dwarfs anything bought there.
 const MOST_REFUNDED_PER_PURCHASE = 3;
@@ -97,6 +97,7 @@ export function merchantHistory(draft) {
 }
 
 function outflowCategory({ hint }, named, accountType) {
+  if (hint === "payReversal" && accountType !== "credit") return CATEGORY.Income;
   const isSaving = hint === "saving" || (accountType === "savings" && hint === "transfer");
   if (isSaving && accountType !== "credit") return CATEGORY.Savings;
   return named.kind === "income" ? CATEGORY.Other : named.id;

@@ -6,6 +6,7 @@ import { merchantKey } from "../../../utils/ledger/merchantKey.js";
 import { arePairable, isSavingsMove } from "../../../utils/ledger/pairing.js";
 import { bankView, readsAsMove } from "./classify.js";
 import { gapsFrom, poolOf } from "./pool.js";
+import { isSameMerchant } from "./sameMerchant.js";
 
 export const DAYS_TO_ARRIVE = 4;
 const GAPS = gapsFrom(-DAYS_TO_ARRIVE, DAYS_TO_ARRIVE);
@@ -14,7 +15,8 @@ const GAPS = gapsFrom(-DAYS_TO_ARRIVE, DAYS_TO_ARRIVE);
 const VAGUE = new Set([CATEGORY.Other, CATEGORY.Bills, CATEGORY.Savings]);
 
 // A shop's own card is paid off under the shop's name.
-const CARD_BILL = /\be-?pay|py?mt\b|crd|\bcard s(?:rvc|erv)/i;
+const CARD_BILL =
+  /\be-?pay|py?mt\b|crd|\bcard s(?:rvc|erv)|\bbank\b|credit ?card|(?<!debit) card$/i;
 
 function readsAsPurchase(entry) {
   const isTypedInflow = entry.row.source === "manual" && entry.row.amount > 0;
@@ -34,14 +36,30 @@ function couldBeMove(draft, entry) {
   return !readsAsPurchase(entry) || (entry.row.amount < 0 && CARD_BILL.test(entry.row.descriptor));
 }
 
+function isInSavings(draft, { row }) {
+  return draft.accountOf(row.accountId).type === "savings";
+}
+
+// "Car fund" reads as a purchase, but not when it stands in a savings account too.
+function isNamedPot(draft, out, into) {
+  const isPlain = (leg) => leg.row.splits.length === 0 && !bankView(leg).hint;
+  return (
+    isSavingsMove(draft.book, out.row, into.row) &&
+    [out, into].every((leg) => isPlain(leg) || readsAsMove(leg)) &&
+    isSameMerchant(out.row, into.row)
+  );
+}
+
 function areOneMove(draft, history, out, into) {
   if (!arePairable(out.row, into.row)) return false;
   const [from, to] = [out, into].map(({ row }) => draft.accountOf(row.accountId));
   if (from.sample !== to.sample) return false;
-  if (readsAsPurchase(out)) return to.type === "credit" && readsAsMove(into);
   const keepsCategory = ({ row }) => row.categoryUserSet && row.type !== "saving";
   const legs = [out, into];
   if (legs.some(keepsCategory) && isSavingsMove(draft.book, out.row, into.row)) return false;
+  if (isNamedPot(draft, out, into)) return true;
+  if (!legs.every((leg) => couldBeMove(draft, leg))) return false;
+  if (readsAsPurchase(out)) return to.type === "credit" && readsAsMove(into);
   if (readsAsMove(into) || merchantKey(out.row.merchant) === merchantKey(into.row.merchant)) {
     return true;
   }
@@ -58,7 +76,11 @@ function inBankOrder({ row: a }, { row: b }) {
 
 /** Each entry's partner. Rows that both read as a move pair first, then the nearest in time. */
 export async function findMoves(draft, entries, history) {
-  const legs = entries.filter((entry) => couldBeMove(draft, entry)).sort(inBankOrder);
+  const sizeOf = ({ row }) => Math.abs(row.amount);
+  const inSavings = new Set(entries.filter((entry) => isInSavings(draft, entry)).map(sizeOf));
+  const legs = entries
+    .filter((entry) => inSavings.has(sizeOf(entry)) || couldBeMove(draft, entry))
+    .sort(inBankOrder);
   const partners = new Map();
   const keyOf = (amount, readsSo) => `${amount}|${readsSo}`;
   const inflows = legs.filter(({ row }) => row.amount > 0);

@@ -41,7 +41,8 @@ function sameness({ delivery, importOf, isOnlyOne }) {
     const progress = stageOf(report) - stageOf(held);
     if (progress < 0) {
       const importedAt = importOf(held.importId)?.at;
-      return gap <= 0 && !(report.at && importedAt && importedAt < report.at);
+      const couldPrecede = gap <= 0 || (gap === 1 && listedBefore(entry, report.date));
+      return couldPrecede && !(report.at && importedAt && importedAt < report.at);
     }
     if (gap === 0) return true;
     if (progress === 0) {
