@@ -1,36 +1,39 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { sql } from "kysely";
+import { Pipeline } from "../database/Pipeline.js";
 import { signedOut } from "../errors.js";
-import { forgetUndo, keepUndo, skipFlush, undoUnfinished } from "./undo.js";
+import { forgetUndo, keepUndo, SKIP_FLUSH, undoUnfinished } from "./undo.js";
 
 /** PostgreSQL's own code for a write in a read-only transaction. */
 export const NEEDS_WRITING = "25006";
 
+const BEGIN_WRITING = { text: "begin" };
+const BEGIN_READING = { text: "begin isolation level repeatable read read only" };
+
 /** A transaction in one member's row-level scope, with their keys and, for writing, their lock. */
 export class MemberTransaction {
-  #database;
+  #embedded;
   #keyring;
   #writing;
   #firstChange;
   #undoable = false;
 
   constructor({ database, keyring }, userId, writing) {
-    this.#database = database;
+    this.#embedded = database.embedded;
     this.#keyring = keyring;
     this.#writing = writing;
     this.userId = userId;
+    this.pipeline = new Pipeline(database, () => this.#opening());
   }
 
   async run(work) {
     try {
       await this.#open();
       const result = await work();
-      if (this.#undoable) await forgetUndo(this);
-      await this.#end("commit");
+      if (this.#undoable) this.pipeline.queue(forgetUndo(this.userId));
+      await this.pipeline.commit();
       return result;
     } catch (error) {
-      // A lost connection has rolled back already, and the first error is the one that matters.
-      await this.#end("rollback").catch(() => {});
+      await this.pipeline.rollback();
       throw error;
     }
   }
@@ -44,47 +47,43 @@ export class MemberTransaction {
     if (!this.#undoable) this.#firstChange = this.lastChange;
   }
 
-  async beginLongWrite() {
-    if (!this.#database.embedded || this.lastChange !== this.#firstChange) return;
+  beginLongWrite() {
+    if (!this.#embedded || this.lastChange !== this.#firstChange) return;
     this.#undoable = true;
-    await keepUndo(this, this.#firstChange);
+    this.pipeline.queue(keepUndo(this.userId, this.#firstChange));
   }
 
-  /** On the embedded database this gives the connection up, unless that would commit half a write. */
-  async pause() {
-    const releasing =
-      this.#database.embedded && (this.#undoable || this.lastChange === this.#firstChange);
-    if (releasing && this.#undoable) await skipFlush(this);
-    if (releasing) await this.#end("commit");
+  /**
+   * Sends what has been saved, runs `meanwhile()`, and lets other requests run. On the embedded
+   * database it also gives the connection up, unless that would commit half a write.
+   */
+  async pause(meanwhile) {
+    const releasing = this.#embedded && (this.#undoable || this.lastChange === this.#firstChange);
+    if (this.#undoable && this.pipeline.hasBegun) this.pipeline.queue(SKIP_FLUSH);
+    await (releasing ? this.pipeline.commit(meanwhile) : this.pipeline.send(meanwhile));
     await nextTurn();
-    if (!releasing) return;
-    await this.#begin();
-    if (this.#undoable) await keepUndo(this, this.#firstChange);
+  }
+
+  #opening() {
+    const { userId } = this;
+    return [
+      this.#writing ? BEGIN_WRITING : BEGIN_READING,
+      { text: "select * from enter_member($1, $2)", values: [userId, this.#writing] },
+      ...(this.#undoable ? [keepUndo(userId, this.#firstChange)] : []),
+    ];
   }
 
   async #open() {
-    const row = await this.#begin();
+    const [row] = (await this.pipeline.send()).rows;
+    if (!row) throw signedOut();
     if (row.undo_after !== null) {
       this.checkWritable();
-      await undoUnfinished(this, row.undo_after);
+      for (const step of undoUnfinished(this.userId, row.undo_after)) this.pipeline.queue(step);
     }
     this.row = row;
     this.keys = this.#keyring.memberKeys(row);
-    this.lastChange = this.#firstChange = Number(row.undo_after ?? row.last_change);
-  }
-
-  async #begin() {
-    const starting = this.#database.db.startTransaction();
-    const reading = starting.setIsolationLevel("repeatable read").setAccessMode("read only");
-    this.db = await (this.#writing ? starting : reading).execute();
-    const entering = sql`select * from enter_member(${this.userId}, ${this.#writing})`;
-    const [row] = (await entering.execute(this.db)).rows;
-    if (!row) throw signedOut();
-    return row;
-  }
-
-  async #end(how) {
-    await this.db?.[how]().execute();
-    this.db = null;
+    this.lastChange = Number(row.undo_after ?? row.last_change);
+    /** The member's last change as it was found. */
+    this.foundChange = this.#firstChange = this.lastChange;
   }
 }

@@ -12,7 +12,7 @@ const defaultsOf = oncePerKey((type) => {
 
 function isBlank(value, blank) {
   if (Array.isArray(blank)) return blank.length === 0 && value?.length === 0;
-  return !value && value === blank;
+  return value === undefined || (!value && value === blank);
 }
 
 function withoutBlanks(type, record) {
@@ -34,8 +34,18 @@ export function sealEntry(keys, entry) {
   return keys.seal(keyOf(entry), { record: kept, times, deletedAt, side });
 }
 
-export function openEntry(keys, type, id, hex) {
-  const entry = keys.open(keyOf({ type, id }), Buffer.from(hex, "hex"));
-  entry.record &&= { ...defaultsOf(type), ...entry.record, id };
+function withDefaults(type, id, kept) {
+  return kept && { ...defaultsOf(type), ...kept, id };
+}
+
+export function openEntry(keys, type, id, sealed) {
+  const entry = keys.open(keyOf({ type, id }), sealed);
+  entry.record = withDefaults(type, id, entry.record);
   return entry;
+}
+
+/** The entry as it would be after sealing and opening. */
+export function asStored(entry) {
+  const { type, id, record } = entry;
+  return { ...entry, record: record && withDefaults(type, id, withoutBlanks(type, record)) };
 }

@@ -10,11 +10,11 @@ import { applyWrites, EMPTY_BOOK } from "../../utils/records/book.js";
 import { needsOf, writesFor } from "../../utils/records/changes.js";
 import { RECORD_TYPES } from "../../utils/records/index.js";
 import { attempt } from "./attempt.js";
-import { keyOf } from "./entries.js";
+import { asStored, keyOf } from "./entries.js";
 import { later, timesAfter, winningPart } from "./lastWins.js";
-import { selectByLookup, selectNeeded, shelfNumber, upsertEntries } from "./rows.js";
+import { selectByLookup, selectNeeded, shelfNumber } from "./rows.js";
+import { saveEntries } from "./saving.js";
 
-const ROWS_PER_STATEMENT = 500;
 const WRITES_PER_TURN = 5000;
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
@@ -42,7 +42,7 @@ export class Ledger {
 
   /** Kysely, inside the transaction and the member's row-level scope. */
   get db() {
-    return this.member.db;
+    return this.member.pipeline.db;
   }
 
   /** Everything loaded so far, with this transaction's writes on top. */
@@ -142,15 +142,17 @@ export class Ledger {
     return this.member.pause();
   }
 
-  /** Sends what has been written to the database. The transaction does so itself as it ends. */
-  async save() {
+  /** Makes what has been written visible to queries. The transaction does so itself as it ends. */
+  save() {
     const entries = [...this.#unsaved.values()];
     this.#unsaved.clear();
-    if (entries.length > ROWS_PER_STATEMENT) await this.member.beginLongWrite();
-    for (let start = 0; start < entries.length; start += ROWS_PER_STATEMENT) {
-      if (start > 0) await this.pause();
-      await upsertEntries(this.member, entries.slice(start, start + ROWS_PER_STATEMENT));
-    }
+    return saveEntries(this.member, entries);
+  }
+
+  /** The entries that this transaction has saved, as a read would give them. */
+  savedEntries() {
+    const isOwn = (entry) => entry?.change > this.member.foundChange;
+    return [...this.#entries.values()].filter(isOwn).map(asStored);
   }
 
   async #fetch({ types = [], months = [], records = [] }) {
@@ -162,7 +164,7 @@ export class Ledger {
         .filter(({ type }) => isNew(type))
         .map(({ type, from = "0000-01", through = "9998-12" }) => ({
           type,
-          from: shelfNumber(from),
+          shelf: shelfNumber(from),
           through: shelfNumber(through),
         })),
       records: unknown,

@@ -24,11 +24,14 @@ async function snapshotPage(ledger, { history, since, snapshot }) {
   return { entries, remaining, place: { history, since, snapshot: rest } };
 }
 
-async function changesPage({ member }, { history, since }) {
-  const entries =
-    since < member.lastChange
-      ? await selectChanged(member, { since, limit: RECORDS_PER_PAGE })
-      : [];
+async function changesPage(ledger, { history, since }) {
+  const { member } = ledger;
+  // A phone that was up to date lacks only what its own request wrote.
+  if (since === member.foundChange && member.lastChange - since < RECORDS_PER_PAGE) {
+    const place = { history, since: member.lastChange };
+    return { entries: ledger.savedEntries(), remaining: 0, place };
+  }
+  const entries = await selectChanged(member, { since, limit: RECORDS_PER_PAGE });
   const reached = entries.length === RECORDS_PER_PAGE ? entries.at(-1).change : member.lastChange;
   return { entries, remaining: member.lastChange - reached, place: { history, since: reached } };
 }

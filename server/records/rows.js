@@ -1,34 +1,42 @@
-// Every query on the `records` table. Each is written so that only one index fits it, which keeps
+// Every read of the `records` table. Each is written so that only one index fits it, which keeps
 // its cost from depending on the planner's statistics or on the length of a member's history.
-import { sql } from "kysely";
-import { shelfOf, UNDATED } from "../../utils/records/book.js";
-import { RECORD_TYPES } from "../../utils/records/index.js";
-import { oncePerKey } from "../../utils/remember.js";
-import { openEntry, sealEntry } from "./entries.js";
+import { UNDATED } from "../../utils/records/book.js";
+import { openEntry } from "./entries.js";
 
 // A shelf is stored as YYYYMM. Undated records sort as the newest, and tombstones have no shelf.
 const UNDATED_SHELF = 999_999;
 export const LOWEST_ID = "00000000-0000-0000-0000-000000000000";
 const ROWS_PER_READ = 1000;
-const COLUMNS = sql`type, id, shelf, change, sealed`;
+const COLUMNS = "type, id, shelf, change, sealed";
 
 export function shelfNumber(shelf) {
   return shelf === UNDATED ? UNDATED_SHELF : Number(shelf.replace("-", ""));
 }
 
-function lookupId({ keys }, type, value) {
+export function lookupId({ keys }, type, value) {
   return value ? keys.keyedId(`lookup/${type}/${value}`) : null;
 }
 
-// The rows come back as one text, which both drivers read twice as fast as separate columns.
-async function selectEntries(member, query, part = sql`0`) {
-  const { rows } = await sql`
+/** One array for each of the fields, as `unnest` takes them. */
+export function columnsOf(items, ...fields) {
+  return fields.map((field) => items.map((item) => item[field]));
+}
+
+// The rows come back as one text, which is read twice as fast as separate columns.
+function asLines(query, part = "0") {
+  return `
     select string_agg(
-      concat_ws(' ', ${part}, type, id, coalesce(shelf, 0), change, encode(sealed, 'hex')), ','
-    ) as lines from (${query}) as selected`.execute(member.db);
+      concat_ws(' ', ${part}, type, id, coalesce(shelf, 0), change, encode(sealed, 'base64')), ','
+    ) as lines from (${query}) as selected`;
+}
+
+/** `$1` is the member's id, and the values follow it. */
+async function selectEntries(member, text, values) {
+  const { rows } = await member.pipeline.query({ text, values: [member.userId, ...values] });
   return (rows[0].lines?.split(",") ?? []).map((line) => {
-    const [from, type, id, shelf, change, hex] = line.split(" ");
-    const { record, times, deletedAt, side } = openEntry(member.keys, type, id, hex);
+    const [part, type, id, shelf, change, base64] = line.split(" ");
+    const sealed = Buffer.from(base64, "base64");
+    const { record, times, deletedAt, side } = openEntry(member.keys, type, id, sealed);
     return {
       type,
       id,
@@ -36,135 +44,98 @@ async function selectEntries(member, query, part = sql`0`) {
       times,
       deletedAt,
       side,
-      part: +from,
+      part: +part,
       shelf: +shelf,
       change: +change,
     };
   });
 }
 
-// A part of a read gives its query from a row onwards.
-function wholeType(userId, type) {
-  return ({ id = LOWEST_ID }) => sql`
-    from records where user_id = ${userId} and type = ${type} and id >= ${id}
-    and coalesce(shelf, 0) > 0 order by id limit ${sql.lit(ROWS_PER_READ)}`;
-}
-
-function spanOfShelves(userId, { type, from, through }) {
-  return ({ shelf = from, id = LOWEST_ID }) => sql`
-    from records where user_id = ${userId} and type || '' = ${type}
-    and (shelf, type, id) >= (${shelf}, ${type}, ${id}) and shelf <= ${through}
-    order by shelf, type, id limit ${sql.lit(ROWS_PER_READ)}`;
-}
-
-function singleRecords(userId, records) {
-  return sql`
-    from unnest(${records.map(({ type }) => type)}::text[], ${records.map(({ id }) => id)}::uuid[])
-      as wanted (wanted_type, wanted_id),
-    lateral (
-      select * from records
-      where user_id = ${userId} and type = wanted_type and id = wanted_id limit 1
-    ) as found`;
-}
+// Whole types and spans of shelves are the parts of a read. Each gives its rows from one onwards.
+const NEEDED = asLines(
+  `
+  select part, found.* from unnest($2::integer[], $3::text[], $4::uuid[])
+    as wanted (part, wanted_type, first_id),
+  lateral (
+    select ${COLUMNS} from records where user_id = $1 and type = wanted_type and id >= first_id
+    and coalesce(shelf, 0) > 0 order by id limit ${ROWS_PER_READ}
+  ) as found
+  union all
+  select -1, found.* from unnest($5::text[], $6::uuid[]) as wanted (wanted_type, wanted_id),
+  lateral (
+    select ${COLUMNS} from records where user_id = $1 and type = wanted_type and id = wanted_id limit 1
+  ) as found
+  union all
+  select part, found.* from unnest($7::integer[], $8::text[], $9::uuid[], $10::integer[], $11::integer[])
+    as wanted (part, wanted_type, first_id, first_shelf, last_shelf),
+  lateral (
+    select ${COLUMNS} from records where user_id = $1 and type || '' = wanted_type
+    and (shelf, type, id) >= (first_shelf, wanted_type, first_id) and shelf <= last_shelf
+    order by shelf, type, id limit ${ROWS_PER_READ}
+  ) as found`,
+  "part",
+);
 
 /**
- * Whole types, spans of shelves (`{ type, from, through }`) and single records: one query, or for
+ * Whole types, spans of shelves (`{ type, shelf, through }`) and single records: one query, or for
  * a long read several, with a pause between them. An entry may come twice.
  */
 export async function selectNeeded(member, { types, spans, records }) {
-  const { userId } = member;
   const entries = [];
-  let parts = [
-    ...types.map((type) => wholeType(userId, type)),
-    ...spans.map((span) => spanOfShelves(userId, span)),
-  ].map((query) => ({ query, start: {} }));
+  let parts = [...types.map((type) => ({ type })), ...spans].map((wanted, part) => ({
+    ...wanted,
+    part,
+    id: LOWEST_ID,
+  }));
   for (let done = 0; parts.length > 0 || done < records.length; done += ROWS_PER_READ) {
     if (done > 0) await member.pause();
-    const some = records.slice(done, done + ROWS_PER_READ);
-    const selects = parts
-      .map(({ query, start }) => query(start))
-      .concat(some.length > 0 ? singleRecords(userId, some) : [])
-      .map((query, part) => sql`(select ${sql.lit(part)} as part, ${COLUMNS} ${query})`);
-    const rows = await selectEntries(member, sql.join(selects, sql` union all `), sql`part`);
+    const [whole, spanned] = [false, true].map((is) =>
+      parts.filter((each) => "through" in each === is),
+    );
+    const rows = await selectEntries(member, NEEDED, [
+      ...columnsOf(whole, "part", "type", "id"),
+      ...columnsOf(records.slice(done, done + ROWS_PER_READ), "type", "id"),
+      ...columnsOf(spanned, "part", "type", "id", "shelf", "through"),
+    ]);
     entries.push(...rows);
-    parts = parts
-      .map(({ query }, part) => ({
-        query,
-        start: rows.filter((row) => row.part === part)[ROWS_PER_READ - 1],
-      }))
-      .filter(({ start }) => start);
+    parts = parts.flatMap((each) => {
+      const last = rows.filter(({ part }) => part === each.part)[ROWS_PER_READ - 1];
+      return last ? { ...each, id: last.id, shelf: last.shelf } : [];
+    });
   }
   return entries;
 }
 
 /** For each value, its entries, or those of the newest month that has any. */
 export function selectByLookup(member, type, values, newestMonthOnly) {
-  const matching = sql`from records where user_id = ${member.userId} and lookup = wanted.lookup`;
-  const months = newestMonthOnly ? sql`and shelf = (select max(shelf) ${matching})` : sql``;
+  const matching = "from records where user_id = $1 and lookup = wanted.lookup";
+  const months = newestMonthOnly ? `and shelf = (select max(shelf) ${matching})` : "";
+  const query = `
+    select found.* from unnest($2::uuid[]) as wanted (lookup),
+    lateral (select ${COLUMNS} ${matching} ${months} offset 0) as found`;
   const lookups = values.map((value) => lookupId(member, type, value));
-  return selectEntries(
-    member,
-    sql`
-      select found.* from unnest(${lookups}::uuid[]) as wanted (lookup),
-      lateral (select ${COLUMNS} ${matching} ${months} offset 0) as found`,
-  );
+  return selectEntries(member, asLines(query), [lookups]);
 }
 
 /** Live entries, newest shelf first, that come after the position `{ shelf, type, id }`. */
 export function selectShelved(member, { type, after, limit }) {
-  return selectEntries(
-    member,
-    sql`
-      select ${COLUMNS} from records
-      where user_id = ${member.userId} and shelf is not null
-      ${type ? sql`and type = ${type}` : sql``}
-      ${after ? sql`and (shelf, type, id) < (${after.shelf}, ${after.type}, ${after.id})` : sql``}
-      order by shelf desc, type desc, id desc limit ${limit}`,
-  );
+  const position = after ? [after.shelf, after.type, after.id] : [];
+  const query = `
+    select ${COLUMNS} from records where user_id = $1 and shelf is not null
+    ${after ? "and (shelf, type, id) < ($3, $4, $5)" : ""}
+    ${type ? `and type = $${position.length + 3}` : ""}
+    order by shelf desc, type desc, id desc limit $2`;
+  return selectEntries(member, asLines(query), [limit, ...position, ...(type ? [type] : [])]);
 }
 
-export async function countShelved({ db, userId }) {
-  const { rows } = await sql`
-    select count(*) from records where user_id = ${userId} and shelf is not null`.execute(db);
-  return Number(rows[0].count);
+export async function countShelved({ pipeline, userId }) {
+  const text = "select count(*) from records where user_id = $1 and shelf is not null";
+  return Number((await pipeline.query({ text, values: [userId] })).rows[0].count);
 }
 
 export function selectChanged(member, { since, limit }) {
-  return selectEntries(
-    member,
-    sql`
-      select ${COLUMNS} from records where user_id = ${member.userId} and change > 0 and change > ${since}
-      order by change limit ${limit}`,
-  );
-}
-
-/** Numbers the entries on from the member's last change, and moves that counter with them. */
-export async function upsertEntries(member, entries) {
-  const { userId, keys, lastChange } = member;
-  const sealed = entries.map((entry) => sealEntry(keys, entry));
-  const lookupIds = oncePerKey((type) => oncePerKey((value) => lookupId(member, type, value)));
-  const lookupOf = ({ type, record }) =>
-    record && lookupIds(type)(RECORD_TYPES[type].lookup?.(record));
-  // One binary value cut by offsets goes in much faster than an array, which travels as hex text.
-  let end = 1;
-  const starts = sealed.map(({ length }) => (end += length) - length);
-  await sql`
-    with counted as (
-      update members set last_change = ${lastChange + entries.length} where user_id = ${userId}
-    )
-    insert into records (user_id, type, id, shelf, change, lookup, sealed)
-    select ${userId}, type, id, shelf, ${lastChange}::bigint + place, lookup,
-      substring(${Buffer.concat(sealed)}::bytea from start for size)
-    from unnest(
-      ${entries.map(({ type }) => type)}::text[],
-      ${entries.map(({ id }) => id)}::uuid[],
-      ${entries.map(({ record }) => record && shelfNumber(shelfOf(record)))}::integer[],
-      ${entries.map(lookupOf)}::uuid[],
-      ${starts}::integer[],
-      ${sealed.map(({ length }) => length)}::integer[]
-    ) with ordinality as given (type, id, shelf, lookup, start, size, place)
-    on conflict (user_id, type, id) do update set
-      shelf = excluded.shelf, change = excluded.change, lookup = excluded.lookup,
-      sealed = excluded.sealed`.execute(member.db);
-  member.lastChange += entries.length;
+  const query = `
+    select ${COLUMNS} from records where user_id = $1 and change > 0 and change > $2
+    order by change limit $3`;
+  return selectEntries(member, asLines(query), [since, limit]);
 }

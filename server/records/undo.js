@@ -1,36 +1,30 @@
 // The embedded database has one connection, so a long write commits in slices and lets others in
 // between. Until its last slice, the member's row says where it began and every record that it
 // replaces is kept. Whoever next opens a ledger with that mark still set puts everything back.
-import { sql } from "kysely";
 
 /** At the start of each slice. */
-export async function keepUndo({ db, userId }, after) {
-  await sql`
-    update members set undo_after = ${after}
-    where user_id = ${userId} and set_config('app.keeping_replaced', 'on', true) = 'on'`.execute(
-    db,
-  );
+export function keepUndo(userId, after) {
+  const text = `
+    update members set undo_after = $2
+    where user_id = $1 and set_config('app.keeping_replaced', 'on', true) = 'on'`;
+  return { text, values: [userId, after] };
 }
 
 /** For every slice but the last. The log is written in order, so the last one's flush covers them. */
-export async function skipFlush({ db }) {
-  await sql`set local synchronous_commit = off`.execute(db);
+export const SKIP_FLUSH = { text: "set local synchronous_commit = off" };
+
+export function forgetUndo(userId) {
+  const text = `
+    with forgotten as (delete from replaced_records where user_id = $1)
+    update members set undo_after = null where user_id = $1`;
+  return { text, values: [userId] };
 }
 
-export async function forgetUndo({ db, userId }) {
-  await sql`
-    with forgotten as (delete from replaced_records where user_id = ${userId})
-    update members set undo_after = null where user_id = ${userId}`.execute(db);
-}
-
-export async function undoUnfinished(member, after) {
-  const { db, userId } = member;
+export function undoUnfinished(userId, after) {
   const steps = [
-    sql`delete from records where user_id = ${userId} and change > 0 and change > ${after}`,
-    sql`insert into records
-        select * from replaced_records where user_id = ${userId} and change <= ${after}`,
-    sql`update members set last_change = ${after} where user_id = ${userId}`,
+    "delete from records where user_id = $1 and change > 0 and change > $2",
+    "insert into records select * from replaced_records where user_id = $1 and change <= $2",
+    "update members set last_change = $2 where user_id = $1",
   ];
-  for (const step of steps) await step.execute(db);
-  await forgetUndo(member);
+  return [...steps.map((text) => ({ text, values: [userId, after] })), forgetUndo(userId)];
 }

@@ -2,12 +2,13 @@
 // database while the file named by DISK_FULL_MARK exists.
 import fs from "node:fs";
 
-const { fsyncSync, writeSync } = fs;
+const { fdatasyncSync, writeSync } = fs;
+const STANDARD_OUTPUT = 1;
 const LAST_STANDARD_STREAM = 2;
 
-fs.fsyncSync = (descriptor) => {
-  fsyncSync(descriptor);
-  console.log("fsync");
+fs.fdatasyncSync = (descriptor) => {
+  fdatasyncSync(descriptor);
+  writeSync(STANDARD_OUTPUT, "fsync\n");
 };
 
 fs.writeSync = (descriptor, ...rest) => {
