@@ -6,6 +6,7 @@ import { sweepExpired } from "./auth/sweep.js";
 import { runCommand } from "./command.js";
 import { openDatabase } from "./database/index.js";
 import { SetupError } from "./errors.js";
+import { prepareForImports } from "./feed/importing.js";
 import { stopOnSignal } from "./http/shutdown.js";
 import { openKeyring } from "./sealing/keyring.js";
 import { readSettings } from "./settings.js";
@@ -40,6 +41,7 @@ await runCommand(async () => {
   const localNetwork = process.argv.includes("--local-network");
   const settings = readSettings(process.env, { localNetwork });
   const https = settings.tls && (await certificateIn(settings.tls));
+  prepareForImports();
   const database = await openDatabase(settings);
   const keyring = await openKeyring(database, settings.keyFile);
   const app = await buildApp({ settings, database, keyring, https });

@@ -23,6 +23,7 @@ const ENVIRONMENT = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: "Use an smtp:// or smtps:// address" }).optional(),
   MAIL_FROM: z.string().optional(),
   SIGN_INS_PER_HOUR: z.coerce.number().int().positive().default(30),
+  MEMBER_STORAGE_MB: z.coerce.number().positive().default(1000),
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
   TRUSTED_PROXY: z
@@ -73,6 +74,7 @@ export function readSettings(environment, { localNetwork = false } = {}) {
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
     signInsPerHour: env.SIGN_INS_PER_HOUR,
+    memberStorageMegabytes: env.MEMBER_STORAGE_MB,
     tls: env.TLS_CERT_FILE && { certFile: env.TLS_CERT_FILE, keyFile: env.TLS_KEY_FILE },
     trustedProxy: env.TRUSTED_PROXY,
   };

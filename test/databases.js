@@ -6,6 +6,7 @@ import path from "node:path";
 import { fileURLToPath } from "node:url";
 import { sql } from "kysely";
 import pg from "pg";
+import { backendOf } from "../server/database/embedded/socket.js";
 import { databaseOn, openDatabase } from "../server/database/index.js";
 import { tablesOf } from "../server/database/tables.js";
 
@@ -49,7 +50,7 @@ export async function createPostgresDatabase(serverUrl = POSTGRES_URL) {
 export async function openThrowawayDatabase(options) {
   if (!POSTGRES_URL) {
     const { engineOn } = await import("../server/database/embedded/index.js");
-    return databaseOn(engineOn(await blankPglite()), options);
+    return databaseOn(engineOn(backendOf(await blankPglite())), options);
   }
   const { url, drop } = await createPostgresDatabase();
   const database = await openDatabase({ databaseUrl: url }, options);

@@ -101,6 +101,37 @@ test("a long write that fails leaves every record and cursor as it was", async (
   expect((await member.call("POST", "/sync", { cursor: before.cursor })).writes).toEqual([]);
 });
 
+test("a record that is taken to be new replaces a tombstone, late in a long write too", async () => {
+  const rows = history(1200);
+  await commit([removing(TYPE, rows[700])]);
+  await commit(rows.map((each) => ({ ...each, isNew: true })));
+  expect(await member.list(TYPE)).toHaveLength(1200);
+});
+
+test("a statement that fails unseen fails the whole write", async () => {
+  const failing = write(async (ledger) => {
+    await ledger.commit(history(2));
+    await ledger.save();
+    await sql`select 1 / 0`.execute(ledger.db).catch(() => {});
+  });
+  await expect(failing).rejects.toThrow("aborted");
+  expect(await member.list(TYPE)).toEqual([]);
+});
+
+test("a sync answers with its own writes just as a later one reads them", async () => {
+  const [edited, deleted, added] = history(3);
+  await commit([edited, deleted]);
+  const { cursor } = await member.call("POST", "/sync");
+  const changes = [
+    { id: edited.id, action: "edit", fields: { note: "lunch" } },
+    { id: deleted.id, action: "delete" },
+    { id: added.id, action: "create", fields: { amount: -5, date: "2024-03-04", merchant: "Elm" } },
+  ].map((change, index) => ({ ...change, type: TYPE, number: index + 1 }));
+  const own = await member.call("POST", "/sync", { deviceId: "phone", cursor, changes });
+  expect(own.writes).toHaveLength(3);
+  expect(await member.call("POST", "/sync", { cursor })).toEqual(own);
+});
+
 test("another member is served during a long write", async () => {
   const other = await server.signIn();
   const order = [];

@@ -34,6 +34,7 @@ function fedWith(ledger, account, posted) {
 }
 
 export async function feedTransactions(ledger, accountId, body) {
+  ledger.checkRoom();
   const draft = await openDraft(ledger);
   const account = await receivingAccount(ledger, accountId);
   const sent = await readFeedRows(

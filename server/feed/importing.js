@@ -13,11 +13,12 @@ import {
   receivingAccount,
   spanOf,
 } from "./accountState.js";
+import { describeMerchant } from "./merchants/index.js";
 import { withSafeIds } from "./reconcile/accountNumbers.js";
 import { deliver } from "./reconcile/deliver.js";
 import { reporter } from "./reconcile/reports.js";
 import { openDraft } from "./reconcile/stored.js";
-import { readAside } from "./statements/readAside.js";
+import { readAside, readingThread } from "./statements/readAside.js";
 import { trailWrite } from "./undoing.js";
 
 const COLUMN_ANSWERS = ["date", "description", "amount", "debit", "credit"].map(
@@ -43,12 +44,22 @@ function answersWith(given, remembered = {}) {
   };
 }
 
+/** Starts the reading thread and builds the merchant tables, which the first import would wait for. */
+export function prepareForImports() {
+  readingThread();
+  describeMerchant({
+    descriptor: "CARD PURCHASE CORNER SHOP SPRINGFIELD IL",
+    fileCategory: "Food",
+  });
+}
+
 /** Reads the file outside any transaction, so that a large one holds up no one. */
 export async function readFor(app, { userId, accountId, bytes, query }) {
   if (!Buffer.isBuffer(bytes)) {
     throw new FieldError("file", "Send the file's bytes as application/octet-stream.");
   }
   const { answers, ...options } = await app.readLedger(userId, async (ledger) => {
+    ledger.checkRoom();
     const book = await ledger.load({ types: ["profiles", "linked-accounts", "imports"] });
     const account = await receivingAccount(ledger, accountId);
     const { currency, timezone } = profileOf(book);
@@ -152,6 +163,7 @@ export async function previewStatement(ledger, accountId, statement) {
 }
 
 export async function importStatement(ledger, accountId, statement) {
+  ledger.checkRoom();
   guardWhole(statement);
   const tried = await tryStatement(ledger, accountId, statement);
   const { draft, account, imports, importId, counts, dropped, repeats } = tried;
@@ -162,7 +174,7 @@ export async function importStatement(ledger, accountId, statement) {
     const record = { id: importId, accountId: account.id, at: ledger.now, ...stated, ...counts };
     imports.push(record);
     const side = dropped.map(({ row, reports }) => ({ row, reports }));
-    writes.push({ ...putting("imports", record), side, isNew: true });
+    writes.push({ ...putting("imports", record), side });
     if (Object.keys(repeats).length > 0) writes.push(trailWrite(record, repeats));
   }
   const { fed } = notesOn(ledger, account);

@@ -17,10 +17,12 @@ export class MemberTransaction {
   #firstChange;
   #undoable = false;
 
-  constructor({ database, keyring }, userId, writing) {
+  /** A `wary` one takes no record to be new. */
+  constructor({ database, keyring }, userId, { writing, wary = false }) {
     this.#embedded = database.embedded;
     this.#keyring = keyring;
     this.#writing = writing;
+    this.wary = wary;
     this.userId = userId;
     this.pipeline = new Pipeline(database, () => this.#opening());
   }
@@ -54,14 +56,17 @@ export class MemberTransaction {
   }
 
   /**
-   * Sends what has been saved, runs `meanwhile()`, and lets other requests run. On the embedded
-   * database it also gives the connection up, unless that would commit half a write.
+   * Sends what has been saved and lets other requests run. On the embedded database it also gives
+   * the connection up, unless that would commit half a write. Gives what `meanwhile()` does.
    */
-  async pause(meanwhile) {
+  async pause(meanwhile = () => {}) {
     const releasing = this.#embedded && (this.#undoable || this.lastChange === this.#firstChange);
     if (this.#undoable && this.pipeline.hasBegun) this.pipeline.queue(SKIP_FLUSH);
-    await (releasing ? this.pipeline.commit(meanwhile) : this.pipeline.send(meanwhile));
+    let result;
+    const work = () => (result = meanwhile());
+    await (releasing ? this.pipeline.commit(work) : this.pipeline.send(work));
     await nextTurn();
+    return result;
   }
 
   #opening() {
@@ -74,15 +79,16 @@ export class MemberTransaction {
   }
 
   async #open() {
-    const [row] = (await this.pipeline.send()).rows;
+    let [row] = (await this.pipeline.send()).rows;
     if (!row) throw signedOut();
     if (row.undo_after !== null) {
       this.checkWritable();
-      for (const step of undoUnfinished(this.userId, row.undo_after)) this.pipeline.queue(step);
+      row = await undoUnfinished(this, row.undo_after);
     }
     this.row = row;
     this.keys = this.#keyring.memberKeys(row);
-    this.lastChange = Number(row.undo_after ?? row.last_change);
+    this.lastChange = Number(row.last_change);
+    this.storedBytes = Number(row.stored_bytes);
     /** The member's last change as it was found. */
     this.foundChange = this.#firstChange = this.lastChange;
   }

@@ -9,13 +9,14 @@ import { FieldError } from "../../utils/FieldError.js";
 import { applyWrites, EMPTY_BOOK } from "../../utils/records/book.js";
 import { needsOf, writesFor } from "../../utils/records/changes.js";
 import { RECORD_TYPES } from "../../utils/records/index.js";
+import { takingTurns } from "../turns.js";
 import { attempt } from "./attempt.js";
 import { asStored, keyOf } from "./entries.js";
 import { later, timesAfter, winningPart } from "./lastWins.js";
+import { isFull, noRoom } from "./room.js";
 import { selectByLookup, selectNeeded, shelfNumber } from "./rows.js";
 import { saveEntries } from "./saving.js";
 
-const WRITES_PER_TURN = 5000;
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 export function isId(text) {
@@ -30,14 +31,21 @@ export class Ledger {
   #unshelved = [];
   #book = EMPTY_BOOK;
   #report;
+  #megabytes;
 
-  /** `member` is an open MemberTransaction. `report(error)` logs a rule that failed. */
-  constructor(member, now, report) {
+  /**
+   * `member` is an open MemberTransaction. `report(error)` logs a rule that failed, and `megabytes`
+   * is what a member may store.
+   */
+  constructor(member, now, { report, megabytes }) {
     this.#report = report;
+    this.#megabytes = megabytes;
     this.member = member;
     this.userId = member.userId;
     /** The transaction's time, as an ISO instant. */
     this.now = now;
+    /** A `forEach` for long work, which pauses as it should. */
+    this.inTurns = takingTurns(() => this.pause());
   }
 
   /** Kysely, inside the transaction and the member's row-level scope. */
@@ -49,6 +57,15 @@ export class Ledger {
   get book() {
     this.#book = applyWrites(this.#book, this.#unshelved.splice(0));
     return this.#book;
+  }
+
+  /** Then `apply` refuses all but deletions. Work that adds records by `commit` calls `checkRoom`. */
+  get isFull() {
+    return isFull(this.member, this.#megabytes);
+  }
+
+  checkRoom() {
+    if (this.isFull) throw noRoom(this.#megabytes);
   }
 
   /** A UUID that is the same for the same text and member, and gives the text away to no one. */
@@ -120,7 +137,8 @@ export class Ledger {
    * `side` is any JSON. It is sealed with the record, never syncs, and stays until it is replaced
    * or the record is deleted. Leave `record` out to set only `side`. For values that belong to no
    * record, use an undeclared type of your own (in kebab case), and load them by id. `isNew` on a
-   * write promises that no such record stands, which saves looking for it.
+   * write promises that no such record stands, which saves looking for it. If one did once, the
+   * whole work may be run again.
    */
   async commit(writes) {
     if (writes.length === 0) return;
@@ -128,14 +146,11 @@ export class Ledger {
     await this.#fetch({
       records: writes.filter(({ type, isNew }) => !isNew && !this.#wholeTypes.has(type)),
     });
-    for (const [index, write] of writes.entries()) {
-      if (index > 0 && index % WRITES_PER_TURN === 0) await this.pause();
-      this.#put(write, this.now);
-    }
+    await this.inTurns(writes, (write) => this.#put(write, this.now));
   }
 
   /**
-   * Lets other members' requests run; long work should call it every few tens of milliseconds.
+   * Lets other members' requests run; long work should call it every few milliseconds.
    * Records stay all or nothing, but on the embedded database it commits writes to other tables.
    */
   pause() {
@@ -187,6 +202,7 @@ export class Ledger {
     const entry = this.#entries.get(keyOf(asked));
     const change = winningPart(asked, entry, this.now);
     if (!change) return { record: entry.record };
+    if (this.isFull && change.action !== "delete") return { error: noRoom(this.#megabytes) };
     // What a change needs can depend on those before it, and on its own record.
     await this.#fetch(this.needsOf([change]));
     const { value: writes, error } = attempt(() => writesFor(this.book, change));
@@ -206,17 +222,24 @@ export class Ledger {
     return new FieldError("id", "This change could not be understood.");
   }
 
-  #put({ type, id, record, side }, at, timing) {
+  #put({ type, id, record, side, isNew = false }, at, timing) {
     const key = keyOf({ type, id });
     const before = this.#entries.get(key);
-    const entry = { ...(record !== null && before), ...timing, type, id };
-    if (side !== undefined) entry.side = side;
-    if (record) {
+    const kept = record === null ? undefined : before;
+    const entry = {
+      type,
+      id,
       // A record's time never goes back, so an edit stamped after it beats every field's time.
-      entry.record = { ...record, updatedAt: later(at, before?.record?.updatedAt) };
-      entry.deletedAt = undefined;
-    }
-    entry.record ??= null;
+      record: record
+        ? { ...record, updatedAt: later(at, before?.record?.updatedAt) }
+        : (kept?.record ?? null),
+      times: timing?.times ?? kept?.times,
+      deletedAt: record ? undefined : (timing?.deletedAt ?? kept?.deletedAt),
+      side: side === undefined ? kept?.side : side,
+      change: 0,
+      bytes: before?.bytes ?? 0,
+      isNew: isNew && !before,
+    };
     this.#entries.set(key, entry);
     this.#unsaved.set(key, entry);
     if (record !== undefined && type in RECORD_TYPES) this.#unshelved.push(entry);

@@ -1,5 +1,6 @@
 import { Ledger } from "./ledger.js";
 import { MemberTransaction, NEEDS_WRITING } from "./MemberTransaction.js";
+import { metTombstone } from "./saving.js";
 
 function queuePerMember() {
   const tails = new Map();
@@ -13,14 +14,15 @@ function queuePerMember() {
 }
 
 /** `readLedger` and `writeLedger`, as ledger.js describes them. */
-export function ledgersOn({ database, keyring, now, report, openHooks }) {
+export function ledgersOn({ settings, database, keyring, now, report, openHooks }) {
   const inTurn = queuePerMember();
+  const terms = { report, megabytes: settings.memberStorageMegabytes };
 
-  function run(userId, writing, work) {
-    const member = new MemberTransaction({ database, keyring }, userId, writing);
+  function run(userId, mode, work) {
+    const member = new MemberTransaction({ database, keyring }, userId, mode);
     const transact = () =>
       member.run(async () => {
-        const ledger = new Ledger(member, new Date(now()).toISOString(), report);
+        const ledger = new Ledger(member, new Date(now()).toISOString(), terms);
         for (const hook of openHooks) await hook(ledger);
         member.startWork();
         const result = await work(ledger);
@@ -29,15 +31,17 @@ export function ledgersOn({ database, keyring, now, report, openHooks }) {
       });
     // Writers wait here, not on the row lock with a connection each. On the embedded database
     // readers wait too, so that they never see a long write between its slices.
-    return writing || database.embedded ? inTurn(userId, transact) : transact();
+    const result = mode.writing || database.embedded ? inTurn(userId, transact) : transact();
+    return result.catch((error) => {
+      if (error.code === NEEDS_WRITING && !mode.writing)
+        return run(userId, { writing: true }, work);
+      if (mode.wary || !metTombstone(error)) throw error;
+      return run(userId, { writing: true, wary: true }, work);
+    });
   }
 
   return {
-    writeLedger: (userId, work) => run(userId, true, work),
-    readLedger: (userId, work) =>
-      run(userId, false, work).catch((error) => {
-        if (error.code !== NEEDS_WRITING) throw error;
-        return run(userId, true, work);
-      }),
+    writeLedger: (userId, work) => run(userId, { writing: true }, work),
+    readLedger: (userId, work) => run(userId, { writing: false }, work),
   };
 }

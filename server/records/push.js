@@ -59,9 +59,9 @@ export async function push(ledger, { deviceId, changes }, alsoLoad) {
   const answers = refused.filter(({ number }) => numbered.some((each) => each.number === number));
   if (fresh.length > 0) {
     answers.push(...(await refusalsFrom(ledger, fresh)));
-    await ledger.commit([
-      { ...device, side: { lastNumber: fresh.at(-1).number, refused: answers } },
-    ]);
+    const side = { lastNumber: fresh.at(-1).number, refused: answers };
+    // A full ledger has taken only deletions, which are safe to repeat.
+    if (!ledger.isFull) await ledger.commit([{ ...device, side }]);
   }
   const unnumbered = { number: null, field: "number", message: NUMBER };
   return [...answers, ...Array(changes.length - numbered.length).fill(unnumbered)];

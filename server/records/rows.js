@@ -2,11 +2,12 @@
 // its cost from depending on the planner's statistics or on the length of a member's history.
 import { UNDATED } from "../../utils/records/book.js";
 import { openEntry } from "./entries.js";
+import { bytesOf } from "./room.js";
 
 // A shelf is stored as YYYYMM. Undated records sort as the newest, and tombstones have no shelf.
 const UNDATED_SHELF = 999_999;
 export const LOWEST_ID = "00000000-0000-0000-0000-000000000000";
-const ROWS_PER_READ = 1000;
+const ROWS_PER_READ = 500;
 const COLUMNS = "type, id, shelf, change, sealed";
 
 export function shelfNumber(shelf) {
@@ -17,9 +18,14 @@ export function lookupId({ keys }, type, value) {
   return value ? keys.keyedId(`lookup/${type}/${value}`) : null;
 }
 
+/** As PostgreSQL reads an array of numbers, ids or types' names. The client's own way is slower. */
+export function arrayOf(values) {
+  return `{${JSON.stringify(values).slice(1, -1)}}`;
+}
+
 /** One array for each of the fields, as `unnest` takes them. */
 export function columnsOf(items, ...fields) {
-  return fields.map((field) => items.map((item) => item[field]));
+  return fields.map((field) => arrayOf(items.map((item) => item[field])));
 }
 
 // The rows come back as one text, which is read twice as fast as separate columns.
@@ -30,25 +36,26 @@ function asLines(query, part = "0") {
     ) as lines from (${query}) as selected`;
 }
 
-/** `$1` is the member's id, and the values follow it. */
-async function selectEntries(member, text, values) {
-  const { rows } = await member.pipeline.query({ text, values: [member.userId, ...values] });
-  return (rows[0].lines?.split(",") ?? []).map((line) => {
+/** `$1` is the member's id, and the values follow it. `meanwhile()` runs while they are read. */
+async function selectRows({ pipeline, userId }, text, values, meanwhile) {
+  pipeline.queue({ text, values: [userId, ...values] });
+  const [{ lines }] = (await pipeline.send(meanwhile)).rows;
+  return (lines?.split(",") ?? []).map((line) => {
     const [part, type, id, shelf, change, base64] = line.split(" ");
-    const sealed = Buffer.from(base64, "base64");
-    const { record, times, deletedAt, side } = openEntry(member.keys, type, id, sealed);
-    return {
-      type,
-      id,
-      record,
-      times,
-      deletedAt,
-      side,
-      part: +part,
-      shelf: +shelf,
-      change: +change,
-    };
+    return { part: +part, type, id, shelf: +shelf, change: +change, base64 };
   });
+}
+
+function opened({ keys }, rows) {
+  return rows.map(({ type, id, shelf, change, base64 }) => {
+    const sealed = Buffer.from(base64, "base64");
+    const { record, times, deletedAt, side } = openEntry(keys, type, id, sealed);
+    return { type, id, record, times, deletedAt, side, shelf, change, bytes: bytesOf(sealed) };
+  });
+}
+
+async function selectEntries(member, query, values) {
+  return opened(member, await selectRows(member, asLines(query), values));
 }
 
 // Whole types and spans of shelves are the parts of a read. Each gives its rows from one onwards.
@@ -82,6 +89,8 @@ const NEEDED = asLines(
  */
 export async function selectNeeded(member, { types, spans, records }) {
   const entries = [];
+  let rows = [];
+  const openRows = () => entries.push(...opened(member, rows));
   let parts = [...types.map((type) => ({ type })), ...spans].map((wanted, part) => ({
     ...wanted,
     part,
@@ -92,17 +101,19 @@ export async function selectNeeded(member, { types, spans, records }) {
     const [whole, spanned] = [false, true].map((is) =>
       parts.filter((each) => "through" in each === is),
     );
-    const rows = await selectEntries(member, NEEDED, [
+    const values = [
       ...columnsOf(whole, "part", "type", "id"),
       ...columnsOf(records.slice(done, done + ROWS_PER_READ), "type", "id"),
       ...columnsOf(spanned, "part", "type", "id", "shelf", "through"),
-    ]);
-    entries.push(...rows);
+    ];
+    // The last rows are opened while the next are read.
+    rows = await selectRows(member, NEEDED, values, openRows);
     parts = parts.flatMap((each) => {
       const last = rows.filter(({ part }) => part === each.part)[ROWS_PER_READ - 1];
       return last ? { ...each, id: last.id, shelf: last.shelf } : [];
     });
   }
+  openRows();
   return entries;
 }
 
@@ -114,7 +125,7 @@ export function selectByLookup(member, type, values, newestMonthOnly) {
     select found.* from unnest($2::uuid[]) as wanted (lookup),
     lateral (select ${COLUMNS} ${matching} ${months} offset 0) as found`;
   const lookups = values.map((value) => lookupId(member, type, value));
-  return selectEntries(member, asLines(query), [lookups]);
+  return selectEntries(member, query, [arrayOf(lookups)]);
 }
 
 /** Live entries, newest shelf first, that come after the position `{ shelf, type, id }`. */
@@ -125,7 +136,7 @@ export function selectShelved(member, { type, after, limit }) {
     ${after ? "and (shelf, type, id) < ($3, $4, $5)" : ""}
     ${type ? `and type = $${position.length + 3}` : ""}
     order by shelf desc, type desc, id desc limit $2`;
-  return selectEntries(member, asLines(query), [limit, ...position, ...(type ? [type] : [])]);
+  return selectEntries(member, query, [limit, ...position, ...(type ? [type] : [])]);
 }
 
 export async function countShelved({ pipeline, userId }) {
@@ -137,5 +148,5 @@ export function selectChanged(member, { since, limit }) {
   const query = `
     select ${COLUMNS} from records where user_id = $1 and change > 0 and change > $2
     order by change limit $3`;
-  return selectEntries(member, asLines(query), [since, limit]);
+  return selectEntries(member, query, [since, limit]);
 }

@@ -1,6 +1,7 @@
 // The embedded database has one connection, so a long write commits in slices and lets others in
 // between. Until its last slice, the member's row says where it began and every record that it
 // replaces is kept. Whoever next opens a ledger with that mark still set puts everything back.
+import { ROW_BYTES } from "./room.js";
 
 /** At the start of each slice. */
 export function keepUndo(userId, after) {
@@ -20,11 +21,18 @@ export function forgetUndo(userId) {
   return { text, values: [userId] };
 }
 
-export function undoUnfinished(userId, after) {
+/** Gives the member's row as it then stands. */
+export async function undoUnfinished({ pipeline, userId }, after) {
+  const values = [userId, after];
   const steps = [
     "delete from records where user_id = $1 and change > 0 and change > $2",
     "insert into records select * from replaced_records where user_id = $1 and change <= $2",
-    "update members set last_change = $2 where user_id = $1",
   ];
-  return [...steps.map((text) => ({ text, values: [userId, after] })), forgetUndo(userId)];
+  for (const text of steps) pipeline.queue({ text, values });
+  pipeline.queue(forgetUndo(userId));
+  const text = `
+    update members set last_change = $2, stored_bytes = (
+      select coalesce(sum(octet_length(sealed) + ${ROW_BYTES}), 0) from records where user_id = $1
+    ) where user_id = $1 returning *`;
+  return (await pipeline.query({ text, values })).rows[0];
 }

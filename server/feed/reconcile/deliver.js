@@ -16,13 +16,16 @@ import { settle } from "./settle.js";
 
 const DAYS_TO_DROP = 10;
 
-const BLANK_ROW = validFields("transactions", {
+const BLANK_FIELDS = validFields("transactions", {
   amount: 0,
   date: "2000-01-01",
   merchant: "Unknown",
   type: "expense",
   categoryId: CATEGORY.Other,
 });
+
+// A copy is quick only while it adds no field.
+const BLANK_ROW = { id: null, updatedAt: null, ...BLANK_FIELDS };
 
 function isPassedBy(through, date) {
   return Boolean(through) && daysApart(date, through) >= DAYS_TO_DROP;
@@ -57,7 +60,7 @@ async function loadCandidates(draft, accountId, reports) {
 
 function addRow(draft, accountId, report, keyedId) {
   const id = keyedId && !draft.entries.has(keyedId) ? keyedId : randomUUID();
-  const row = { id, ...BLANK_ROW, accountId, merchant: report.merchant };
+  const row = { ...BLANK_ROW, id, accountId, merchant: report.merchant };
   return draft.add(Object.assign(row, bankFields(id, [report])), [report]);
 }
 

@@ -4,7 +4,6 @@ import { recordsOf } from "../../../utils/records/book.js";
 import { isChanged, startDraft } from "./draft.js";
 import { DAYS_TO_ARRIVE } from "./findMoves.js";
 import { DAYS_TO_POST } from "./matchLoosely.js";
-import { takingTurns } from "./turns.js";
 
 const TYPE = "transactions";
 const DAYS_AROUND = DAYS_TO_POST + DAYS_TO_ARRIVE;
@@ -45,7 +44,7 @@ function monthsAround(days) {
 
 export async function openDraft(ledger) {
   const draft = startDraft(await ledger.load({ types: READ_BY_IMPORTS }));
-  const inTurns = takingTurns(() => ledger.pause());
+  const { inTurns } = ledger;
   const include = (rows) =>
     inTurns(rows, (row) => {
       if (!draft.entries.has(row.id)) draft.include(unpacked(row, ledger.sideOf(TYPE, row.id)));

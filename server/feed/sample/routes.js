@@ -59,6 +59,7 @@ async function unlink(ledger) {
 async function link(ledger) {
   const { place } = await stateOf(ledger);
   if (sampleAccountsOf(ledger.book).length > 0) return;
+  ledger.checkRoom();
   await unlink(ledger);
   const linkedOn = memberDay(ledger.book, ledger.now);
   const start = `${shiftMonth(monthOf(linkedOn), -FULL_MONTHS)}-01`;

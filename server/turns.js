@@ -1,5 +1,6 @@
-const TURN_MS = 40;
-const ITEMS_BETWEEN_LOOKS = 500;
+// A request takes about six turns of the event loop, and waits for long work in each of them.
+const TURN_MS = 6;
+const ITEMS_BETWEEN_LOOKS = 100;
 
 /** A `forEach` that now and then awaits `pause()`, so that the server answers other members. */
 export function takingTurns(pause) {
