@@ -44,6 +44,7 @@ describe("names and categories", () => {
     ["PAYROLL NORTHWIND INC", "Northwind", "Other"],
     ["Gehalt Mai Nordlicht GmbH", "Nordlicht", "Other"],
     ["CULVERS OF DAYTON DAYTON OH", "Culver's", "Dining"],
+    ["Adyen N.V.", "Adyen", "Other"],
     ["SALARY MARCH", "Salary", "Other"],
     ["BEST BUY00412345 YORK", "Best Buy", "Shopping"],
     ["[PR]ELM DINER 12", "Elm Diner", "Dining"],

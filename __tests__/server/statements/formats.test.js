@@ -29,6 +29,32 @@ describe("OFX", () => {
     ]);
   });
 
+  test.each([
+    ["from the bank's side", "DEBIT,2.80", "PAYMENT,-9.00"],
+    ["without signs", "DEBIT,2.80", "PAYMENT,9.00"],
+    ["with the types turned too", "CREDIT,2.80", "DEBIT,-9.00"],
+  ])("reads a card's amounts written %s", async (_, purchase, payment) => {
+    const entries = [`${purchase},Tram`, `${purchase},Bus`, `${payment},Payment - thank you`]
+      .map((entry) => entry.split(","))
+      .map(
+        ([type, amount, name]) =>
+          `<STMTTRN><TRNTYPE>${type}<DTPOSTED>20260314<TRNAMT>${amount}<NAME>${name}</STMTTRN>`,
+      );
+    const { rows } = await readSample(`<OFX><CCSTMTRS>${entries.join("")}</CCSTMTRS></OFX>`);
+    expect(rows.map(({ amount }) => amount)).toEqual([-280, -280, 900]);
+  });
+
+  test("takes a comma in yen for thousands", async () => {
+    const file = ofxFile([tram], { currency: "JPY" }).replace("-2.80", "-1,200");
+    expect(await sampleLines(file, { currency: "JPY" })).toEqual(["2026-03-14 -120000 Tram"]);
+  });
+
+  test("does not believe a start that lies years before the first row", async () => {
+    const startOf = async (day) =>
+      (await readSample(ofxFile([tram]).replace("<BANKTRANLIST>", `$&<DTSTART>${day}`))).from;
+    expect([await startOf("20260101"), await startOf("19700101")]).toEqual(["2026-01-01", null]);
+  });
+
   test("signs unsigned debits", async () => {
     expect(await sampleLines(ofxFile([tram]).replace("-2.80", "2.80"))).toEqual([
       "2026-03-14 -280 Tram",
@@ -48,6 +74,15 @@ test("CAMT checks its entries against its balances, pending ones aside", async (
     balancesChecked: true,
     rows: [{ pending: false }, { pending: true }],
   });
+});
+
+test("CAMT names the one whom a processor collects for, and marks a reversal", async () => {
+  const parties = "<Cdtr><Nm>Payline</Nm></Cdtr><UltmtCdtr><Nm>Flix</Nm></UltmtCdtr>";
+  const more = `<RvslInd>true</RvslInd><NtryDtls><TxDtls><RltdPties>${parties}</RltdPties></TxDtls></NtryDtls>`;
+  const { rows } = await readSample(
+    camtFile([{ ...tram, amount: 280 }]).replace("</Ntry>", `${more}$&`),
+  );
+  expect(rows).toMatchObject([{ descriptor: "Flix", amount: 280, bankType: "Reversal" }]);
 });
 
 test("QIF keeps splits inside their row, and leaves out lists and the opening balance", async () => {

@@ -112,6 +112,24 @@ describe("the sign of a purchase", () => {
     expect(await amountsIn(file)).toEqual(amounts);
   });
 
+  test("is not proved by a payment that has the sign of the card's shops", async () => {
+    const shops = ["Elm Grocer", "Roxy Cinema", "Oak Bakery", "City Tram"];
+    const file = (amount, last) => checking(...[...shops, last].map((name) => `${name},${amount}`));
+    expect(await amountsIn(file(-5, "ONLINE PAYMENT RIVER TELECOM"), card)).toEqual(
+      Array(5).fill(-500),
+    );
+    expect(await amountsIn(file(5, "PAYMENT - THANK YOU"), card)).toEqual([
+      -500, -500, -500, -500, 500,
+    ]);
+  });
+
+  test("is asked for savings whose withdrawals have no minus", async () => {
+    const [file, accountType] = [checking("Deposit,50", "Withdrawal,20"), "savings"];
+    await expect(amountsIn(file, { accountType })).rejects.toThrow(/purchases/);
+    const answers = { purchases: "positive" };
+    expect(await amountsIn(file, { accountType, answers })).toEqual([5000, -2000]);
+  });
+
   test("is known from the account's earlier files of the format", async () => {
     const file = checking("Elm Grocer,20");
     expect(await amountsIn(file, { earlierFormats: ["csv"] })).toEqual([2000]);

@@ -63,6 +63,26 @@ describe("one ledger, as banks write it", () => {
       "a heading that starts with a month",
       "利用日,利用店名,利用金額,4月支払金額\n2026/03/14,Café Olé,-4.50,0\n2026/03/25,Acme,2450,0",
     ],
+    [
+      "a foreign purchase beside what was billed",
+      "Date,Name,Transaction Amount,Transaction Currency,Billing Amount\n2026-03-14,Café Olé,-4.10,EUR,-4.50\n2026-03-25,Acme,2450,USD,2450",
+    ],
+    [
+      "an amount in a named currency",
+      "Date,Name,Amount,Currency,Amount in USD\n2026-03-14,Café Olé,-4.10,EUR,-4.50\n2026-03-25,Acme,2450,USD,2450",
+    ],
+    [
+      "one heading for the foreign amount and the own",
+      "Datum;Name;Fremdwährung;Betrag;Betrag;Währung\n14.03.2026;Café Olé;EUR;-4,10;-4,50;USD\n25.03.2026;Acme;USD;2450;2450;USD",
+    ],
+    [
+      "one side under an unknown heading",
+      "Date,Name,Takings,Charges\n2026-03-14,Café Olé,,4.50\n2026-03-25,Acme,2450.00,",
+    ],
+    [
+      "a description that is none",
+      "Date,Action,Description,Amount\n2026-03-14,Café Olé,No Description,-4.50\n2026-03-25,Acme,No Description,2450",
+    ],
     ["brackets", "Date,Description,Amount\n3/14/26,Café Olé,($4.50)\n3/25/26,Acme,$2450.00"],
     [
       "a trailing minus",
@@ -272,5 +292,11 @@ test("an authorisation that moves no money is not a second purchase", async () =
   const rows = ["Memo", "Debit"].map((impact) => `2026-03-14,Kiosk,-4.50,${impact}`);
   expect(await sampleLines(["Date,Name,Net,Balance Impact", ...rows])).toEqual([
     "2026-03-14 -450 Kiosk",
+  ]);
+});
+
+test("a single accent in UTF-8 is read as it is", async () => {
+  expect(await sampleLines("Date,Description,Amount\n2026-03-14,Müller,-4.50\n")).toEqual([
+    "2026-03-14 -450 Müller",
   ]);
 });

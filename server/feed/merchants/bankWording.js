@@ -104,8 +104,10 @@ export function opensPersonally(words) {
   return phrasesIn(openings(), words).includes("Personal opening");
 }
 
-/** Whether a text names the member's own account and no merchant, as in "transfer to savings". */
-export function namesAnAccount(words, start) {
+/** Whether no merchant follows the bank's words, as in "transfer to savings" and "Adyen N.V.". */
+export function namesNobody(words, start) {
+  const closing = start > 0 && phraseAt(closings(), words, start);
+  if (closing?.value === "Company" && closing.end === words.length) return true;
   return phraseAt(openings(), words, start)?.value === "Account";
 }
 

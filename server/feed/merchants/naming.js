@@ -1,7 +1,7 @@
 import {
   isMonthAt,
   nameEnd,
-  namesAnAccount,
+  namesNobody,
   nameStart,
   opensLoosely,
   opensPersonally,
@@ -77,7 +77,7 @@ export function partyOf(text, allWords) {
   const words = party === text ? allWords : wordsOf(party);
   const { start, processor } = nameStart(words);
 
-  if (start < words.length && !namesAnAccount(words, start)) {
+  if (start < words.length && !namesNobody(words, start)) {
     const style = styleOf(party, words);
     if (start === 0) return identify(words, style, party);
     const found = identify(words.slice(start), BANK_STYLE);

@@ -99,10 +99,14 @@ export function valueOfAmount(amount, decimalMark) {
   return (amount.side || amount.sign || 1) * sizeOfAmount(amount, decimalMark) + 0;
 }
 
-/** An amount from a format that has no thousands marks, so that "8.850" is 8.85. Null if none. */
-export function readUngroupedAmount(text) {
+/**
+ * An amount from a format that has no thousands marks, so that "8.850" is 8.85. Null if none.
+ * "1,200" is 1200 all the same in a currency without decimals.
+ */
+export function readUngroupedAmount(text, currency) {
   const amount = splitAmount(text);
-  return amount && valueOfAmount(amount, amount.digits.includes(",") ? "," : ".");
+  const hasCommaDecimals = amount?.digits.includes(",") && !(currency && isWrittenWhole(currency));
+  return amount && valueOfAmount(amount, hasCommaDecimals ? "," : ".");
 }
 
 /** A lone amount as a phone writes it ("12,50 €", "$1,200"): `{ amount, currency }`, or null. */

@@ -8,6 +8,12 @@ import { faultIn, unreadable } from "./refusals.js";
 
 const LONGEST_POSTING_DAYS = 10;
 
+const namePathsOf = (...parties) =>
+  parties.flatMap((party) => [`RltdPties/${party}/Nm`, `RltdPties/${party}/Pty/Nm`]);
+// The creditor may be only a payment processor, collecting for the ultimate one.
+const CREDITOR_NAME = namePathsOf("UltmtCdtr", "Cdtr");
+const DEBTOR_NAME = namePathsOf("Dbtr");
+
 function allAt(node, path) {
   let nodes = node ? [node] : [];
   for (const name of path.toUpperCase().split("/")) {
@@ -56,8 +62,8 @@ function readEntry(entry) {
   if (amount === null) return { line, reason: faultIn("amount", textAt(entry, "Amt")) };
 
   const isReversal = textAt(entry, "RvslInd") === "true";
-  const party = `RltdPties/${amount < 0 !== isReversal ? "Cdtr" : "Dbtr"}`;
-  const names = new Set(batch.map((part) => textAt(part, `${party}/Nm`, `${party}/Pty/Nm`)));
+  const namePaths = amount < 0 !== isReversal ? CREDITOR_NAME : DEBTOR_NAME;
+  const names = new Set(batch.map((part) => textAt(part, ...namePaths)));
   const name = names.size === 1 ? [...names][0] : "";
   const purpose = allAt(details, "RmtInf/Ustrd").map(textOf).join(" ");
   const remark = textAt(entry, "AddtlNtryInf") || textAt(details, "AddtlTxInf");
@@ -71,7 +77,7 @@ function readEntry(entry) {
     descriptor,
     memo,
     pending: status === "PDNG" || status === "FUTR",
-    bankType: textAt(entry, "BkTxCd/Domn/Fmly/SubFmlyCd"),
+    bankType: isReversal ? "Reversal" : textAt(entry, "BkTxCd/Domn/Fmly/SubFmlyCd"),
     currency: currencyNamed(allAt(entry, "Amt")[0].attributes.Ccy ?? ""),
   };
 }

@@ -1,3 +1,4 @@
+import { isUtf8 } from "node:buffer";
 import chardet from "chardet";
 import iconv from "iconv-lite";
 import { readCamt } from "./camt.js";
@@ -37,11 +38,14 @@ function refuseOthers(kinds, opening) {
   if (kind) throw unreadable(`This file is ${kind}. ${INSTEAD}`);
 }
 
+// Detection is slow, and only the lines that are not plain ASCII tell it anything.
+function tellingLines(bytes) {
+  const lines = bytes.toString("latin1").match(/^[^\r\n\x80-\xff]*[\x80-\xff].*/gm) ?? [];
+  return Buffer.from(lines.join("\n").slice(0, DETECTION_BYTES), "latin1");
+}
+
 function decode(bytes) {
-  // Detection is slow, and only the lines that are not plain ASCII tell it anything.
-  const telling = bytes.toString("latin1").match(/^[^\r\n\x80-\xff]*[\x80-\xff].*/gm) ?? [];
-  const sample = Buffer.from(telling.join("\n").slice(0, DETECTION_BYTES), "latin1");
-  const encoding = sample.length > 0 ? chardet.detect(sample) : "ascii";
+  const encoding = isUtf8(bytes) ? "utf8" : chardet.detect(tellingLines(bytes));
   if (!iconv.encodingExists(encoding)) throw unreadable(`This file is not text. ${INSTEAD}`);
   return iconv.decode(bytes, encoding).replace(/\r\n?/g, "\n");
 }

@@ -1,4 +1,5 @@
 import { LIMITS } from "../../../constants/limits.js";
+import { daysApart } from "../../../utils/calendar.js";
 import { FieldError } from "../../../utils/FieldError.js";
 import { chooseAccount, lastFourOf } from "./accounts.js";
 import { readByFormat } from "./formats.js";
@@ -8,6 +9,8 @@ import { STATEMENT_LIMITS, inMegabytes, unreadable } from "./refusals.js";
 
 export { readLocalAmount } from "./amounts.js";
 export { STATEMENT_LIMITS } from "./refusals.js";
+
+const LONGEST_QUIET_START_DAYS = 366;
 
 const CHOICES = {
   dateOrder: ["dmy", "mdy"],
@@ -36,6 +39,12 @@ function reasonToSkip(entry, currency) {
   if (entry.reason) return entry.reason;
   if ((entry.currency ?? currency) !== currency) return `It is in ${entry.currency}.`;
   return Math.abs(entry.amount) < LIMITS.amount ? null : "Its amount is 1,000,000 or more.";
+}
+
+// Some banks write 1970 for "everything". Believed, it would make unknown months unpaid ones.
+function believedStart(from, entries) {
+  const isNear = ({ date }) => daysApart(from, date) <= LONGEST_QUIET_START_DAYS;
+  return from && (entries.length === 0 || entries.some(isNear)) ? from : null;
 }
 
 function tidy(text) {
@@ -115,13 +124,15 @@ export async function readStatement(
     mask: lastFourOf(account.number),
     accountType: account.type ?? null,
     otherAccounts: account.otherAccounts ?? [],
-    from: account.from ?? null,
+    from: believedStart(account.from, entries),
     through: account.through ?? null,
     closingBalance: hasBalance ? account.closingBalance * balanceSign + 0 : null,
     balanceDate: hasBalance ? account.balanceDate : null,
     balancesChecked: account.balancesChecked ?? false,
     balanceGapLine: account.balanceGapLine ?? null,
-    rows: oriented(entries, orientation).map((entry) => finishedRow(entry, instantOf(entry))),
+    rows: oriented(entries, orientation, accountType).map((entry) =>
+      finishedRow(entry, instantOf(entry)),
+    ),
     skippedLines,
     firstFault,
   };

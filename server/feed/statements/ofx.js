@@ -2,6 +2,7 @@ import { readUngroupedAmount } from "./amounts.js";
 import { currencyNamed } from "./currencies.js";
 import { dayInOrder, splitDate } from "./dateSpellings.js";
 import { nodesNamed, readMarkup, textOf } from "./markup.js";
+import { paysOffCard } from "./purchaseSign.js";
 import { purchaseStamp } from "./purchaseTimes.js";
 import { faultIn, unreadable } from "./refusals.js";
 import { isBalanceText } from "./table/vocabulary.js";
@@ -14,7 +15,7 @@ const ACCOUNT_TYPES = new Map([
 const ROWS = ["STMTTRN", "STMTTRNP"];
 const CDATA_OR_BARE_ANGLE = /<!\[CDATA\[.{0,300}?\]\]>|<(?![?!]|\/?[A-Za-z][\w.:]*\s*\/?>|OFX\s)/g;
 const STAMP = /^(\d{8})(\d{4}(?:\d\d)?)?[^[]*(?:\[([-+]?\d+(?:\.\d+)?))?/;
-const ALWAYS_OUT = /^(?:DEBIT|POS|ATM|CHECK|FEE|SRVCHG|DIRECTDEBIT)$/;
+const ALWAYS_OUT = /^(?:DEBIT|POS|ATM|CASH|CHECK|REPEATPMT|FEE|SRVCHG|DIRECTDEBIT)$/;
 const LONGEST_POSTING_DAYS = 45;
 
 // Older OFX leaves its tags open, so a record's fields nest in each other. The first of a name wins.
@@ -46,7 +47,7 @@ function readRow(node, currency) {
   const { line } = node;
   if (isBalanceText(fields.NAME || fields.MEMO)) return [];
   const stamp = stampOf(fields);
-  const amount = readUngroupedAmount(fields.TRNAMT ?? "");
+  const amount = readUngroupedAmount(fields.TRNAMT ?? "", currency);
   if (!stamp) return { line, reason: faultIn("date", fields.DTPOSTED) };
   if (amount === null) return { line, reason: faultIn("amount", fields.TRNAMT) };
   const { NAME: name = "", MEMO: memo = "" } = fields;
@@ -69,17 +70,28 @@ function readRow(node, currency) {
   };
 }
 
+function turned(row) {
+  return { ...row, amount: -row.amount };
+}
+
 // Some banks leave every amount unsigned, or sign a card's from their own side. The types tell.
-function withOutflowsNegative(rows) {
+function withOutflowsNegative(rows, isCard) {
   const outflows = rows.filter((row) => ALWAYS_OUT.test(row.bankType) && row.amount);
+  const negative = rows.filter((row) => row.amount < 0);
+  const isMostlyIn = negative.length * 2 < rows.length;
+  if (isCard && isMostlyIn && negative.some(paysOffCard)) return rows.map(turned);
   if (outflows.length === 0 || outflows.some((row) => row.amount < 0)) return rows;
-  if (rows.every((row) => !(row.amount < 0))) {
-    const isOut = (row) => ALWAYS_OUT.test(row.bankType) || row.bankType === "PAYMENT";
-    return rows.map((row) => (isOut(row) ? { ...row, amount: -row.amount } : row));
+  if (negative.length === 0) {
+    const isOut = ({ bankType, descriptor }) =>
+      ALWAYS_OUT.test(bankType) ||
+      (!isCard && (bankType === "PAYMENT" || (bankType === "XFER" && /\bto\b/i.test(descriptor))));
+    return rows.map((row) => (isOut(row) ? turned(row) : row));
   }
-  const inflows = rows.filter((row) => row.bankType === "CREDIT");
+  const inflows = rows.filter(
+    ({ bankType }) => bankType === "CREDIT" || (isCard && bankType === "PAYMENT"),
+  );
   const isMirrored = inflows.length > 0 && inflows.every((row) => row.amount < 0);
-  return isMirrored ? rows.map((row) => ({ ...row, amount: -row.amount })) : rows;
+  return isMirrored ? rows.map(turned) : rows;
 }
 
 function readAccount(node) {
@@ -87,16 +99,18 @@ function readAccount(node) {
   const ledger = fieldsOf(nodesNamed(node, ["LEDGERBAL"])[0]);
   const balanceDate = readStamp(ledger.DTASOF)?.date;
   const currency = currencyNamed(fields.CURDEF ?? "");
+  const isCard = node.name === "CCSTMTRS";
+  const rows = nodesNamed(node, ROWS).flatMap((row) => readRow(row, currency));
   return {
     number: fields.ACCTID,
-    type: node.name === "CCSTMTRS" ? "credit" : ACCOUNT_TYPES.get(fields.ACCTTYPE),
-    name: node.name === "CCSTMTRS" ? "Credit card" : fields.ACCTTYPE?.toLowerCase(),
+    type: isCard ? "credit" : ACCOUNT_TYPES.get(fields.ACCTTYPE),
+    name: isCard ? "Credit card" : fields.ACCTTYPE?.toLowerCase(),
     currency,
     from: readStamp(fields.DTSTART)?.date,
     through: readStamp(fields.DTEND)?.date,
-    closingBalance: balanceDate && readUngroupedAmount(ledger.BALAMT ?? ""),
+    closingBalance: balanceDate && readUngroupedAmount(ledger.BALAMT ?? "", currency),
     balanceDate,
-    entries: withOutflowsNegative(nodesNamed(node, ROWS).flatMap((row) => readRow(row, currency))),
+    entries: withOutflowsNegative(rows, isCard),
   };
 }
 

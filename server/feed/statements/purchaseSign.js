@@ -17,16 +17,26 @@ const MANY_PAYERS = 4;
 const MOST_ROWS_JUDGED = 200;
 
 const payerOf = (row) => foldText(row.descriptor ?? "").replace(/\P{L}+/gu, " ");
+const isUnsigned = (rows) => rows.every(({ amount }) => amount > 0);
 const payersIn = (rows) => new Set(rows.map(payerOf)).size;
+
+export function paysOffCard({ descriptor }) {
+  return CARD_PAYMENT.test(foldText(descriptor ?? ""));
+}
 
 // Positive when the rows say that purchases are written as negative, as they are stored.
 function cardEvidence(rows) {
-  return Math.sign(
-    sumOf(rows, ({ amount, descriptor, bankType }) => {
-      if (PURCHASE_TYPE.test(bankType)) return -Math.sign(amount);
-      return CARD_PAYMENT.test(foldText(descriptor ?? "")) ? Math.sign(amount) : 0;
+  const inward = Math.sign(
+    sumOf(rows, (row) => {
+      if (PURCHASE_TYPE.test(row.bankType)) return -Math.sign(row.amount);
+      return paysOffCard(row) ? Math.sign(row.amount) : 0;
     }),
   );
+  // A payment proves nothing where the shops have its sign too.
+  const others = rows.slice(0, MOST_ROWS_JUDGED).filter((row) => !paysOffCard(row));
+  const alike = others.filter((row) => Math.sign(row.amount) === inward);
+  const shops = alike.filter((row) => readingOf(row) === "out");
+  return shops.length > others.length - alike.length ? 0 : inward;
 }
 
 // Nearly all of a card's rows are purchases. Many shops do not refund in one statement.
@@ -37,7 +47,7 @@ function cardHabit(rows) {
   });
 }
 
-/** What a bank account's row reads as, whatever its sign: "pay", "in", "out" or null. */
+/** What a row reads as, whatever its sign: "pay", "in", "out" or null. */
 function readingOf(row) {
   const { hint, categoryId } = describeMerchant(row);
   if (SURELY_RECEIVED.has(hint)) return hint === "income" ? "pay" : "in";
@@ -58,11 +68,15 @@ function rowInDoubt(all, isFamiliar) {
   const doubts = [
     doubted.length * 2 > rows.length && payersIn(doubted) >= MANY_PAYERS,
     found(-1, "pay").length > 0 && found(1, "pay").length === 0,
-    all.some(({ amount }) => amount < 0)
+    !isUnsigned(all)
       ? !isFamiliar && payersIn(purchases) > 1 && found(-1, "out").length + received.length === 0
       : !isFamiliar && purchases.length >= received.length,
   ];
   return doubts.includes(true) ? (doubted[0] ?? rows[0]) : null;
+}
+
+function unsignedWithdrawal(rows) {
+  return isUnsigned(rows) && rows.find((row) => /withdraw/i.test(row.descriptor));
 }
 
 function questionAbout({ date, descriptor, amount }) {
@@ -85,7 +99,8 @@ export function orientationOf(rows, { accountType, answers, isFamiliar }) {
   if (proven) return proven;
   const mustAsk = answers.askAgain === "purchases";
   if (!mustAsk && answers.purchases) return answers.purchases === "positive" ? -1 : 1;
-  const doubted = accountType === "checking" && rowInDoubt(rows, isFamiliar);
+  const doubted =
+    accountType === "checking" ? rowInDoubt(rows, isFamiliar) : !isCard && unsignedWithdrawal(rows);
   if (doubted) throw questionAbout(doubted);
   const habit = !mustAsk && (isCard ? cardHabit(rows) : -1);
   if (habit) return -habit;
@@ -93,13 +108,20 @@ export function orientationOf(rows, { accountType, answers, isFamiliar }) {
   throw questionAbout(rows.find((row) => Math.sign(row.amount) === usualSign));
 }
 
-/** The rows with outflows negative. In a file with no signs at all, pay and refunds still come in. */
-export function oriented(rows, orientation) {
+function comesIn(row, accountType) {
+  const { hint } = describeMerchant(row);
+  if (accountType === "credit") return hint === "refund" || paysOffCard(row);
+  return SURELY_RECEIVED.has(hint) || /^deposit\b/i.test(row.descriptor);
+}
+
+/** The rows with outflows negative. In a file with no signs at all, pay and the like still come in. */
+export function oriented(rows, orientation, accountType) {
   if (orientation === 1) return rows;
-  const isUnsigned = rows.every(({ amount }) => amount > 0);
-  const comesIn = (row) => ["income", "refund"].includes(describeMerchant(row).hint);
+  const goesByWords = isUnsigned(rows);
   const turned = (part) => ({ ...part, amount: -part.amount });
   return rows.map((row) =>
-    isUnsigned && comesIn(row) ? row : { ...turned(row), splits: row.splits?.map(turned) },
+    goesByWords && comesIn(row, accountType)
+      ? row
+      : { ...turned(row), splits: row.splits?.map(turned) },
   );
 }

@@ -36,7 +36,7 @@ function describeColumns(headings, sample) {
     const share = (test) => values.filter(test).length / (values.length || 1);
     const named = roleOfHeading(heading);
     // Some banks head a whole timestamp "Time".
-    const role = named === "time" && share(isTimestamp) > 0.9 ? null : named;
+    const role = named === "time" && share(isTimestamp) > 0.9 ? "date" : named;
     return { index, heading, role, cells, values, share };
   });
 }
@@ -59,6 +59,19 @@ function directionColumnOf(columns) {
     const isTelling = role === "type" || (sides.has(1) && sides.has(-1)) || values[0]?.length > 3;
     return isTelling && values.length === cells.length && share(directionOf) >= 0.6;
   });
+}
+
+// The likeliest first: an account has one currency, while its purchases may have several.
+function currencyColumnsOf(columns, money) {
+  const isBeside = ({ index }) => Math.abs(index - money?.index) === 1;
+  const isSteady = ({ values }) => new Set(values).size === 1;
+  const firstWord = (column) => plainWords(column?.heading ?? "").split(" ")[0];
+  const isFor = (column) => firstWord(column) === firstWord(money);
+  const isBilled = /^bill/.test(firstWord(money));
+  return columns
+    .filter((column) => column.role === "currency" || (!column.role && isBeside(column)))
+    .filter((column) => column.share(currencyNamed) > 0.9 && (!isBilled || isFor(column)))
+    .sort((a, b) => isFor(b) - isFor(a) || isBeside(b) - isBeside(a) || isSteady(b) - isSteady(a));
 }
 
 function textColumnsOf(columns) {
@@ -105,12 +118,7 @@ export function layoutOf({ headings, body }, options) {
     rest.filter((column) => column !== time),
     options.accountType,
   );
-  const moneyAt = (money.amount ?? money.debit)?.index;
-  const currencies = rest.filter(
-    ({ role, share, index }) =>
-      (role === "currency" || (!role && Math.abs(index - moneyAt) === 1)) &&
-      share(currencyNamed) > 0.9,
-  );
+  const currencies = currencyColumnsOf(rest, money.amount ?? money.debit);
   const taken = [time, direction, ...currencies, ...Object.values(money)];
   const isFree = (column) =>
     !taken.includes(column) && (column.role || column.share(splitAmount) < 0.9);
@@ -123,7 +131,7 @@ export function layoutOf({ headings, body }, options) {
       direction,
       isSigned: money.amount?.share(isNegative) > 0,
       texts,
-      currency: currencies.find(({ index }) => Math.abs(index - moneyAt) === 1) ?? currencies[0],
+      currency: currencies[0],
       account: accountColumnOf(rest, texts),
       id: withRole("id"),
       statuses: columns.filter(({ role }) => role === "status"),

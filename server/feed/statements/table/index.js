@@ -13,6 +13,7 @@ import { REQUEST_TYPE } from "./vocabulary.js";
 
 const SHORTEST_ID = 5;
 const MOST_TABLES = 50;
+const NO_TEXT = /^(?:|no description|n\/a|null)$/i;
 
 function textsOf(row, amount, { texts, type }) {
   if (texts.length === 1 && !row.continued && /[a-z]/i.test(cellOf(row, texts[0]))) {
@@ -22,7 +23,7 @@ function textsOf(row, amount, { texts, type }) {
   const [ownSide, otherSide] = isSender ? ["payer", "recipient"] : ["recipient", "payer"];
   const hasBothSides = texts.some(({ role }) => role === otherSide);
   const filled = texts.filter(
-    (column) => cellOf(row, column) && !(hasBothSides && column.role === ownSide),
+    (column) => !NO_TEXT.test(cellOf(row, column)) && !(hasBothSides && column.role === ownSide),
   );
   // "Description 1" and "Description 2" are one text.
   const isNumbered = filled.length > 1 && /\d$/.test(filled[0].heading);

@@ -1,5 +1,5 @@
 import { splitAmount, valueOfAmount } from "../amounts.js";
-import { currencyInHeading } from "../currencies.js";
+import { currencyInHeading, currencyNamed } from "../currencies.js";
 import { followBalances } from "./balances.js";
 
 const MOST_CANDIDATES = 6;
@@ -25,10 +25,17 @@ function takeTurns(first, second) {
 
 function byHeadings(columns) {
   const all = (role) => columns.filter((column) => column.role === role && holdsAmounts(column));
+  const followsForeignCode = ({ index }) =>
+    columns.some(
+      (each) =>
+        each.index === index - 1 && each.role === "foreign" && each.share(currencyNamed) > 0.9,
+    );
   // "Debit/Credit" heads a column of signed amounts as often as one of letters.
   const amounts = [...all("netAmount"), ...all("amount"), ...all("direction")]
     .filter(({ values }) => values.length > 0)
-    .sort((a, b) => b.values.length - a.values.length);
+    .sort(
+      (a, b) => b.values.length - a.values.length || followsForeignCode(a) - followsForeignCode(b),
+    );
   const [first] = amounts;
   const inOwnCurrency = amounts.find(
     ({ heading, values }) => currencyInHeading(heading) && values.length === first.values.length,
@@ -95,17 +102,25 @@ function byContents(columns, knownBalance, accountType) {
   return { amount: full[0], balance: full[1] };
 }
 
-// A list of only expenses, or only income, has its direction in its heading.
-function loneSide(columns) {
-  const sides = columns.filter(({ role }) => role === "debit" || role === "credit");
-  const isUnsigned = (column) => holdsAmounts(column) && column.share(isNegative) === 0;
-  return sides.length === 1 ? sides.find(isUnsigned) : undefined;
+// One side has a known heading. The other has an unknown one, or the list is of that side alone.
+function byOneSide(columns, balance) {
+  const sides = columns.filter(
+    (each) => /^(?:debit|credit)$/.test(each.role) && holdsAmounts(each),
+  );
+  if (sides.length !== 1) return null;
+  const [side] = sides;
+  const unnamed = columns.filter(
+    (each) => !each.role && holdsAmounts(each) && looksLikeMoney(each),
+  );
+  const other = unnamed.find((column) => takeTurns(side, column));
+  if (other) return { debit: other, credit: other, [side.role]: side, balance };
+  const isAlone = side.values.length === side.cells.length && side.share(isNegative) === 0;
+  return isAlone && unnamed.length === 0 ? { amount: side, balance } : null;
 }
 
 /** `{ amount }` or `{ debit, credit }`, with `balance` and `fee` where there are such columns. */
 export function chooseMoneyColumns(columns, accountType) {
   const named = byHeadings(columns);
   if (named.amount || named.debit) return named;
-  const guessed = byContents(columns, named.balance, accountType);
-  return guessed.amount || guessed.debit ? guessed : { ...guessed, amount: loneSide(columns) };
+  return byOneSide(columns, named.balance) ?? byContents(columns, named.balance, accountType);
 }

@@ -27,13 +27,13 @@ const AMOUNT = anyOf(
 );
 const OUT = anyOf(
   "debits?|debet|debito|debe|addebit[io]|withdrawals?|withdrawn|(?:paid|money|funds|amount) out|out",
-  "outflow|spent|charges?|expenses?|soll|belastung(?:en)?|lastschrift|ausgang|ausgaben?|af|uscite",
+  "outflow|subtractions?|spent|charges?|expenses?|soll|belastung(?:en)?|lastschrift|ausgang|ausgaben?|af|uscite",
   "cargos?|retiros?|retraits?|saidas?|uttag|ut|ut (?:av|fra) konto|haevet|obciazenia|terheles|dr|borc",
   "расход|списание|出金|お?引出し?|お?支払い?|支出",
 );
 const IN = anyOf(
   "credits?|credito|kredit|haber|accredit[io]|deposits?|depositos?|(?:paid|money|funds|amount) in|in",
-  "inflow|received|income|haben|gutschrift(?:en)?|eingang|einnahmen?|bij|entrate|abonos?|ingresos?",
+  "inflow|additions?|receipts|received|income|haben|gutschrift(?:en)?|eingang|einnahmen?|bij|entrate|abonos?|ingresos?",
   "depots?|entradas?|insattning|inn|inn pa konto|innskudd|indsat|uznania|jovairas|cr|alacak|lodgements?",
   "приход|зачисление|入金|お?預入れ?|お?預か?り|收入",
 );
@@ -54,7 +54,7 @@ const ROLES = [
     "ignored",
     within(
       "exchange|\\brate\\b|kurs\\b|\\bdue\\b|limit|\\bvat\\b|\\btax\\b|split|cashback",
-      "\\btip\\b|fee currency|^target (?:fee|amount|currency)",
+      "\\b(?:tip|points|miles)\\b|fee currency|^target (?:fee|amount|currency)",
     ),
   ],
   ["status", whole("balance impact")],
@@ -195,7 +195,9 @@ const ROLES = [
   ],
   [
     "details",
-    within("detail|detalle|dettagli|particulars|verwendungszweck|text$|tytul|reszletek|назначение"),
+    within(
+      "^action$|detail|detalle|dettagli|particulars|verwendungszweck|text$|tytul|reszletek|назначение",
+    ),
   ],
   [
     "memo",
@@ -205,9 +207,12 @@ const ROLES = [
   ],
 ];
 
+// "Amount in EUR" is no column of money in.
+const IN_A_CURRENCY = /^([Aa]mount|Betrag|Importo) in (?=[A-Z]{3}$|€)/;
+
 /** What a column holds, going by its heading. Null for a heading that is not known. */
 export function roleOfHeading(heading) {
-  const words = plainWords(heading.replace(/#$/, " no"));
+  const words = plainWords(heading.replace(/#$/, " no").replace(IN_A_CURRENCY, "$1 "));
   return ROLES.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
 }
 
