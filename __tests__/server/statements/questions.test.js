@@ -100,6 +100,7 @@ describe("the sign of a purchase", () => {
   test.each([
     ["only pay", checking("Acme Payroll,20"), [2000]],
     ["a refund", checking("Elm Grocer refund,20"), [2000]],
+    ["QIF, whose signs are defined", "!Type:Bank\nD2026-03-14\nT20\nPZorblax\n^", [2000]],
     ["a plus", checking("Zorblax,+20"), [2000]],
     ["a type", ["Date,Name,Type,Amount", "2026-03-14,Zorblax,Debit,20"], [-2000]],
     ["a heading", ["Date,Name,Expense", "2026-03-14,Zorblax,20"], [-2000]],

@@ -7,6 +7,7 @@ import { purchaseStamp } from "./purchaseTimes.js";
 import { faultIn, unreadable } from "./refusals.js";
 
 const LONGEST_POSTING_DAYS = 10;
+const NOT_GIVEN = /^(?:|not ?provided|nonref|keine (?:information|angabe).*)$/i;
 
 const namePathsOf = (...parties) =>
   parties.flatMap((party) => [`RltdPties/${party}/Nm`, `RltdPties/${party}/Pty/Nm`]);
@@ -29,6 +30,10 @@ function textAt(node, ...paths) {
     if (text) return text;
   }
   return "";
+}
+
+function nameAt(node, paths) {
+  return paths.map((path) => textAt(node, path)).find((name) => !NOT_GIVEN.test(name)) ?? "";
 }
 
 function stampAt(node, ...paths) {
@@ -63,7 +68,7 @@ function readEntry(entry) {
 
   const isReversal = textAt(entry, "RvslInd") === "true";
   const namePaths = amount < 0 !== isReversal ? CREDITOR_NAME : DEBTOR_NAME;
-  const names = new Set(batch.map((part) => textAt(part, ...namePaths)));
+  const names = new Set(batch.map((part) => nameAt(part, namePaths)));
   const name = names.size === 1 ? [...names][0] : "";
   const purpose = allAt(details, "RmtInf/Ustrd").map(textOf).join(" ");
   const remark = textAt(entry, "AddtlNtryInf") || textAt(details, "AddtlTxInf");
@@ -72,7 +77,7 @@ function readEntry(entry) {
   return {
     line,
     ...stamp,
-    externalId: /^(?:NOTPROVIDED|NONREF)$/i.test(reference) ? null : reference,
+    externalId: NOT_GIVEN.test(reference) ? null : reference,
     amount,
     descriptor,
     memo,

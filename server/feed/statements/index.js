@@ -113,7 +113,8 @@ export async function readStatement(
     throw unreadable(`No row of this file can be taken. Line ${line}: ${reason}`);
   }
 
-  const isFamiliar = earlierFormats.includes(format);
+  // QIF defines its signs, so a short file of that format leaves no doubt either.
+  const isFamiliar = format === "qif" || earlierFormats.includes(format);
   const orientation = account.signsAreOpen ? orientationOf(entries, { ...options, isFamiliar }) : 1;
   const instantOf = instantReader(entries, { timezone, postingTimes });
   const hasBalance = Number.isSafeInteger(account.closingBalance) && Boolean(account.balanceDate);

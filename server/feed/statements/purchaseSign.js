@@ -12,7 +12,7 @@ const PURCHASE_TYPE = /^(?:sale|purchase|card payment|card purchase|pos)$/i;
 const SURELY_RECEIVED = new Set(["income", "interest", "refund"]);
 const PAID = /\b(?:to|withdrawal|purchase|debit|pos)\b/;
 const RECEIVED =
-  /deposit|transfer|invoice|client|income|bonus|cash ?back|received|gutschrift|\b(?:from|pay$)\b/;
+  /deposit|transfer|invoice|client|employer|income|bonus|cash ?back|received|gutschrift|\b(?:from|pay$)\b/;
 const MANY_PAYERS = 4;
 const MOST_ROWS_JUDGED = 200;
 
