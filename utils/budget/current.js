@@ -2,7 +2,9 @@ import { billsInMonth } from "../bills/index.js";
 import { dayOfMonth, lengthOfMonth, monthOf } from "../calendar.js";
 import { sumOf } from "../collections.js";
 import { monthTotals } from "../ledger/monthTotals.js";
+import { purchaseDay } from "../ledger/purchaseTime.js";
 import { roundHalfAway } from "../money.js";
+import { profileOf } from "../records/types/profiles.js";
 import { oncePerBookAndDay } from "../remember.js";
 import { divideIncome, spendingShares } from "./allocations.js";
 import { daysBeforeJoining } from "./coverage.js";
@@ -18,8 +20,9 @@ const factsOf = oncePerBookAndDay((book, today) => {
   const bills = billsInMonth(book, today);
   const { spent, expenseRows } = monthTotals(book, monthOf(today));
   const billRows = new Set([...bills.payments, ...bills.shifts].map(({ row }) => row));
-  const everydaySpentOn = (days) =>
-    sumOf(expenseRows, (row) => (days.includes(row.date) && !billRows.has(row) ? -row.amount : 0));
+  const everydaySpent = (counts) =>
+    sumOf(expenseRows, (row) => (counts(row) && !billRows.has(row) ? -row.amount : 0));
+  const { timezone } = profileOf(book);
   const unknownDays = daysBeforeJoining(book, today, plan.joinedOn);
   return {
     plan,
@@ -28,8 +31,11 @@ const factsOf = oncePerBookAndDay((book, today) => {
     unknownDays,
     months: incomeMonths(book, today),
     shares: spendingShares(book, windowBefore(today)),
-    spentOnUnknownDays: Math.max(0, everydaySpentOn(unknownDays)),
-    spentToday: everydaySpentOn([today]),
+    spentOnUnknownDays: Math.max(
+      0,
+      everydaySpent((row) => unknownDays.includes(row.date)),
+    ),
+    spentToday: everydaySpent((row) => row.date === today && purchaseDay(row, timezone) === today),
   };
 });
 

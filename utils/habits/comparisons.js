@@ -7,7 +7,7 @@ import { roundHalfAway } from "../money.js";
 import { monthsOf, recordsIn, recordsOf } from "../records/book.js";
 import { profileOf } from "../records/types/profiles.js";
 import { oncePerBookAndDay, oncePerKey } from "../remember.js";
-import { billPaymentIds, impulsesOn, purchasesOn, recordsOn } from "./days.js";
+import { billPaymentIds, impulsesOn, purchasesOn, transactionsOn } from "./days.js";
 import { linkedCheckIn, nearestTo } from "./moods.js";
 
 const MONTHS_READ = 6;
@@ -22,7 +22,7 @@ const spendingOf = oncePerBookAndDay((book, today) => {
   return {
     daysIn,
     covers: (day) => daysIn(monthOf(day)).includes(day),
-    spentOn: oncePerKey((day) => totalOf(withoutBills(recordsOn(book, "transactions", day)))),
+    spentOn: oncePerKey((day) => totalOf(withoutBills(transactionsOn(book, day)))),
     boughtOn: (day) => withoutBills(purchasesOn(book, day)),
   };
 });

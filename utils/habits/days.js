@@ -1,9 +1,11 @@
 import { standingsWith } from "../bills/index.js";
-import { monthOf } from "../calendar.js";
+import { monthOf, shiftMonth } from "../calendar.js";
 import { groupBy } from "../collections.js";
 import { countsAs } from "../ledger/counting.js";
+import { purchaseDay } from "../ledger/purchaseTime.js";
 import { recordsIn } from "../records/book.js";
-import { oncePerBookAndDay, oncePerObject } from "../remember.js";
+import { profileOf } from "../records/types/profiles.js";
+import { oncePerBookAndDay, oncePerKey, oncePerObject } from "../remember.js";
 
 const byDay = oncePerObject((records) => groupBy(records, ({ date }) => date));
 
@@ -12,10 +14,21 @@ export function recordsOn(book, type, day) {
   return byDay(recordsIn(book, type, monthOf(day))).get(day) ?? [];
 }
 
-export function purchasesOn(book, day) {
-  return recordsOn(book, "transactions", day).filter(
-    (row) => countsAs(row) === "expense" && row.amount < 0,
+const byPurchaseDay = oncePerKey((zone) =>
+  oncePerObject((rows) => groupBy(rows, (row) => purchaseDay(row, zone))),
+);
+
+/** The transactions made on a day, also those that the bank dates in the next month. */
+export function transactionsOn(book, day) {
+  const groupsOf = byPurchaseDay(profileOf(book).timezone);
+  return [1, 0].flatMap(
+    (ahead) =>
+      groupsOf(recordsIn(book, "transactions", shiftMonth(monthOf(day), ahead))).get(day) ?? [],
   );
+}
+
+export function purchasesOn(book, day) {
+  return transactionsOn(book, day).filter((row) => countsAs(row) === "expense" && row.amount < 0);
 }
 
 export function impulsesOn(book, day, outcome) {

@@ -5,7 +5,9 @@ import { monthOf, weekdayOf } from "../calendar.js";
 import { groupBy, meanOf, sumOf } from "../collections.js";
 import { merchantKey } from "../ledger/merchantKey.js";
 import { ruleOutcome } from "../ledger/merchantRules.js";
+import { purchaseDay } from "../ledger/purchaseTime.js";
 import { roundHalfAway } from "../money.js";
+import { profileOf } from "../records/types/profiles.js";
 import { averageVisit, spendingRows, totalOf, visitsOf } from "./spending.js";
 import { spendingTrend } from "./trend.js";
 
@@ -19,8 +21,10 @@ function commonest(items, keyOf) {
 }
 
 // One weekday in seven leads by chance, so the leader must be well past its share, and alone.
-function usualWeekday(rows) {
-  const days = [...new Set(rows.filter((row) => row.amount < 0).map((row) => row.date))];
+function usualWeekday(rows, zone) {
+  const days = [
+    ...new Set(rows.filter((row) => row.amount < 0).map((row) => purchaseDay(row, zone))),
+  ];
   if (days.length < LEAST_DAYS_FOR_WEEKDAY) return null;
   const [first, second] = commonest(days, weekdayOf);
   const byChance = days.length / 7 + 2.5 * Math.sqrt((days.length * 6) / 49);
@@ -77,7 +81,7 @@ export function merchantProfile(book, merchant, today, including) {
     spent: totalOf(rows),
     visits,
     average: averageVisit(rows),
-    weekday: usualWeekday(rows),
+    weekday: usualWeekday(rows, profileOf(book).timezone),
     yearly,
     savingDays: daysOfSaving(book, today, yearly.amount),
   };

@@ -1,12 +1,12 @@
 // When everyday spending happens. Each pattern is `{ buckets, peak }`, where a bucket holds its rows
 // and their total, and `peak` is `{ name, average, elsewhere }` for what stands out, if anything does.
-import { daysApart, monthsEndingWith, shiftMonth, wallClock, weekdayOf } from "../calendar.js";
+import { daysApart, monthsEndingWith, shiftMonth, weekdayOf } from "../calendar.js";
 import { groupBy, meanOf, medianOf, sumOf } from "../collections.js";
 import { clockTime, WEEKDAY_NAMES } from "../dateLabels.js";
 import { monthTotals } from "../ledger/monthTotals.js";
+import { purchaseClock, purchaseDay } from "../ledger/purchaseTime.js";
 import { roundHalfAway } from "../money.js";
 import { profileOf } from "../records/types/profiles.js";
-import { oncePerKey, oncePerObject } from "../remember.js";
 import { daysStillNeeded, standsApart } from "./evidence.js";
 import { coveredDays, latestMonth } from "./history.js";
 import { spendingRows, totalOf, visitsOf } from "./spending.js";
@@ -24,8 +24,6 @@ const AFTER_PAYDAY = [
   { label: "14–20", name: "14 to 20 days after payday", most: 20 },
   { label: "21+", name: "21 or more days after payday", most: 34 },
 ];
-
-const clocks = oncePerKey((zone) => oncePerObject((row) => wallClock(row.postedAt, zone)));
 
 function peakOf(name, daily, rest, errors) {
   const [average, elsewhere] = [daily, rest].map((each) => roundHalfAway(meanOf(each)));
@@ -100,7 +98,7 @@ function byHour(days, rowsOn, zone) {
   const minutes = HOURS_A_BUCKET * 60;
   const buckets = Array.from({ length: 24 / HOURS_A_BUCKET }, (_, key) => {
     const [from, until] = [key, key + 1].map((each) => clockTime(each * minutes));
-    const within = (row) => Math.floor(clocks(zone)(row).minutes / minutes) === key;
+    const within = (row) => Math.floor(purchaseClock(row, zone).minutes / minutes) === key;
     const naming = { key, label: from.slice(0, 2), name: `${from} to ${until}` };
     return bucketOf(
       naming,
@@ -118,13 +116,18 @@ export function spendingTimes(book, today) {
   const months = monthsEndingWith(latestMonth(book, today), MONTHS_READ).reverse();
   const days = months.flatMap((month) => coveredDays(book, month, today).reverse());
   const rows = months.flatMap((month) => spendingRows(book, month, today, { everyday: true }));
-  const rowsByDay = groupBy(rows, (row) => row.date);
+  const { timezone } = profileOf(book);
+  const covered = new Set(days);
+  const rowsByDay = groupBy(rows, (row) => {
+    const day = purchaseDay(row, timezone);
+    return covered.has(day) ? day : row.date;
+  });
   const rowsOn = (day) => rowsByDay.get(day) ?? [];
   return {
     from: days.at(-1) ?? null,
     through: days[0] ?? null,
     weekday: byWeekday(days, rowsOn),
     payday: byPayday(paydaysIn(book, [...months, shiftMonth(months.at(-1), -1)]), days, rowsOn),
-    hour: byHour(days, rowsOn, profileOf(book).timezone),
+    hour: byHour(days, rowsOn, timezone),
   };
 }

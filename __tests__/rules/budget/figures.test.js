@@ -81,6 +81,12 @@ describe("today's figure", () => {
     });
   });
 
+  test("does not take an earlier purchase that posts today for today's spending", () => {
+    const tapped = { postedAt: "2026-06-18T19:00:00Z", timeKnown: true };
+    const budget = budgetWith(row(TODAY, -110_00, "Diner", tapped));
+    expect(budget).toMatchObject({ monthExpenses: 110_00, spentToday: 0 });
+  });
+
   test("floors at zero and gives the overspend", () => {
     expect(budgetWith(row("2026-06-02", -3325_50))).toMatchObject({
       remainingToday: 0,

@@ -96,6 +96,17 @@ describe("the sleep card", () => {
     });
   });
 
+  test("pairs a night with the day of the purchase, not of its posting", () => {
+    const posted = row("2026-06-01", -100_00, "Kiosk", {
+      postedAt: "2026-05-31T15:00:00Z",
+      timeKnown: true,
+    });
+    expect(sleepAndSpending(bookOf(CONNECTED, lived(20), posted), TODAY)).toMatchObject({
+      short: { average: 70_00 },
+      long: { average: 20_00 },
+    });
+  });
+
   test("waits for 14 days, and claims nothing with under 5 a side", () => {
     expect(sleepAndSpending(bookOf(CONNECTED, lived(8)), TODAY)).toMatchObject({
       daysNeeded: 6,

@@ -180,6 +180,16 @@ describe("when you spend", () => {
     expect([payday.known, hour.known]).toEqual([false, false]);
   });
 
+  test("counts a purchase on its own day, though the bank posts it later", () => {
+    const postedLater = days.slice(2).map((day, at) =>
+      buy(shiftDay(day, 2), (weekdayOf(day) === 5 ? 60_00 : 10_00) + (at % 2), "Cafe", "Dining", {
+        postedAt: `${day}T15:00:00Z`,
+        timeKnown: true,
+      }),
+    );
+    expect(timesOf(postedLater).weekday.peak).toMatchObject({ name: "Saturdays" });
+  });
+
   test("names the weekend when both its days are dear", () => {
     const rows = days.map((day) => buy(day, weekdayOf(day) >= 5 ? 60_00 : 10_00, "Cafe", "Dining"));
     expect(timesOf(rows).weekday.peak).toEqual({
