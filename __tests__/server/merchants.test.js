@@ -140,6 +140,7 @@ test.each([
   ["Transfer to Rainy Day Savings", "saving"],
   ["AUTOPAY PAYMENT - THANK YOU", "cardPayment"],
   ["ATM FEE REFUND", "refund"],
+  ["RETURNED ITEM FEE", "fee"],
   ["TAX REFUND", "income"],
   ["CRAFTMART PAYOUT", "income"],
   ["OVERDRAFT TRANSFER FROM SAVINGS", "saving"],

@@ -32,7 +32,7 @@ export function accountCoverage(book, today, accountId) {
     .map(({ spans }) => spans);
 }
 
-export function coversDay(coverage, day) {
+function coversDay(coverage, day) {
   return coverage.some((spans) => spans.some(({ from, through }) => from <= day && day <= through));
 }
 

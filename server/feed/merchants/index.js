@@ -75,13 +75,13 @@ export function describeMerchant(row) {
   const text = tidy(descriptor);
   const main = readText(text);
   const extra = memo ? readText(tidy(memo)) : NOTHING;
+  const worded = main.hint ?? extra.hint;
+  // Every cash machine is one merchant, whichever street it stands in.
+  if (worded === "cash") return { merchant: "ATM", categoryId: CATEGORY.Other, hint: worded };
   // Some banks put "POS PURCHASE" in the payee's field and the merchant in the memo.
   const isInMemo = !main.name || (main.isBankWording && !main.hint && !extra.isBankWording);
   const isShop = (main.category ?? extra.category ?? "Other") !== "Other";
-  const hint = main.hint ?? extra.hint ?? filedHint(row, isShop);
-  // Every cash machine is one merchant, whichever street it stands in.
-  if ((main.hint ?? extra.hint) === "cash")
-    return { merchant: "ATM", categoryId: CATEGORY.Other, hint };
+  const hint = worded ?? filedHint(row, isShop);
   const category =
     categoryOfLabel(tidy(fileCategory)) ??
     categoryOfCode(merchantCode) ??

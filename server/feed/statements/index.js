@@ -3,7 +3,7 @@ import { daysApart } from "../../../utils/calendar.js";
 import { FieldError } from "../../../utils/FieldError.js";
 import { chooseAccount, lastFourOf } from "./accounts.js";
 import { readByFormat } from "./formats.js";
-import { orientationOf, oriented } from "./purchaseSign.js";
+import { orientationOf, signTurner } from "./purchaseSign.js";
 import { instantReader } from "./purchaseTimes.js";
 import { STATEMENT_LIMITS, inMegabytes, unreadable } from "./refusals.js";
 
@@ -56,7 +56,7 @@ function tidy(text) {
     .toWellFormed();
 }
 
-function finishedRow(entry, at) {
+function finishedRow(entry, at, turn) {
   const [descriptor, memo, bankType] = [
     tidy(entry.descriptor),
     tidy(entry.memo),
@@ -67,7 +67,7 @@ function finishedRow(entry, at) {
     externalId: tidy(entry.externalId) || null,
     date: entry.date,
     at,
-    amount: entry.amount,
+    amount: entry.amount * turn,
     descriptor: descriptor || memo || bankType,
     memo: descriptor && memo !== descriptor ? memo : "",
     pending: entry.pending ?? false,
@@ -75,7 +75,9 @@ function finishedRow(entry, at) {
     merchantCode: tidy(entry.merchantCode) || null,
     bankType: bankType || null,
   };
-  if (entry.splits) row.splits = entry.splits;
+  if (entry.splits) {
+    row.splits = entry.splits.map((part) => ({ ...part, amount: part.amount * turn }));
+  }
   return row;
 }
 
@@ -116,6 +118,7 @@ export async function readStatement(
   // QIF defines its signs, so a short file of that format leaves no doubt either.
   const isFamiliar = format === "qif" || earlierFormats.includes(format);
   const orientation = account.signsAreOpen ? orientationOf(entries, { ...options, isFamiliar }) : 1;
+  const turnOf = signTurner(entries, orientation, accountType);
   const instantOf = instantReader(entries, { timezone, postingTimes });
   const hasBalance = Number.isSafeInteger(account.closingBalance) && Boolean(account.balanceDate);
   const balanceSign = account.balanceFollowsRows ? orientation : 1;
@@ -131,9 +134,7 @@ export async function readStatement(
     balanceDate: hasBalance ? account.balanceDate : null,
     balancesChecked: account.balancesChecked ?? false,
     balanceGapLine: account.balanceGapLine ?? null,
-    rows: oriented(entries, orientation, accountType).map((entry) =>
-      finishedRow(entry, instantOf(entry)),
-    ),
+    rows: entries.map((entry) => finishedRow(entry, instantOf(entry), turnOf(entry))),
     skippedLines,
     firstFault,
   };

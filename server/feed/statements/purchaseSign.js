@@ -9,7 +9,6 @@ import { describeMerchant } from "../merchants/index.js";
 const CARD_PAYMENT =
   /^payment$|payment.{0,12}(?:thank|received)|^(?:auto(?:matic)?|online|mobile|internet) ?(?:payment|pay)\b(?! to)|^pagamento (?:recebido|efetuado)|paiement.{0,12}merci|^ausgleich kreditkarte|^payment from|^directpay|^direct debit payment/;
 const PURCHASE_TYPE = /^(?:sale|purchase|card payment|card purchase|pos)$/i;
-const SURELY_RECEIVED = new Set(["income", "interest", "refund"]);
 const PAID = /\b(?:to|withdrawal|purchase|debit|pos)\b/;
 const RECEIVED =
   /deposit|transfer|invoice|client|employer|income|bonus|cash ?back|received|gutschrift|\b(?:from|pay$)\b/;
@@ -18,7 +17,7 @@ const MOST_ROWS_JUDGED = 200;
 
 const payerOf = (row) => foldText(row.descriptor ?? "").replace(/\P{L}+/gu, " ");
 const isUnsigned = (rows) => rows.every(({ amount }) => amount > 0);
-const payersIn = (rows) => new Set(rows.map(payerOf)).size;
+const payersIn = (rows) => new Set(rows.slice(0, MOST_ROWS_JUDGED).map(payerOf)).size;
 
 export function paysOffCard({ descriptor }) {
   return CARD_PAYMENT.test(foldText(descriptor ?? ""));
@@ -50,7 +49,8 @@ function cardHabit(rows) {
 /** What a row reads as, whatever its sign: "pay", "in", "out" or null. */
 function readingOf(row) {
   const { hint, categoryId } = describeMerchant(row);
-  if (SURELY_RECEIVED.has(hint)) return hint === "income" ? "pay" : "in";
+  if (hint === "income") return "pay";
+  if (hint === "interest" || hint === "refund") return "in";
   if (PAID.test(payerOf(row))) return "out";
   if (RECEIVED.test(payerOf(row).trim())) return "in";
   return hint || categoryId !== CATEGORY.Other ? "out" : null;
@@ -65,12 +65,13 @@ function rowInDoubt(all, isFamiliar) {
     rows.filter((row) => Math.sign(row.amount) === sign && readings.includes(readingOf(row)));
   const [purchases, unclear, received] = [found(1, "out"), found(1, null), found(1, "pay", "in")];
   const doubted = [...purchases, ...unclear];
+  const isOddThoughShort = isUnsigned(all)
+    ? purchases.length >= received.length
+    : payersIn(purchases) > 1 && found(-1, "out").length + received.length === 0;
   const doubts = [
     doubted.length * 2 > rows.length && payersIn(doubted) >= MANY_PAYERS,
     found(-1, "pay").length > 0 && found(1, "pay").length === 0,
-    !isUnsigned(all)
-      ? !isFamiliar && payersIn(purchases) > 1 && found(-1, "out").length + received.length === 0
-      : !isFamiliar && purchases.length >= received.length,
+    !isFamiliar && isOddThoughShort,
   ];
   return doubts.includes(true) ? (doubted[0] ?? rows[0]) : null;
 }
@@ -108,20 +109,17 @@ export function orientationOf(rows, { accountType, answers, isFamiliar }) {
   throw questionAbout(rows.find((row) => Math.sign(row.amount) === usualSign));
 }
 
-function comesIn(row, accountType) {
-  const { hint } = describeMerchant(row);
-  if (accountType === "credit") return hint === "refund" || paysOffCard(row);
-  return SURELY_RECEIVED.has(hint) || /^deposit\b/i.test(row.descriptor);
+// A card's file with no minus is most often one without a payment, and then all of it is purchases.
+function inwardRows(rows, accountType) {
+  const hinted = (...hints) => rows.filter((row) => hints.includes(describeMerchant(row).hint));
+  if (accountType === "checking") return hinted("income", "refund");
+  if (accountType === "savings") return rows.filter((row) => readingOf(row) !== "out");
+  return rows.some(paysOffCard) ? hinted("cardPayment", "refund") : [];
 }
 
-/** The rows with outflows negative. In a file with no signs at all, pay and the like still come in. */
-export function oriented(rows, orientation, accountType) {
-  if (orientation === 1) return rows;
-  const goesByWords = isUnsigned(rows);
-  const turned = (part) => ({ ...part, amount: -part.amount });
-  return rows.map((row) =>
-    goesByWords && comesIn(row, accountType)
-      ? row
-      : { ...turned(row), splits: row.splits?.map(turned) },
-  );
+/** What to multiply each row by. In a file with no signs at all, pay and the like still come in. */
+export function signTurner(rows, orientation, accountType) {
+  const goesByWords = orientation === -1 && isUnsigned(rows);
+  const inward = new Set(goesByWords ? inwardRows(rows, accountType) : []);
+  return (row) => (inward.has(row) ? 1 : orientation);
 }

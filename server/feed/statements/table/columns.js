@@ -4,10 +4,11 @@ import { splitAmount } from "../amounts.js";
 import { currencyNamed } from "../currencies.js";
 import { isDate, readTimeOfDay } from "../dateSpellings.js";
 import { STATEMENT_LIMITS, unreadable } from "../refusals.js";
+import { DATE_ROLES, roleOfHeading } from "./headings.js";
 import { chooseMoneyColumns, isNegative } from "./moneyColumns.js";
 import { askForColumns, withPointedColumns } from "./pointedColumns.js";
 import { looksLikeTransaction } from "./sections.js";
-import { DATE_ROLES, directionOf, plainWords, roleOfHeading } from "./vocabulary.js";
+import { directionOf, plainWords } from "./vocabulary.js";
 
 const SAMPLE_ROWS = 120;
 const MOST_ACCOUNTS = 20;

@@ -4,8 +4,9 @@ import { oncePerKey } from "../../../../utils/remember.js";
 import { decimalMarkOf, sizeOfAmount, splitAmount, valueOfAmount } from "../amounts.js";
 import { currencyNamed } from "../currencies.js";
 import { followBalances } from "./balances.js";
+import { AFTER_FEES } from "./headings.js";
 import { cellOf } from "./rows.js";
-import { AFTER_FEES, directionOf, directionOfType } from "./vocabulary.js";
+import { directionOf, directionOfType } from "./vocabulary.js";
 
 const MONEY_COLUMNS = ["amount", "debit", "credit", "balance", "fee"];
 

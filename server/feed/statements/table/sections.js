@@ -2,7 +2,8 @@
 import { groupBy } from "../../../../utils/collections.js";
 import { splitAmount } from "../amounts.js";
 import { isDate } from "../dateSpellings.js";
-import { DATE_ROLES, MONEY_ROLES, plainWords, roleOfHeading } from "./vocabulary.js";
+import { DATE_ROLES, MONEY_ROLES, roleOfHeading } from "./headings.js";
+import { plainWords } from "./vocabulary.js";
 
 const SAMPLE_ROWS = 200;
 const MOST_TITLES = 12;

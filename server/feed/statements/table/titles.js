@@ -1,7 +1,8 @@
 // What the lines above a table say about its account.
 import { currencyNamed } from "../currencies.js";
 import { isDate } from "../dateSpellings.js";
-import { ACCOUNT_LINE, PENDING, TOTAL_LINE, plainWords, roleOfHeading } from "./vocabulary.js";
+import { roleOfHeading } from "./headings.js";
+import { ACCOUNT_LINE, PENDING, TOTAL_LINE, plainWords } from "./vocabulary.js";
 
 const IBAN = /\b[A-Z]{2}\d\d(?: ?[A-Z\d]{4}){2,7}(?: ?\d{1,3})?\b/;
 const NUMBER = /[*xX•]{2,}[ -]?\d{4,}|\d[\d -]{4,30}\d(?![.,/]\d)/g;
