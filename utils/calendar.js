@@ -58,18 +58,26 @@ export function monthsEndingWith(last, count) {
   return Array.from({ length: count }, (_, index) => shiftMonth(last, index + 1 - count));
 }
 
-const clockOf = oncePerKey(
-  (timeZone) =>
-    new Intl.DateTimeFormat("en-US", {
-      timeZone,
-      year: "numeric",
-      month: "2-digit",
-      day: "2-digit",
-      hour: "2-digit",
-      minute: "2-digit",
-      hour12: false,
-    }),
-);
+function clockIn(timeZone) {
+  return new Intl.DateTimeFormat("en-US", {
+    timeZone,
+    year: "numeric",
+    month: "2-digit",
+    day: "2-digit",
+    hour: "2-digit",
+    minute: "2-digit",
+    hour12: false,
+  });
+}
+
+// An old phone may not know a zone that was chosen on another device. Its own is the nearest guess.
+const clockOf = oncePerKey((name) => {
+  try {
+    return clockIn(name);
+  } catch {
+    return clockIn(undefined);
+  }
+});
 
 /** The day, and the minutes since its midnight, that a wall clock in the zone shows. */
 export function wallClock(instant, timeZone) {
@@ -81,7 +89,7 @@ export function wallClock(instant, timeZone) {
 
 export function isTimeZone(name) {
   try {
-    return Boolean(clockOf(name));
+    return Boolean(clockIn(name));
   } catch {
     return false;
   }

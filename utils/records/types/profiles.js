@@ -20,7 +20,7 @@ export const profiles = declareType({
       .toUpperCase()
       .regex(/^[A-Z]{3}$/, CURRENCY_CODE)
       .default("USD"),
-    timezone: z.string(ZONE_NAME).refine(isTimeZone, ZONE_NAME).default("UTC"),
+    timezone: z.string(ZONE_NAME).default("UTC"),
     sleepConnected: flag,
     nudgeFrom: minuteOfDay.default(21 * 60),
     nudgeUntil: minuteOfDay.default(0),
@@ -31,7 +31,11 @@ export const profiles = declareType({
     ...(fields?.currency ? ["transactions"] : []),
     ...(fields?.sleepConnected === false ? ["sleep-nights"] : []),
   ],
-  guard({ currency }, { book }) {
+  guard({ currency, timezone }, { book }) {
+    // Only a new zone is checked, so a phone that does not know the present one can edit the rest.
+    if (timezone !== profileOf(book).timezone && !isTimeZone(timezone)) {
+      throw new FieldError("timezone", ZONE_NAME);
+    }
     if (currency !== profileOf(book).currency && monthsOf(book, "transactions").length > 0) {
       throw new FieldError("currency", "The currency is fixed once there are transactions.");
     }
