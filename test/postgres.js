@@ -17,8 +17,8 @@ function programPath(name) {
   return path.join(DEBIAN_VERSIONS, String(newest), "bin", name);
 }
 
-// PostgreSQL refuses to run as root.
-function plainUser() {
+/** PostgreSQL refuses to run as root. */
+export function plainUser() {
   if (process.getuid?.() !== 0) return {};
   const idOf = (flag) => Number(execFileSync("id", [flag, "nobody"]));
   return { uid: idOf("-u"), gid: idOf("-g") };
@@ -32,15 +32,16 @@ export async function freePort() {
   return port;
 }
 
-/** `url` is for a role that may create databases and is no superuser. */
-export async function startPostgres() {
+/** Its data goes under `folder`. `url` is for a role that may create databases and is no superuser. */
+export async function startPostgres(folder) {
   const home = fs.mkdtempSync(path.join(os.tmpdir(), "budget-postgres-"));
   const user = plainUser();
   const password = randomUUID();
   fs.writeFileSync(path.join(home, "password"), password);
   if (user.uid) fs.chownSync(home, user.uid, user.gid);
+  const data = path.join(folder ?? home, "data");
   const run = (name, ...args) =>
-    promisify(execFile)(programPath(name), ["-D", "data", ...args], { cwd: home, ...user });
+    promisify(execFile)(programPath(name), ["-D", data, ...args], { cwd: home, ...user });
   const port = await freePort();
   const options = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories=`;
   const start = () => run("pg_ctl", "start", "-l", "log", "-o", options);

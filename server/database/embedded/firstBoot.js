@@ -4,6 +4,7 @@ import fs from "node:fs/promises";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
+import { SetupError } from "../../errors.js";
 import { flushToDisk } from "../../files.js";
 
 const CREATE_DATABASE = fileURLToPath(new URL("createDatabase.js", import.meta.url));
@@ -16,6 +17,18 @@ async function flushTree(folder) {
     while (names.length > 0) await flushToDisk(path.join(folder, names.pop()));
   };
   await Promise.all(Array.from({ length: FLUSHES_AT_ONCE }, flushSome));
+}
+
+// Creating takes twice the memory of running, and a child process gives all of it back.
+async function createIn(draft) {
+  try {
+    await promisify(execFile)(process.execPath, [CREATE_DATABASE, draft]);
+  } catch ({ stderr, signal }) {
+    await fs.rm(draft, { recursive: true });
+    throw new SetupError(
+      `The database could not be made in ${path.dirname(draft)}. Is the disk full, or memory short?\n${signal ?? stderr}`,
+    );
+  }
 }
 
 // One that a killed server's child is still writing goes at the next start.
@@ -31,8 +44,7 @@ export async function createIfMissing(folder) {
   const dataDir = path.dirname(folder);
   if (!existsSync(folder)) {
     const draft = await fs.mkdtemp(path.join(dataDir, DRAFT));
-    // Creating takes twice the memory of running, and a child process gives all of it back.
-    await promisify(execFile)(process.execPath, [CREATE_DATABASE, draft]);
+    await createIn(draft);
     await flushTree(draft);
     await fs.rename(draft, folder);
     await flushToDisk(dataDir);
