@@ -2,7 +2,7 @@ import fs from "node:fs/promises";
 import path from "node:path";
 import { POSTGRES_URL } from "../../test/databases.js";
 import { canMountDisk, mountDisk } from "../../test/faults/smallDisk.js";
-import { faultsAfter, startWorkload } from "../../test/faults/workload.js";
+import { faultsAfter, startWorkload, statementOf } from "../../test/faults/workload.js";
 import { plainUser, startPostgres } from "../../test/postgres.js";
 import { createInstallation, eventually } from "../../test/serverProcess.js";
 
@@ -48,20 +48,21 @@ const user = POSTGRES_URL ? plainUser() : {};
     },
   );
 
-  (POSTGRES_URL ? test.skip : test)(
-    "a backup or a first start names the cause and leaves nothing",
-    async () => {
-      const folder = path.join(disk.folder, "more");
-      const noRoom = { status: 1, output: expect.stringMatching(/^.*(no space left|disk full)/i) };
-      await fs.mkdir(folder);
-      await server.signal("SIGTERM");
-      await disk.fill(0);
+  (POSTGRES_URL ? test.skip : test)("a start or a backup with no room says so", async () => {
+    const noRoom = { status: 1, output: expect.stringMatching(/^.*(no space left|disk full)/i) };
+    const folder = path.join(disk.folder, "more");
+    await fs.mkdir(folder);
+    const { call } = await server.onboard();
+    const { id } = await call("POST", "/linked-accounts", { name: "Main", type: "checking" });
+    await call("POST", `/linked-accounts/${id}/statements`, statementOf(5000));
+    await server.signal("SIGTERM");
 
-      expect(await installation.operate(["backup", path.join(folder, "backup.gz")])).toEqual(
-        noRoom,
-      );
-      expect(await installation.boot({ DATA_DIR: folder }).ended).toEqual(noRoom);
-      expect(await fs.readdir(folder)).toEqual([]);
-    },
-  );
+    await disk.fill(0);
+    expect(await installation.boot().ended).toEqual(noRoom);
+    expect(await installation.boot({ DATA_DIR: folder }).ended).toEqual(noRoom);
+    await disk.makeRoom();
+    await disk.fill(100_000);
+    expect(await installation.operate(["backup", path.join(folder, "backup.gz")])).toEqual(noRoom);
+    expect(await fs.readdir(folder)).toEqual([]);
+  });
 });
