@@ -2,6 +2,12 @@
 // Access is "granted", "askable", "denied" or "unavailable".
 
 const CHANNEL = "nudges";
+const SHOWN_QUIETLY = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  shouldPlaySound: false,
+  shouldSetBadge: false,
+};
 
 /** Records what it is asked for. Today's banner does the nudging. */
 export function localNudgeSender() {
@@ -23,6 +29,9 @@ function accessFrom({ granted, canAskAgain, status }) {
 
 /** On expo-notifications' local scheduling: nothing leaves the phone. */
 export function phoneNudgeSender(system) {
+  // Without a handler, a nudge that falls due while the app is in front is dropped.
+  system.setNotificationHandler({ handleNotification: async () => SHOWN_QUIETLY });
+
   // Android shows its prompt only once a channel exists. Elsewhere this does nothing.
   const openChannel = () =>
     system.setNotificationChannelAsync(CHANNEL, {

@@ -5,6 +5,7 @@ export function fakeNotifications({ grants = true } = {}) {
   const listeners = new Set();
   let status = "undetermined";
   let lastResponse = null;
+  let foreground = null;
   const permission = () => ({
     status,
     granted: status === "granted",
@@ -16,6 +17,9 @@ export function fakeNotifications({ grants = true } = {}) {
       lastResponse = { actionIdentifier: "expo.modules.notifications.actions.DEFAULT" };
       listeners.forEach((listener) => listener(lastResponse));
     },
+    setNotificationHandler: (handler) => void (foreground = handler),
+    /** How one that falls due with the app in front is shown, if at all. */
+    showInFront: async () => foreground?.handleNotification(),
     AndroidImportance: { DEFAULT: 5 },
     SchedulableTriggerInputTypes: { DATE: "date" },
     setNotificationChannelAsync: async (id) => void channels.add(id),

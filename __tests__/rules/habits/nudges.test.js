@@ -109,6 +109,7 @@ test("the phone's sender asks, schedules on its channel, and answers a tap once"
       trigger: { type: "date", date: new Date(5000), channelId: "nudges" },
     },
   ]);
+  expect(await system.showInFront()).toMatchObject({ shouldShowList: true });
 
   let opened = 0;
   system.tap();
