@@ -1,14 +1,19 @@
 import Constants from "expo-constants";
-import { AppState, Platform } from "react-native";
+import { AppState, Platform, TurboModuleRegistry } from "react-native";
 
 const DEVELOPMENT_PORT = 3000;
 
+// Expo Go names the developer's machine. A build of one's own knows it from where its code came.
+function developmentHost() {
+  const address =
+    Constants.expoConfig?.hostUri ??
+    TurboModuleRegistry.get("SourceCode")?.getConstants().scriptURL;
+  return address?.match(/^(?:https?:\/\/)?([\w.-]+):\d/)?.[1] ?? "localhost";
+}
+
 export function serverAddress() {
   const configured = process.env.EXPO_PUBLIC_API_URL?.replace(/\/(api\/?)?$/, "");
-  if (__DEV__) {
-    const host = Constants.expoConfig?.hostUri?.split(":")[0] ?? "localhost";
-    return configured ?? `http://${host}:${DEVELOPMENT_PORT}`;
-  }
+  if (__DEV__) return configured ?? `http://${developmentHost()}:${DEVELOPMENT_PORT}`;
   if (!configured?.startsWith("https://")) {
     throw new Error(
       "This build has no server. Build it with EXPO_PUBLIC_API_URL set to an https address.",
