@@ -31,7 +31,7 @@ function announce(app, { reach, smtpUrl }) {
   const addresses = Object.values(os.networkInterfaces()).flat();
   for (const { address } of addresses.filter((each) => each.family === "IPv4" && !each.internal)) {
     console.log(
-      `A phone on this network reaches it at http://${address}:${app.server.address().port}`,
+      `On this network, the phone app reaches it at http://${address}:${app.server.address().port}`,
     );
   }
   console.log("This is for development: the connection is not encrypted.");

@@ -3,6 +3,8 @@ import { z } from "zod";
 // The page's security policy forbids eval, and the browser logs an error when zod tries it out.
 z.config({ jitless: true });
 
+const NOT_SECURE =
+  "A browser can encrypt your data only over HTTPS, or at localhost on the server's own machine. At this address, use the phone app.";
 const BROWSERS = { Edg: "Edge", Firefox: "Firefox", Chrome: "Chrome", Safari: "Safari" };
 
 export function serverAddress() {
@@ -24,6 +26,7 @@ export function watchForeground(onChange) {
 
 /** Two tabs would overwrite each other's queue, so the newest takes over and the other stops. */
 export function claimStorage(onLost) {
+  if (!window.isSecureContext) throw new Error(NOT_SECURE);
   return new Promise((resolve) => {
     const holdForever = () => new Promise(() => resolve());
     navigator.locks.request("habit-budget/storage", { steal: true }, holdForever).catch(onLost);
