@@ -11,8 +11,8 @@ const DATA = ["api", "storage"];
 /** What each folder may import, besides itself. */
 const MAY_IMPORT = {
   app: ["components", "hooks", ...THEME, ...PURE],
-  components: ["hooks", ...THEME, ...DEVICE, ...PURE],
-  context: ["hooks", "src"],
+  components: ["hooks", ...THEME, ...PURE],
+  context: ["src"],
   hooks: ["components", ...THEME, ...DATA, ...DEVICE, ...PURE],
   api: ["storage", ...PURE],
   storage: PURE,
@@ -25,11 +25,17 @@ const MAY_IMPORT = {
 };
 
 const FOLDERS = Object.keys(MAY_IMPORT);
-const zones = FOLDERS.flatMap((target) =>
-  [...FOLDERS, "test", "scripts"]
-    .filter((from) => from !== target && !MAY_IMPORT[target].includes(from))
-    .map((from) => ({ target, from, message: "Imports run one way: see docs/architecture.md." })),
-);
+const zones = [
+  ...FOLDERS.flatMap((target) =>
+    [...FOLDERS, "test", "scripts"]
+      .filter((from) => from !== target && !MAY_IMPORT[target].includes(from))
+      .map((from) => ({ target, from })),
+  ),
+  // These two folders interleave: feature components, feature hooks, components/ui, hooks/store.
+  { target: "hooks", from: "components", except: ["ui"] },
+  { target: "components/ui", from: "hooks", except: ["store"] },
+  { target: "hooks/store", from: "components" },
+].map((zone) => ({ ...zone, message: "Imports run one way: see docs/architecture.md." }));
 
 const NODE_IMPORTS = {
   regex: `^(node:|(${builtinModules.join("|")})$)`,
@@ -37,7 +43,29 @@ const NODE_IMPORTS = {
 };
 const REACT_IMPORTS = { regex: "^@?(react|expo)", message: "Rules also run on the server." };
 const NO_CLOCK = "Rules take the time as an argument.";
-const NOT_IN_HERMES = ["toSorted", "toReversed", "toSpliced"].map((property) => ({ property }));
+
+const words = (text) => text.split(/\s+/);
+const NOT_IN_HERMES = [
+  ...words(`toSorted toReversed toSpliced formatToParts formatRange isSubsetOf isSupersetOf
+    isDisjointFrom symmetricDifference isWellFormed toWellFormed toBase64 fromBase64`).map(
+    (property) => ({ property }),
+  ),
+  ...words(`Object.groupBy Map.groupBy Array.fromAsync Promise.try AbortSignal.any Intl.DisplayNames
+    Intl.DurationFormat Intl.ListFormat Intl.Locale Intl.PluralRules Intl.RelativeTimeFormat
+    Intl.Segmenter Intl.supportedValuesOf`).map((name) => {
+    const [object, property] = name.split(".");
+    return { object, property };
+  }),
+].map((rule) => ({ ...rule, message: "The phone's JavaScript engine lacks this." }));
+
+/** The globals that React Native shares with browsers and Node, as far as the app uses them. */
+const ON_THE_PHONE =
+  words(`Intl console require process performance setTimeout clearTimeout setInterval
+  clearInterval requestAnimationFrame cancelAnimationFrame requestIdleCallback cancelIdleCallback
+  queueMicrotask AbortController URL URLSearchParams TextEncoder TextDecoder`);
+const NOT_ON_THE_PHONE = Object.keys({ ...globals.browser, ...globals.node })
+  .filter((name) => !(name in globals.builtin) && !ON_THE_PHONE.includes(name))
+  .map((name) => ({ name, message: "A phone lacks this. Use it in a .web.js twin." }));
 
 function filesIn(folders) {
   return folders.map((folder) => `${folder}/**/*.js`);
@@ -59,20 +87,18 @@ module.exports = defineConfig([
   },
   {
     files: filesIn(FOLDERS.filter((folder) => folder !== "server")),
+    ignores: ["**/*.web.js"],
     rules: {
       "no-restricted-imports": ["error", { patterns: [NODE_IMPORTS] }],
-      "no-restricted-properties": [
-        "error",
-        ...NOT_IN_HERMES,
-        { object: "Object", property: "groupBy" },
-      ],
+      "no-restricted-properties": ["error", ...NOT_IN_HERMES],
+      "no-restricted-globals": ["error", ...NOT_ON_THE_PHONE],
     },
   },
   {
     files: filesIn(PURE),
     rules: {
       "no-restricted-imports": ["error", { patterns: [NODE_IMPORTS, REACT_IMPORTS] }],
-      "no-restricted-globals": ["error", "process", "window", "document", "performance"],
+      "no-restricted-globals": ["error", ...NOT_ON_THE_PHONE, "process", "performance"],
       "no-restricted-syntax": [
         "error",
         { selector: "NewExpression[callee.name='Date'][arguments.length=0]", message: NO_CLOCK },
@@ -84,7 +110,17 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["{server,scripts,test,__tests__,bench}/**", "*.{js,mjs}"],
+    // An installed package has no devDependencies, which is where the app's libraries are.
+    files: filesIn(["server", ...PURE]),
+    rules: {
+      "import/no-extraneous-dependencies": [
+        "error",
+        { devDependencies: false, packageDir: __dirname },
+      ],
+    },
+  },
+  {
+    files: ["{server,plugins,scripts,test,__tests__}/**", "*.{js,mjs}"],
     languageOptions: { globals: globals.node },
     rules: {
       "react-hooks/rules-of-hooks": "off",
