@@ -72,6 +72,13 @@ test("sign-in and onboarding", async ({ page }) => {
   await expectSound(page, "/onboarding");
 });
 
+test("privacy, which Health Connect links to, needs no account", async ({ page }) => {
+  await page.goto("/profile/privacy");
+  await expect(page.getByRole("heading", { name: "Privacy" })).toBeVisible();
+  await page.getByRole("button", { name: "Back" }).click();
+  await expect(page).toHaveURL("/sign-in");
+});
+
 for (let start = 0; start < MEMBER_ROUTES.length; start += GROUP_SIZE) {
   const routes = MEMBER_ROUTES.slice(start, start + GROUP_SIZE);
 

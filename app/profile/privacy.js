@@ -1,4 +1,7 @@
 import { Row, RowGroup, Screen } from "../../components/ui";
+import { useStage } from "../../hooks/store";
+
+const PARENTS = { ready: "/profile", onboarding: "/onboarding" };
 
 const SECTIONS = {
   "What is stored": [
@@ -50,8 +53,9 @@ const SECTIONS = {
 };
 
 export default function PrivacyRoute() {
+  const parent = PARENTS[useStage()] ?? "/sign-in";
   return (
-    <Screen title="Privacy" subtitle="What is stored, and how it is protected" back="/profile">
+    <Screen title="Privacy" subtitle="What is stored, and how it is protected" back={parent}>
       {Object.entries(SECTIONS).map(([heading, points]) => (
         <RowGroup key={heading} title={heading}>
           {points.map(([icon, title, text]) => (

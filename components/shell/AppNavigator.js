@@ -6,7 +6,9 @@ import { RefusalToasts } from "../sync";
 import { KitProvider } from "../ui";
 import { LAYERING, presentationOf } from "./layering";
 
-const OWN_GUARD = ["(tabs)", "sign-in", "onboarding"];
+// Health Connect links to the Privacy screen, whether or not anyone has signed in.
+const OPEN_TO_ALL = "profile/privacy";
+const OWN_GUARD = ["(tabs)", "sign-in", "onboarding", OPEN_TO_ALL];
 const MODAL_ROUTES = ["impulse"];
 
 // Read from the router, so that a new route is guarded without being listed.
@@ -41,6 +43,7 @@ export function AppNavigator() {
         <Stack.Protected guard={stage === "onboarding"}>
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
+        <Stack.Screen name={OPEN_TO_ALL} options={{ presentation: presentationOf(false) }} />
       </Stack>
       <RefusalToasts />
       <HabitKeeper />
