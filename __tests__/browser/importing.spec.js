@@ -94,6 +94,8 @@ test("columns can be pointed out, and signs put right", async ({ page, member, o
   await expect(page.getByText("Choose a column.")).toBeVisible();
   await button(page, /^Amount: Column 4/).click();
   await button(page, "Use these columns").click();
+  await expect(page.getByText('Was $2.80 for "Tram" money out or money in?')).toBeVisible();
+  await button(page, /^Money in/).click();
   await button(page, "Money in and out are swapped").click();
   await button(page, /^Money out/).click();
   await button(page, "Import 2 transactions").click();
