@@ -42,7 +42,7 @@ const ROW = z.object(
 function amountOf({ amount, date }, currency) {
   if (typeof amount === "number") return toHundredths(amount);
   if (!/[\p{L}\d]/u.test(amount ?? "")) return 0;
-  const local = readLocalAmount(amount);
+  const local = readLocalAmount(amount, currency);
   if (!local) throw new FieldError("amount", "This cannot be read as an amount.");
   if (local.currency && local.currency !== currency) {
     throw new FieldError(

@@ -136,14 +136,25 @@ describe("a refusal names its cause", () => {
 test.each([
   ["12,50 €", 1250, "EUR"],
   ["$1,200", 120000, null],
-  ["1.234,56 kr.", 123456, null],
+  ["1.234,56 kr.", 123456, "crowns"],
+  ["CA$12.00", 1200, "CAD"],
+  ["$12.00 AUD", 1200, "AUD"],
+  ["¥1,200", 120000, "yen or yuan"],
   ["−£3.20", -320, "GBP"],
   ["CHF 1’250.–", 125000, "CHF"],
   ["₹1,23,456.50", 12345650, "INR"],
 ])("a card tap's %s is read", (text, amount, currency) => {
-  expect(readLocalAmount(text)).toEqual({ amount, currency });
+  expect(readLocalAmount(text, "USD")).toEqual({ amount, currency });
 });
 
 test.each(["", "€", "12 apples", "1,2,3"])('a card tap\'s "%s" is no amount', (text) => {
   expect(readLocalAmount(text)).toBeNull();
+});
+
+test("a sign that several currencies share is refused only where it cannot be the member's", async () => {
+  const file = "Date,Name,Amount\n2026-03-14,Tram,-$2.80";
+  expect(await sampleLines(file, { currency: "MXN" })).toEqual(["2026-03-14 -280 Tram"]);
+  await expect(readSample(file, { currency: "EUR" })).rejects.toThrow(
+    "This statement is in dollars or pesos, and your budget is in EUR.",
+  );
 });

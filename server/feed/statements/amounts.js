@@ -1,6 +1,6 @@
 import { FieldError } from "../../../utils/FieldError.js";
 import { toDecimal } from "../../../utils/money.js";
-import { currencyNamed, isCurrencyMark, isWrittenWhole } from "./currencies.js";
+import { currencyMarked, currencyNamed, isCurrencyMark, isWrittenWhole } from "./currencies.js";
 import { quoted } from "./refusals.js";
 
 const LONGEST_AMOUNT = 40;
@@ -41,7 +41,7 @@ export function splitAmount(text) {
   for (const word of around.match(/[^-−–—+()'*\s\u200e\u200f]+/g) ?? []) {
     const side = after.includes(word) || word.length > 1 ? SIDE_BY_WORD.get(word.toUpperCase()) : 0;
     if (side) amount.side = side;
-    else if (isCurrencyMark(word)) amount.currency ??= currencyNamed(word);
+    else if (isCurrencyMark(word)) amount.unit = currencyNamed(word) ?? amount.unit ?? word;
     else return null;
   }
   return amount;
@@ -110,9 +110,12 @@ export function readUngroupedAmount(text, currency) {
 }
 
 /** A lone amount as a phone writes it ("12,50 €", "$1,200"): `{ amount, currency }`, or null. */
-export function readLocalAmount(text) {
+export function readLocalAmount(text, ownCurrency) {
   const amount = splitAmount(text.trim());
   if (!amount) return null;
   const decimalMark = amount.digits.includes(",") ? "." : ",";
-  return { amount: valueOfAmount(amount, decimalMark), currency: amount.currency ?? null };
+  return {
+    amount: valueOfAmount(amount, decimalMark),
+    currency: currencyMarked(amount.unit, ownCurrency),
+  };
 }

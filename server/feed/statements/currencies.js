@@ -1,4 +1,5 @@
 import { smallestUnitOf } from "../../../utils/money.js";
+import { oncePerKey } from "../../../utils/remember.js";
 
 const CODES = new Set(Intl.supportedValuesOf("currency"));
 
@@ -16,6 +17,14 @@ const CODE_BY_SIGN = {
   "₱": "PHP",
   R$: "BRL",
   US$: "USD",
+  CA$: "CAD",
+  A$: "AUD",
+  AU$: "AUD",
+  NZ$: "NZD",
+  HK$: "HKD",
+  MX$: "MXN",
+  "JP¥": "JPY",
+  "CN¥": "CNY",
   ZŁ: "PLN",
   KČ: "CZK",
   FT: "HUF",
@@ -25,11 +34,31 @@ const CODE_BY_SIGN = {
 
 const SHARED_SIGNS = /^(?:[A-Z]{0,3}\p{Sc}|KR|S?FR|RS|RM|RP|R|LEI|ЛВ|РУБ|ГРН|TL|円|元)\.?$/u;
 
+const FAMILIES = [
+  { signs: /\$/, name: "dollars or pesos" },
+  { signs: /[¥円元]/, name: "yen or yuan" },
+  { signs: /^kr/i, name: "crowns" },
+];
+
+const signOf = oncePerKey(
+  (currency) =>
+    new Intl.NumberFormat("en", { style: "currency", currency, currencyDisplay: "narrowSymbol" })
+      .formatToParts(1)
+      .find(({ type }) => type === "currency").value,
+);
+
 /** The ISO code that a code or sign stands for, or null. */
 export function currencyNamed(text) {
   const name = text.toUpperCase();
   if (CODES.has(name)) return name;
   return Object.hasOwn(CODE_BY_SIGN, name) ? CODE_BY_SIGN[name] : null;
+}
+
+/** What an amount's mark says of its currency. "$" names none, and yet it cannot be the euro. */
+export function currencyMarked(mark, own) {
+  if (!mark) return null;
+  const family = FAMILIES.find(({ signs }) => signs.test(mark));
+  return currencyNamed(mark) ?? (family && !family.signs.test(signOf(own)) ? family.name : null);
 }
 
 export function isCurrencyMark(text) {

@@ -2,7 +2,7 @@
 import { sumOf } from "../../../../utils/collections.js";
 import { oncePerKey } from "../../../../utils/remember.js";
 import { decimalMarkOf, sizeOfAmount, splitAmount, valueOfAmount } from "../amounts.js";
-import { currencyNamed } from "../currencies.js";
+import { currencyMarked, currencyNamed } from "../currencies.js";
 import { followBalances } from "./balances.js";
 import { AFTER_FEES } from "./headings.js";
 import { cellOf } from "./rows.js";
@@ -98,7 +98,10 @@ export function readMoney(rows, layout, options) {
     read.amounts = read.amounts.map(withFee);
   }
   const written = (columns.amount ?? columns.debit).written;
-  const currencies = written.map((amount, at) => (amount ?? columns.credit?.written[at])?.currency);
+  const currencyOf = oncePerKey((unit) => currencyMarked(unit, options.currency));
+  const currencies = written.map((amount, at) =>
+    currencyOf((amount ?? columns.credit?.written[at])?.unit),
+  );
   const result = { amounts: read.amounts, currencies, signsAreOpen: !read.isProven };
   const balances = columns.balance?.values;
   // Some banks repeat the day's balance on every row.
