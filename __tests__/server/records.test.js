@@ -169,5 +169,7 @@ test("the reference describes every type's routes, with amounts as decimals", as
   const fieldsIn = ({ content }) => content["application/json"].schema.properties;
   expect(fieldsIn(requestBody).amount.type).toBe("number");
   expect(fieldsIn(requestBody).pending).toBeUndefined();
-  expect(Object.keys(fieldsIn(responses[201])).sort()).toEqual(Object.keys(await buy()).sort());
+  expect(Object.keys(fieldsIn(responses[201])).sort()).toEqual(
+    Object.keys(await buy({ cash: true })).sort(),
+  );
 });
