@@ -10,7 +10,8 @@ import { loadDump } from "./operations/loadDump.js";
 import { rotateMasterKey } from "./operations/rotation.js";
 import { readSettings } from "./settings.js";
 
-const USAGE = "Use one of: backup FILE, restore FILE, move-to-postgres, rotate-key.";
+const USAGE =
+  "Use one of: backup FILE, restore FILE, move-to-postgres, rotate-key. With none, habit-based-budgeting starts the server.";
 
 async function withDatabase(settings, options, work) {
   const database = await openDatabase(settings, { version: null, ...options });
@@ -22,7 +23,7 @@ function withExistingDatabase(settings, work) {
 }
 
 function givenFile(name) {
-  if (!name) throw new SetupError(`Name the backup file. ${USAGE}`);
+  if (!name) throw new SetupError("Name the backup file after the command.");
   // npm runs a script in the project's folder, wherever it was typed.
   return path.resolve(process.env.INIT_CWD ?? ".", name);
 }
@@ -61,6 +62,7 @@ const COMMANDS = {
 
 await runCommand(async () => {
   const [name, argument] = process.argv.slice(2);
+  if (["--help", "-h"].includes(name)) return console.log(USAGE);
   if (!Object.hasOwn(COMMANDS, name)) throw new SetupError(USAGE);
   console.log(await COMMANDS[name](readSettings(process.env), argument));
 });
