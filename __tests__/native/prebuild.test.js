@@ -1,5 +1,6 @@
 // What `expo prebuild` makes of app.json and plugins/. Nothing is compiled.
 import { execFile } from "node:child_process";
+import { existsSync } from "node:fs";
 import fs from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
@@ -7,10 +8,15 @@ import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
 
 const ROOT = fileURLToPath(new URL("../..", import.meta.url));
-const PREBUILD = ["node_modules/expo/bin/cli", "prebuild", "--no-install", "--no-clean"];
+const ENV = { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
 
 let project;
-const read = (file) => fs.readFile(path.join(project, file), "utf8");
+const read = (file) => fs.readFile(path.resolve(project, file), "utf8");
+const runExpo = (tool, ...args) =>
+  promisify(execFile)(process.execPath, [`node_modules/expo/bin/${tool}`, ...args], {
+    cwd: project,
+    env: ENV,
+  });
 const matchesIn = async (file, pattern) =>
   [...(await read(file)).matchAll(pattern)].map(([, found]) => found);
 
@@ -20,8 +26,7 @@ beforeAll(async () => {
     await fs.cp(path.join(ROOT, name), path.join(project, name), { recursive: true });
   }
   await fs.symlink(path.join(ROOT, "node_modules"), path.join(project, "node_modules"), "junction");
-  const env = { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
-  const prebuild = () => promisify(execFile)(process.execPath, PREBUILD, { cwd: project, env });
+  const prebuild = () => runExpo("cli", "prebuild", "--no-install", "--no-clean");
   // A second run must add nothing twice.
   await prebuild().then(prebuild);
 });
@@ -30,9 +35,39 @@ afterAll(() => fs.rm(project, { recursive: true }));
 describe("Android", () => {
   const MANIFEST = "android/app/src/main/AndroidManifest.xml";
 
-  test("asks for the network, vibration and sleep, and allows no backup or cleartext", async () => {
-    const asked = /<uses-permission android:name="(?:android\.permission\.)?([^"]+)"\/>/g;
-    expect(await matchesIn(MANIFEST, asked)).toEqual(["INTERNET", "VIBRATE", "health.READ_SLEEP"]);
+  const ASKED = /<uses-permission\s[^>]*name="(?:android\.permission\.)?([^"]+)"/g;
+  const BLOCKED = new RegExp(`${ASKED.source}[^>]*tools:node="remove"`, "g");
+
+  async function linkedManifests() {
+    const found = async (command) =>
+      JSON.parse((await runExpo("autolinking", command, "-p", "android", "--json")).stdout);
+    const [{ modules }, { dependencies }] = await Promise.all(
+      ["resolve", "react-native-config"].map(found),
+    );
+    return [
+      ...modules.flatMap(({ projects }) => projects),
+      ...Object.values(dependencies).map(({ platforms }) => platforms.android),
+    ]
+      .map(({ sourceDir }) => path.join(sourceDir, "src/main/AndroidManifest.xml"))
+      .filter(existsSync);
+  }
+
+  test("with its linked libraries, asks only for what is used", async () => {
+    const manifests = [MANIFEST, ...(await linkedManifests())];
+    const asked = await Promise.all(manifests.map((file) => matchesIn(file, ASKED)));
+    const blocked = await matchesIn(MANIFEST, BLOCKED);
+    expect(new Set(asked.flat().filter((name) => !blocked.includes(name)))).toEqual(
+      new Set([
+        "INTERNET",
+        "VIBRATE",
+        "health.READ_SLEEP",
+        "POST_NOTIFICATIONS",
+        "RECEIVE_BOOT_COMPLETED",
+      ]),
+    );
+  });
+
+  test("allows no backup and no cleartext", async () => {
     expect(await read(MANIFEST)).toContain('android:allowBackup="false"');
     expect(await read(MANIFEST)).not.toContain("usesCleartextTraffic");
   });
