@@ -6,7 +6,7 @@ import { shelfFiles } from "./shelfFiles.js";
 import { cacheReducer } from "./slices/cache.js";
 import { clock, clockTicked, preferences } from "./slices/device.js";
 import { member, memberForgotten } from "./slices/member.js";
-import { outbox } from "./slices/outbox.js";
+import { outboxReducer } from "./slices/outbox.js";
 import { status, statusChanged } from "./slices/status.js";
 import { openStateFile } from "./stateFile.js";
 
@@ -14,7 +14,7 @@ const STATE_VERSION = 1;
 
 const everySlice = combineReducers({
   member: member.reducer,
-  outbox: outbox.reducer,
+  outbox: outboxReducer,
   cache: cacheReducer,
   status: status.reducer,
   preferences: preferences.reducer,

@@ -36,9 +36,9 @@ export function shiftMonth(month, count) {
   return `${Math.floor(index / 12)}-${String((index % 12) + 1).padStart(2, "0")}`;
 }
 
-export function lengthOfMonth(month) {
-  return daysApart(`${month}-01`, `${shiftMonth(month, 1)}-01`);
-}
+export const lengthOfMonth = oncePerKey((month) =>
+  daysApart(`${month}-01`, `${shiftMonth(month, 1)}-01`),
+);
 
 /** The month's `number`th day, or its last when it is shorter. */
 export function dayIn(month, number) {

@@ -1,6 +1,5 @@
 import { useDeferredValue, useMemo, useState } from "react";
 import { filteredRows, totalsByKind } from "../../utils/ledger/listing.js";
-import { searchRows } from "../../utils/ledger/search.js";
 import { monthsOf } from "../../utils/records/book.js";
 import { useBook, useServer, useToday } from "../store";
 
@@ -17,7 +16,7 @@ export function useActivities() {
   const searched = useDeferredValue(query).trim();
 
   const found = useMemo(() => {
-    const rows = searchRows(filteredRows(book, today, filter), searched);
+    const rows = filteredRows(book, today, { ...filter, query: searched });
     const isNarrowed = searched !== "" || Object.values(filter).some(Boolean);
     return { rows, totals: isNarrowed ? totalsByKind(book, rows, filter.categoryId) : null };
   }, [book, today, filter, searched]);

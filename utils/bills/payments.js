@@ -23,16 +23,23 @@ const byMerchant = oncePerObject((newestFirst) =>
   ),
 );
 
+const NO_PAYMENTS = new Map();
+
+// Each step is remembered, so an edit to a recent month leaves the earlier ones joined.
+const withMonth = oncePerObject((earlier) =>
+  oncePerObject((rows) => {
+    const all = new Map(earlier);
+    byMerchant(rows).forEach((own, key) => all.set(key, earlier.get(key)?.concat(own) ?? own));
+    return all;
+  }),
+);
+
 /** The payments of the last `count` months by merchant key, each list oldest first. */
 export function paymentsByMerchant(book, today, count) {
-  const all = new Map();
-  for (const month of monthsEndingWith(monthOf(today), count)) {
-    byMerchant(monthTotals(book, month).expenseRows).forEach((rows, key) => {
-      if (all.has(key)) all.get(key).push(...rows);
-      else all.set(key, [...rows]);
-    });
-  }
-  return all;
+  return monthsEndingWith(monthOf(today), count).reduce(
+    (earlier, month) => withMonth(earlier)(monthTotals(book, month).expenseRows),
+    NO_PAYMENTS,
+  );
 }
 
 /** How many times the larger amount is the smaller, whatever their signs. */

@@ -1,10 +1,11 @@
-// Lists of transactions. A filter is `{ month, type, accountId, categoryId, merchant, everyday }`,
-// all optional.
+// Lists of transactions. A filter is `{ month, type, accountId, categoryId, merchant, everyday,
+// query }`, all optional.
 import { isBillPayment } from "../bills/index.js";
 import { sumOf } from "../collections.js";
-import { recordsIn, recordsOf } from "../records/book.js";
+import { monthsOf, recordsIn, recordsOf } from "../records/book.js";
 import { countsAs, partsOf, savedBy, spentBy } from "./counting.js";
 import { merchantKey } from "./merchantKey.js";
+import { searchRows } from "./search.js";
 
 /** A `type` for rows that move money between the member's own accounts. */
 export const TRANSFER = "transfer";
@@ -15,9 +16,15 @@ function isInCategory(row, categoryId) {
   return !row.transfer && partsOf(row).some((part) => part.categoryId === categoryId);
 }
 
+function rowsIn(book, month, query) {
+  const rowsOf = (each) => recordsIn(book, "transactions", each);
+  if (query) return searchRows((month ? [month] : monthsOf(book, "transactions")).map(rowsOf), query);
+  return month ? rowsOf(month) : recordsOf(book, "transactions");
+}
+
 /** Newest first. Excluded rows are listed, so that they can be found again, but add to no total. */
 export function filteredRows(book, today, filter) {
-  const { month, type, accountId, categoryId, merchant, everyday } = filter;
+  const { month, type, accountId, categoryId, merchant, everyday, query } = filter;
   const key = merchant && merchantKey(merchant);
   const isBill = everyday && isBillPayment(book, today);
   const tests = [
@@ -27,7 +34,7 @@ export function filteredRows(book, today, filter) {
     merchant && ((row) => merchantKey(row.merchant) === key),
     everyday && ((row) => countsAs(row) === "expense" && !isBill(row)),
   ];
-  const rows = month ? recordsIn(book, "transactions", month) : recordsOf(book, "transactions");
+  const rows = rowsIn(book, month, query);
   return tests.filter(Boolean).reduce((kept, test) => kept.filter(test), rows);
 }
 
