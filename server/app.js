@@ -121,7 +121,7 @@ export async function buildApp({
 
   app.setValidatorCompiler(validatorCompiler).setErrorHandler(answerError);
   acceptOnlyJson(app);
-  await protect(app, settings);
+  protect(app, settings);
   app.register(serveWebBuild, { root: webBuild });
   await prepare(app);
   app.register(api, { prefix: "/api" });

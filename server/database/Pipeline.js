@@ -51,8 +51,8 @@ export class Pipeline {
     return answer;
   }
 
-  async commit(meanwhile = () => {}) {
-    if (!this.hasBegun) return meanwhile();
+  async commit(meanwhile) {
+    if (!this.hasBegun) return;
     this.queue({ text: "commit" });
     const { command } = await this.send(meanwhile);
     // This is how PostgreSQL answers once any statement has failed.

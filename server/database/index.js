@@ -25,6 +25,7 @@ export async function databaseOn(engine, { version, mustExist } = {}) {
     db,
     /** A connection from the same pool, for a member's transaction. */
     connect: () => engine.pool.connect(),
+    isAwaited: () => engine.pool.waitingCount > 0,
     embedded: Boolean(engine.embedded),
     /** A transaction that sees the rows of one user id, or of one keyed address. */
     inScope: (scope, work) => transaction((trx) => enterScope(trx, scope), work),

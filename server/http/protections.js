@@ -1,5 +1,5 @@
 import { isIP } from "node:net";
-import helmet from "@fastify/helmet";
+import helmet from "helmet";
 import { Refusal } from "../errors.js";
 import { isLoopback } from "../settings.js";
 
@@ -25,8 +25,8 @@ function checkRequest(request, { local, reach }) {
   }
 }
 
-export async function protect(app, settings) {
-  await app.register(helmet, {
+export function protect(app, settings) {
+  const setHeaders = helmet({
     strictTransportSecurity: !settings.local,
     frameguard: { action: "deny" },
     contentSecurityPolicy: {
@@ -44,5 +44,6 @@ export async function protect(app, settings) {
       },
     },
   });
+  app.addHook("onRequest", (request, reply, next) => setHeaders(request.raw, reply.raw, next));
   app.addHook("onRequest", async (request) => checkRequest(request, settings));
 }

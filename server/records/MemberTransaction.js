@@ -11,7 +11,7 @@ const BEGIN_READING = { text: "begin isolation level repeatable read read only" 
 
 /** A transaction in one member's row-level scope, with their keys and, for writing, their lock. */
 export class MemberTransaction {
-  #embedded;
+  #database;
   #keyring;
   #writing;
   #firstChange;
@@ -19,7 +19,7 @@ export class MemberTransaction {
 
   /** A `wary` one takes no record to be new. */
   constructor({ database, keyring }, userId, { writing, wary = false }) {
-    this.#embedded = database.embedded;
+    this.#database = database;
     this.#keyring = keyring;
     this.#writing = writing;
     this.wary = wary;
@@ -50,23 +50,34 @@ export class MemberTransaction {
   }
 
   beginLongWrite() {
-    if (!this.#embedded || this.lastChange !== this.#firstChange) return;
+    if (!this.#database.embedded || !this.#isUnwritten) return;
     this.#undoable = true;
     this.pipeline.queue(keepUndo(this.userId, this.#firstChange));
   }
 
   /**
    * Sends what has been saved and lets other requests run. On the embedded database it also gives
-   * the connection up, unless that would commit half a write. Gives what `meanwhile()` does.
+   * them the connection, unless that would commit half a write. Gives what `meanwhile()` does.
    */
   async pause(meanwhile = () => {}) {
-    const releasing = this.#embedded && (this.#undoable || this.lastChange === this.#firstChange);
-    if (this.#undoable && this.pipeline.hasBegun) this.pipeline.queue(SKIP_FLUSH);
+    const { pipeline } = this;
     let result;
     const work = () => (result = meanwhile());
-    await (releasing ? this.pipeline.commit(work) : this.pipeline.send(work));
+    if (!pipeline.hasBegun) work();
+    else if (!this.#undoable) await pipeline.send(work);
+    else {
+      pipeline.queue(SKIP_FLUSH);
+      await pipeline.commit(work);
+    }
     await nextTurn();
+    if (this.#database.embedded && this.#database.isAwaited() && this.#isUnwritten)
+      await pipeline.commit();
     return result;
+  }
+
+  /** Whether a commit now would hold none of the work. */
+  get #isUnwritten() {
+    return this.lastChange === this.#firstChange;
   }
 
   #opening() {

@@ -18,7 +18,8 @@ function isInCategory(row, categoryId) {
 
 function rowsIn(book, month, query) {
   const rowsOf = (each) => recordsIn(book, "transactions", each);
-  if (query) return searchRows((month ? [month] : monthsOf(book, "transactions")).map(rowsOf), query);
+  if (query)
+    return searchRows((month ? [month] : monthsOf(book, "transactions")).map(rowsOf), query);
   return month ? rowsOf(month) : recordsOf(book, "transactions");
 }
 

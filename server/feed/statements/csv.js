@@ -45,6 +45,7 @@ function unwrapped(text) {
 function bestDelimiter(text) {
   const sample = text.trimStart().slice(0, SAMPLE_LENGTH);
   const scores = DELIMITERS.map((delimiter) => {
+    if (!sample.includes(delimiter)) return 0;
     const { data } = parse(withTightQuotes(sample, delimiter), delimiter, SAMPLE_ROWS);
     const rows = data.map((cells) => cells.slice(0, STATEMENT_LIMITS.columns).map(unguarded));
     const fit = sumOf(rows, (cells) =>
