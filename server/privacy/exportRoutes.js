@@ -1,4 +1,5 @@
-import { strToU8, zipSync } from "fflate";
+import { promisify } from "node:util";
+import { zip } from "fflate";
 import { z } from "zod";
 import { oneOf } from "../../utils/records/fields.js";
 import { RECORD_TYPES } from "../../utils/records/index.js";
@@ -7,9 +8,10 @@ import { csvOf, typesNeededFor } from "./exportTables.js";
 const EVERY_TYPE = Object.keys(RECORD_TYPES);
 const EXPORT_QUERY = z.object({ type: oneOf([...EVERY_TYPE, "all"]).default("transactions") });
 
-function zipOf(book) {
-  const files = EVERY_TYPE.map((type) => [`${type}.csv`, strToU8(csvOf(book, type))]);
-  return Buffer.from(zipSync(Object.fromEntries(files), { level: 1 }));
+async function zipOf(book) {
+  const files = {};
+  for (const type of EVERY_TYPE) files[`${type}.csv`] = await csvOf(book, type);
+  return Buffer.from(await promisify(zip)(files, { level: 1 }));
 }
 
 export async function exportRoutes(app) {
@@ -26,8 +28,8 @@ export async function exportRoutes(app) {
       const book = await app.readLedger(userId, (ledger) => ledger.load({ types }));
       const [name, contentType, body] =
         type === "all"
-          ? ["habit-budget.zip", "application/zip", zipOf(book)]
-          : [`${type}.csv`, "text/csv; charset=utf-8", csvOf(book, type)];
+          ? ["habit-budget.zip", "application/zip", await zipOf(book)]
+          : [`${type}.csv`, "text/csv; charset=utf-8", await csvOf(book, type)];
       return reply
         .type(contentType)
         .header("content-disposition", `attachment; filename="${name}"`)

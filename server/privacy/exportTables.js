@@ -1,4 +1,5 @@
 // A member's records as CSV that a spreadsheet opens as it is.
+import { setImmediate as nextTurn } from "node:timers/promises";
 import Papa from "papaparse";
 import { findCategory } from "../../utils/ledger/categories.js";
 import { findRecord, recordsOf } from "../../utils/records/book.js";
@@ -6,6 +7,7 @@ import { inDecimals } from "../../utils/records/decimals.js";
 import { RECORD_TYPES } from "../../utils/records/index.js";
 import { profileOf } from "../../utils/records/types/profiles.js";
 
+const LINES_PER_SLICE = 250;
 const TYPES_THAT_NAME = ["profiles", "categories", "linked-accounts"];
 const READ_FIRST = [
   "date",
@@ -31,7 +33,7 @@ function namesIn(book, { categoryId, accountId }) {
   };
 }
 
-function columnsOf({ fields, money }, first = {}) {
+function columnsOf({ fields, money }, first) {
   const named = [
     ...(money.length > 0 ? ["currency"] : []),
     ...("categoryId" in fields ? ["category"] : []),
@@ -46,14 +48,30 @@ function cellOf(value) {
   return value.length > 0 ? JSON.stringify(value) : "";
 }
 
-/** Oldest first, with a byte order mark so that Excel reads it as UTF-8. */
-export function csvOf(book, type) {
+function bytesOfLines(lines) {
+  return Buffer.from(`${Papa.unparse(lines, { escapeFormulae: STARTS_A_FORMULA })}\r\n`);
+}
+
+/**
+ * Oldest first, with a byte order mark so that Excel reads it as UTF-8. It is written in slices, and
+ * other requests run between them.
+ */
+export async function csvOf(book, type) {
   const { currency } = profileOf(book);
-  const records = recordsOf(book, type).map((record) => inDecimals(type, record, book));
-  const columns = columnsOf(RECORD_TYPES[type], records[0]);
-  const lines = records.reverse().map((record) => {
+  const records = recordsOf(book, type).toReversed();
+  const columns = columnsOf(
+    RECORD_TYPES[type],
+    records.length > 0 ? inDecimals(type, records.at(-1), book) : {},
+  );
+  function lineOf(stored) {
+    const record = inDecimals(type, stored, book);
     const extra = { currency, ...namesIn(book, record) };
     return columns.map((column) => cellOf(record[column] ?? extra[column]));
-  });
-  return `\uFEFF${Papa.unparse([columns, ...lines], { escapeFormulae: STARTS_A_FORMULA })}\r\n`;
+  }
+  const slices = [Buffer.from("\uFEFF"), bytesOfLines([columns])];
+  for (let start = 0; start < records.length; start += LINES_PER_SLICE) {
+    slices.push(bytesOfLines(records.slice(start, start + LINES_PER_SLICE).map(lineOf)));
+    await nextTurn();
+  }
+  return Buffer.concat(slices);
 }

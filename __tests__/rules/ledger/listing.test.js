@@ -7,6 +7,18 @@ import { filteredRows, totalsByKind, withDayHeadings } from "../../../utils/ledg
 const TODAY = "2026-03-31";
 const NAMES = ["Groceries", "Dining", "Health"];
 
+test("a query is looked for in every month, within the filter, newest first", () => {
+  const book = bookOf([
+    row("2025-11-02", -5_00, "Elm Market"),
+    row("2026-03-01", -6_00, "Pier Cafe", { note: "after Elm" }),
+    row("2026-03-02", -7_00, "Pier Cafe"),
+  ]);
+  const found = (filter) => filteredRows(book, TODAY, filter).map(({ amount }) => amount);
+  expect(found({ query: "elm" })).toEqual([-6_00, -5_00]);
+  expect(found({ query: "elm", month: "2025-11" })).toEqual([-5_00]);
+  expect(found({ query: "elm", merchant: "Pier Cafe" })).toEqual([-6_00]);
+});
+
 const anyRow = fc
   .record({
     day: fc.constantFrom("2026-02-28", "2026-03-01", "2026-03-15"),

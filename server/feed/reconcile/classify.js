@@ -61,7 +61,7 @@ function latest(entries) {
 /** What the draft's rows say about merchants. The sample bank's rows and real ones never mix. */
 export function merchantHistory(draft) {
   const keyOf = ({ accountId, merchant }) =>
-    `${draft.accountOf(accountId)?.sample === true}|${merchantKey(merchant)}`;
+    (draft.accountOf(accountId)?.sample ? "sample|" : "") + merchantKey(merchant);
   const byMerchant = (entries) => groupBy(entries, ({ row }) => keyOf(row));
   const standing = draft.standing();
   const chosen = byMerchant(standing.filter(({ row }) => row.categoryUserSet));

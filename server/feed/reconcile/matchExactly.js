@@ -41,6 +41,7 @@ export function withUsableIds(reports) {
     const at = group.find((report) => report.at)?.at ?? null;
     kept.set(id, group.every(isVersion) ? { listed: last, report: { ...last, at } } : null);
   }
+  if (kept.size === 0) return reports;
   return reports.flatMap((report) => {
     if (!kept.has(report.externalId)) return [report];
     const one = kept.get(report.externalId);

@@ -7,7 +7,9 @@ import { amend } from "./draft.js";
 import { findMoves } from "./findMoves.js";
 
 function oneForEachMerchant(entries) {
-  return [...new Map(entries.map(({ row }) => [`${row.amount > 0}${row.merchant}`, row])).values()];
+  const [inflows, outflows] = [new Map(), new Map()];
+  for (const { row } of entries) (row.amount > 0 ? inflows : outflows).set(row.merchant, row);
+  return [...inflows.values(), ...outflows.values()];
 }
 
 // A new purchase can make a refund of what looked like income, and its removal can undo that.
@@ -73,10 +75,13 @@ export async function settle(draft, touched) {
   await draft.inTurns(touched, (entry) => amend(entry, { merchant: outcomeOf(entry).merchant }));
   await draft.loadIds(touched.flatMap(({ row }) => row.pairId ?? []));
   const inDoubt = await inflowsInDoubt(draft, touched);
+  await draft.pause();
   const open = openToPairing(draft, touched);
   await recallMerchants(draft, touched.concat(inDoubt, open.filter(couldBeRefund)));
 
+  await draft.pause();
   const history = merchantHistory(draft);
+  await draft.pause();
   const partners = await findMoves(draft, open, history);
   const affected = withPartnersAffected(draft, touched, partners);
   const standing = [...affected, ...inDoubt].filter((entry) => !entry.dropped);

@@ -54,6 +54,7 @@ export async function openDraft(ledger) {
   return {
     ...draft,
     inTurns,
+    pause: () => ledger.pause(),
     rowIdOf: (accountId, externalId) => ledger.keyedId(`row/${accountId}/${externalId}`),
     loadAround: (days) => load({ months: monthsAround(days) }),
     loadMonths: (from, through) => load({ months: [{ type: TYPE, from, through }] }),

@@ -32,7 +32,7 @@ async function readInThread(bytes, options) {
   if (refusal) throw Object.assign(new FieldError(refusal.field, refusal.message), refusal);
   const rows = [];
   for (const batch of batches) {
-    rows.push(...JSON.parse(batch));
+    rows.push(...JSON.parse(Buffer.from(batch)));
     await nextTurn();
   }
   return { ...statement, rows };

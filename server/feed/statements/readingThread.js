@@ -10,9 +10,11 @@ parentPort.on("message", async ({ bytes, options }) => {
     const { rows, ...statement } = await readStatement(Buffer.from(bytes), options);
     const batches = [];
     for (let start = 0; start < rows.length; start += ROWS_PER_BATCH) {
-      batches.push(JSON.stringify(rows.slice(start, start + ROWS_PER_BATCH)));
+      batches.push(
+        new TextEncoder().encode(JSON.stringify(rows.slice(start, start + ROWS_PER_BATCH))).buffer,
+      );
     }
-    parentPort.postMessage({ statement, batches });
+    parentPort.postMessage({ statement, batches }, batches);
   } catch (error) {
     if (!(error instanceof FieldError)) throw error;
     parentPort.postMessage({ refusal: { ...error, message: error.message } });
