@@ -1,13 +1,12 @@
 // A PostgreSQL server of the tests' own, on loopback, that is gone once it is stopped.
 import { execFile, execFileSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import { once } from "node:events";
 import fs from "node:fs";
-import net from "node:net";
 import os from "node:os";
 import path from "node:path";
 import { promisify } from "node:util";
 import { runOnce } from "./databases.js";
+import { freePort } from "./freePort.js";
 
 const DEBIAN_VERSIONS = "/usr/lib/postgresql";
 
@@ -22,14 +21,6 @@ export function plainUser() {
   if (process.getuid?.() !== 0) return {};
   const idOf = (flag) => Number(execFileSync("id", [flag, "nobody"]));
   return { uid: idOf("-u"), gid: idOf("-g") };
-}
-
-export async function freePort() {
-  const probe = net.createServer().listen(0, "127.0.0.1");
-  await once(probe, "listening");
-  const { port } = probe.address();
-  await once(probe.close(), "close");
-  return port;
 }
 
 /** Its data goes under `folder`. `url` is for a role that may create databases and is no superuser. */

@@ -14,12 +14,17 @@ const user = POSTGRES_URL ? plainUser() : {};
   let disk, postgres, installation, server;
   beforeAll(async () => {
     disk = await mountDisk(user);
-    postgres = POSTGRES_URL && (await startPostgres(disk.folder));
+    postgres = POSTGRES_URL ? await startPostgres(disk.folder) : undefined;
     installation = await createInstallation(postgres?.url);
     installation.env.DATA_DIR = disk.folder;
     server = await installation.start();
   });
-  afterAll(() => installation.remove().finally(postgres?.stop).finally(disk.remove));
+  afterAll(async () => {
+    // A step that fails must not leave the disk's shell running, or Jest would never end.
+    await installation?.remove().catch(() => {});
+    await postgres?.stop().catch(() => {});
+    await disk?.remove();
+  });
 
   // Either database stops when it cannot write its log, and is started again as an operator would.
   async function isServing() {

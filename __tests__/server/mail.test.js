@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { text } from "node:stream/consumers";
 import { SMTPServer } from "smtp-server";
-import { freePort } from "../../test/postgres.js";
+import { freePort } from "../../test/freePort.js";
 import { FIXED_CODE, startStandIn } from "../../test/standIn.js";
 
 const received = [];

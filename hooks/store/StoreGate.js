@@ -16,7 +16,7 @@ export function useServer() {
 }
 
 /** Runs the clock and the sync loop while it is mounted. */
-export function ConnectionProvider({ connection, children }) {
+function ConnectionProvider({ connection, children }) {
   useEffect(() => {
     let timer;
     function tick() {
