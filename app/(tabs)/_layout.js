@@ -1,13 +1,8 @@
-import { Tabs } from "expo-router/js-tabs";
-import { LAYERING, TabBar } from "../../components/shell";
+import { TabBar, Tabs } from "../../components/shell";
 
 export default function TabsLayout() {
   return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
-      {...LAYERING}
-    >
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="index" options={{ title: "Today", icon: "today" }} />
       <Tabs.Screen name="activities" options={{ title: "Activities", icon: "list" }} />
       <Tabs.Screen name="goals" options={{ title: "Goals", icon: "target" }} />

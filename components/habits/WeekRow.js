@@ -1,8 +1,7 @@
-import { View } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { RADIUS, SIZE, SPACE } from "../../src/design";
 import { WEEKDAY_NAMES } from "../../utils/dateLabels.js";
-import { Icon, Inline, Text, Touchable } from "../ui";
+import { Box, Icon, Inline, Text, Touchable } from "../ui";
 
 /** Monday to Sunday. A day up to today can be ticked or cleared. */
 export function WeekRow({ days, today, onMark }) {
@@ -23,9 +22,9 @@ export function WeekRow({ days, today, onMark }) {
           <Text variant="caption" tone={date === today ? "text" : "muted"}>
             {WEEKDAY_NAMES[index][0]}
           </Text>
-          <View style={[styles.dot, date === today && styles.today, kept && styles.kept]}>
+          <Box style={[styles.dot, date === today && styles.today, kept && styles.kept]}>
             {kept && <Icon name="check" tone="onAccent" size={SIZE.smallIcon} />}
-          </View>
+          </Box>
         </Touchable>
       ))}
     </Inline>

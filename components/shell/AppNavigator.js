@@ -1,10 +1,10 @@
-import { SplashScreen, Stack, useSitemap } from "expo-router";
+import { SplashScreen, useSitemap } from "expo-router";
 import { useEffect } from "react";
 import { useAppearance, useStage } from "../../hooks/store";
 import { HabitKeeper } from "../habits";
 import { RefusalToasts } from "../sync";
 import { KitProvider } from "../ui";
-import { LAYERING, presentationOf } from "./layering";
+import { Stack } from "./navigators";
 
 // Health Connect links to the Privacy screen, whether or not anyone has signed in.
 const OPEN_TO_ALL = "profile/privacy";
@@ -26,14 +26,14 @@ export function AppNavigator() {
 
   return (
     <KitProvider appearance={useAppearance().appearance}>
-      <Stack screenOptions={{ headerShown: false }} {...LAYERING}>
+      <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={stage === "ready"}>
           <Stack.Screen name="(tabs)" />
           {memberRoutes.map((name) => (
             <Stack.Screen
               key={name}
               name={name}
-              options={{ presentation: presentationOf(MODAL_ROUTES.includes(name)) }}
+              options={{ presentation: MODAL_ROUTES.includes(name) ? "modal" : "card" }}
             />
           ))}
         </Stack.Protected>

@@ -1,8 +1,7 @@
-import { View } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { CAPPED, RADIUS, SIZE, SPACE } from "../../src/design";
 import { SyncBanner } from "../sync";
-import { Icon, Text, Touchable } from "../ui";
+import { Box, Icon, Text, Touchable } from "../ui";
 
 export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
@@ -13,9 +12,9 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   }
 
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <Box role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <SyncBanner />
-      <View role="tablist" style={styles.tabs}>
+      <Box role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const { title, icon } = descriptors[route.key].options;
           const isActive = index === state.index;
@@ -29,7 +28,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
               onPress={() => open(route)}
               style={styles.tab}
             >
-              <View style={[styles.marker, isActive && styles.activeMarker]} />
+              <Box style={[styles.marker, isActive && styles.activeMarker]} />
               <Icon name={icon} tone={tone} size={22} />
               <Text variant="tab" tone={tone} lines={1}>
                 {title}
@@ -37,8 +36,8 @@ export function TabBar({ state, descriptors, navigation, insets }) {
             </Touchable>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,4 +1,4 @@
 export { AppNavigator } from "./AppNavigator";
 export { CrashScreen } from "./CrashScreen";
-export { LAYERING } from "./layering";
+export { Tabs } from "./navigators";
 export { TabBar } from "./TabBar";

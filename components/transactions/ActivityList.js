@@ -1,7 +1,7 @@
 import { router } from "expo-router";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { SPACE } from "../../src/design";
-import { EmptyView, Inline, Button, SearchField, Text } from "../ui";
+import { Box, Button, EmptyView, Inline, SearchField, Text } from "../ui";
 import { DayList } from "./DayList";
 import { FilterBar } from "./FilterBar";
 import { useTotalsLine } from "./Totals";
@@ -39,14 +39,14 @@ export function ActivityList({
     <>
       {hasTransactions && (
         <>
-          <View style={styles.edges}>
+          <Box style={styles.edges}>
             <SearchField
               label="Search transactions"
               placeholder="Merchant, note or amount"
               value={query}
               onChange={activities.setQuery}
             />
-          </View>
+          </Box>
           <FilterBar filter={filter} onChange={activities.narrow} />
         </>
       )}
@@ -70,7 +70,7 @@ export function ActivityList({
         listKey={activities.listKey}
         refreshing={activities.refreshing}
         onRefresh={activities.refresh}
-        ListEmptyComponent={<View style={styles.empty}>{empty}</View>}
+        ListEmptyComponent={<Box style={styles.empty}>{empty}</Box>}
       />
     </>
   );

@@ -1,10 +1,9 @@
 import { router } from "expo-router";
 import { memo } from "react";
-import { View } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { SPACE } from "../../src/design";
 import { countsAs } from "../../utils/ledger/counting.js";
-import { Chip, IconDisc, iconOfCategory, Text, Touchable } from "../ui";
+import { Box, Chip, IconDisc, iconOfCategory, Text, Touchable } from "../ui";
 import { statusOf } from "./labels";
 
 export function openTransaction(row) {
@@ -34,22 +33,22 @@ export const TransactionRow = memo(function TransactionRow({
   const styles = useStyles();
   const { name, icon } = lookOf(row, category);
   return (
-    <View>
+    <Box style={styles.place}>
       <Touchable onPress={() => onOpen(row)} style={styles.row}>
         <IconDisc name={icon} />
-        <View style={styles.words}>
-          <View style={styles.line}>
+        <Box style={styles.words}>
+          <Box style={styles.line}>
             <Text variant="strong" lines={1} style={styles.merchant}>
               {row.merchant}
             </Text>
             <Text variant="amount" tone={amountTone(row)} style={row.excluded && styles.struck}>
               {amount}
             </Text>
-          </View>
+          </Box>
           <Text variant="small" tone="muted" lines={1} style={styles.detail}>
             {[statusOf(row), detail].filter(Boolean).join(" · ")}
           </Text>
-        </View>
+        </Box>
       </Touchable>
       <Chip
         small
@@ -58,13 +57,14 @@ export const TransactionRow = memo(function TransactionRow({
         onPress={() => (icon === "split" ? onOpen(row) : onFix(row))}
         style={styles.chip}
       />
-    </View>
+    </Box>
   );
 });
 
 const CHIP_ROOM = "42%";
 
 const useStyles = themedStyles(() => ({
+  place: { position: "relative" },
   row: { flexDirection: "row", alignItems: "center", gap: SPACE.md, paddingVertical: SPACE.md },
   words: { flex: 1, minWidth: 0, gap: SPACE.xs + SPACE.xxs },
   line: { flexDirection: "row", gap: SPACE.md },

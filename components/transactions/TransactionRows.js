@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { Box } from "../ui";
 import { TransactionRow } from "./TransactionRow";
 import { useRowProps } from "./useRowProps";
 
@@ -6,11 +6,11 @@ import { useRowProps } from "./useRowProps";
 export function TransactionRows({ rows, categoryId }) {
   const { propsOf, picker } = useRowProps({ dated: true, categoryId });
   return (
-    <View>
+    <Box>
       {rows.map((row) => (
         <TransactionRow key={row.id} {...propsOf(row)} />
       ))}
       {picker}
-    </View>
+    </Box>
   );
 }

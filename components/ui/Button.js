@@ -1,6 +1,6 @@
-import { View } from "react-native";
 import { themedStyles, useColors } from "../../context/theme";
 import { RADIUS, SIZE, SPACE } from "../../src/design";
+import { Box } from "./elements";
 import * as Gluestack from "./gluestack";
 import { hapticTick } from "./haptics";
 import { Icon } from "./Icon";
@@ -63,9 +63,9 @@ export function RoundButton({ icon, label, variant = "quiet", busy, ...props }) 
 
 export function Spinner({ tone = "muted", size }) {
   return (
-    <View aria-hidden>
+    <Box aria-hidden>
       <Gluestack.Spinner tabIndex={-1} color={useColors()[tone]} size={size} />
-    </View>
+    </Box>
   );
 }
 

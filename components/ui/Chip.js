@@ -1,6 +1,7 @@
-import { Platform, View } from "react-native";
+import { Platform } from "react-native";
 import { themedStyles, useColors } from "../../context/theme";
 import { RADIUS, SIZE, softFill, SPACE } from "../../src/design";
+import { Box } from "./elements";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -18,13 +19,13 @@ export function Chip({ title, icon, endIcon, selected, small, style, ...props })
   const tone = selected ? "onAccent" : "text";
   return (
     <Touchable haptic {...toggleState(selected)} style={[styles.target, style]} {...props}>
-      <View style={[styles.chip, small && styles.small, selected && styles.selected]}>
+      <Box style={[styles.chip, small && styles.small, selected && styles.selected]}>
         {icon && <Icon name={icon} tone={tone} size={SIZE.smallIcon} />}
         <Text variant={small ? "caption" : "label"} tone={tone} lines={1} style={styles.title}>
           {title}
         </Text>
         {endIcon && <Icon name={endIcon} tone={tone} size={SIZE.smallIcon} />}
-      </View>
+      </Box>
     </Touchable>
   );
 }
@@ -33,11 +34,11 @@ export function Chip({ title, icon, endIcon, selected, small, style, ...props })
 export function Badge({ title, tone = "muted" }) {
   const styles = useStyles();
   return (
-    <View style={[styles.badge, { backgroundColor: softFill(useColors(), tone) }]}>
+    <Box style={[styles.badge, { backgroundColor: softFill(useColors(), tone) }]}>
       <Text variant="label" tone={tone} lines={1}>
         {title}
       </Text>
-    </View>
+    </Box>
   );
 }
 

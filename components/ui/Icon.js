@@ -1,13 +1,22 @@
 import { memo } from "react";
-import { View } from "react-native";
 import { useColors } from "../../context/theme";
 import { RADIUS, SIZE, softFill } from "../../src/design";
+import { Box, Glyph } from "./elements";
 import { ICONS } from "./icons";
 
 /** Decoration: `name` is a key of ICONS, and `tone` a colour's name. */
 export const Icon = memo(function Icon({ name, tone = "text", size = SIZE.icon }) {
-  const Glyph = ICONS[name];
-  return <Glyph aria-hidden color={useColors()[tone]} size={size} strokeWidth={1.8} />;
+  return (
+    <Glyph
+      aria-hidden
+      shapes={ICONS[name]}
+      viewBox="0 0 24 24"
+      width={size}
+      height={size}
+      stroke={useColors()[tone]}
+      strokeWidth={1.8}
+    />
+  );
 });
 
 /** An icon on a soft disc, to lead a row or an empty state. */
@@ -21,8 +30,8 @@ export function IconDisc({ name, tone, size = 40 }) {
     backgroundColor: softFill(useColors(), tone),
   };
   return (
-    <View style={disc}>
+    <Box style={disc}>
       <Icon name={name} tone={tone} size={Math.round(size * 0.48)} />
-    </View>
+    </Box>
   );
 }

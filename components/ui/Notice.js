@@ -1,6 +1,6 @@
-import { View } from "react-native";
 import { themedStyles, useColors } from "../../context/theme";
 import { RADIUS, SPACE } from "../../src/design";
+import { Box } from "./elements";
 import { Button, RoundButton } from "./Button";
 import { Icon, IconDisc } from "./Icon";
 import { Column, Inline } from "./layout";
@@ -31,7 +31,7 @@ export function Notice({
   const colors = useColors();
   if (!title && !message) return null;
   return (
-    <View
+    <Box
       role={tone === "bad" ? "alert" : "status"}
       style={[styles.notice, { backgroundColor: colors[`${tone}Soft`] ?? colors.card }]}
     >
@@ -49,11 +49,11 @@ export function Notice({
         )}
       </Column>
       {onDismiss && (
-        <View style={styles.dismiss}>
+        <Box style={styles.dismiss}>
           <RoundButton icon="close" label="Dismiss" onPress={onDismiss} />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,13 +1,10 @@
-import { View } from "react-native";
-import Animated, { useReducedMotion } from "react-native-reanimated";
 import { themedStyles, useColors } from "../../context/theme";
-import { MOTION, RADIUS, SIZE, SPACE } from "../../src/design";
+import { RADIUS, SIZE, SPACE } from "../../src/design";
+import { Box, Fill } from "./elements";
 import { Icon } from "./Icon";
 import { Column, Inline } from "./layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
-
-const GLIDE = { transitionProperty: "width", transitionDuration: MOTION.standard };
 
 function toPercent(share) {
   return Math.min(Math.max(share || 0, 0), 1) * 100;
@@ -21,7 +18,6 @@ export function ProgressBar({ value, mark, tone = "accent", label, height = SPAC
   const styles = useStyles();
   const percent = toPercent(value);
   const fill = { width: `${percent}%`, backgroundColor: useColors()[tone] };
-  const motion = !useReducedMotion() && GLIDE;
   const described = label && {
     accessible: true,
     role: "progressbar",
@@ -31,17 +27,17 @@ export function ProgressBar({ value, mark, tone = "accent", label, height = SPAC
     "aria-valuenow": Math.round(percent),
   };
   return (
-    <View style={[styles.track, { height }]} {...described}>
-      <Animated.View style={[styles.fill, fill, motion]} />
-      {typeof mark === "number" && <View style={[styles.mark, { left: `${toPercent(mark)}%` }]} />}
-    </View>
+    <Box style={[styles.track, { height }]} {...described}>
+      <Fill style={[styles.fill, fill]} />
+      {typeof mark === "number" && <Box style={[styles.mark, { left: `${toPercent(mark)}%` }]} />}
+    </Box>
   );
 }
 
 /** A ranked or budgeted line: a name and `value`, a bar for its `share`, and a `detail` below. */
 export function ShareRow({ title, value, detail, endDetail, start, share, mark, tone, ...props }) {
   const styles = useStyles();
-  const Frame = props.onPress ? Touchable : View;
+  const Frame = props.onPress ? Touchable : Box;
   return (
     <Frame accessible style={styles.shareRow} {...props}>
       {start}
@@ -70,7 +66,7 @@ export function ShareRow({ title, value, detail, endDetail, start, share, mark, 
 }
 
 const useStyles = themedStyles((colors) => ({
-  track: { borderRadius: RADIUS.pill, backgroundColor: colors.line },
+  track: { position: "relative", borderRadius: RADIUS.pill, backgroundColor: colors.line },
   fill: { height: "100%", borderRadius: RADIUS.pill },
   mark: {
     position: "absolute",

@@ -1,7 +1,7 @@
 import { Children, Fragment } from "react";
-import { View } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { RADIUS, SIZE, SPACE } from "../../src/design";
+import { Box } from "./elements";
 import { Icon } from "./Icon";
 import { Column, Divider, Inline } from "./layout";
 import { Text } from "./Text";
@@ -18,14 +18,14 @@ export function RowGroup({ title, footnote, children }) {
           {title}
         </Text>
       ) : null}
-      <View style={styles.group}>
+      <Box style={styles.group}>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={row.key}>
             {index > 0 && <Divider style={styles.divider} />}
             {row}
           </Fragment>
         ))}
-      </View>
+      </Box>
       {footnote ? (
         <Text variant="small" tone="muted" style={styles.aside}>
           {footnote}
@@ -57,7 +57,7 @@ export function Row({
 }) {
   const styles = useStyles();
   const { isNarrow, hasLargeText } = useRoom();
-  const Frame = onPress ? Touchable : View;
+  const Frame = onPress ? Touchable : Box;
   const name = children ?? (
     <Text tone={destructive ? "bad" : "text"} style={styles.title}>
       {title}
@@ -73,7 +73,7 @@ export function Row({
   return (
     <Frame onPress={onPress} style={[styles.row, style]} {...props}>
       {icon ? <Icon name={icon} tone={destructive ? "bad" : "muted"} /> : start}
-      <View style={styles.words}>
+      <Box style={styles.words}>
         {isStacked ? (
           <Inline spread wrap style={{ rowGap: 0 }}>
             {name}
@@ -87,7 +87,7 @@ export function Row({
             {subtitle}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {!isStacked && figure}
       {end}
       {chevron && <Icon name="next" tone="muted" size={SIZE.smallIcon} />}
@@ -106,9 +106,9 @@ export function ToggleRow({ value, onChange, ...props }) {
       chevron={false}
       onPress={() => onChange(!value)}
       end={
-        <View style={[styles.switch, value && styles.switchOn]}>
-          <View style={[styles.knob, value && styles.knobOn]} />
-        </View>
+        <Box style={[styles.switch, value && styles.switchOn]}>
+          <Box style={[styles.knob, value && styles.knobOn]} />
+        </Box>
       }
       {...props}
     />

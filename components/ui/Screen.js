@@ -1,10 +1,11 @@
 import { router } from "expo-router";
 import { BottomTabBarHeightContext } from "expo-router/js-tabs";
 import { useContext } from "react";
-import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, Platform, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../context/theme";
 import { CAPPED, SIZE, SPACE } from "../../src/design";
+import { Box } from "./elements";
 import { RoundButton } from "./Button";
 import { Column, Inline } from "./layout";
 import { OverlayOutlet } from "./overlays/Overlays";
@@ -68,7 +69,7 @@ export function Screen({ title, subtitle, back, modal, action, footer, scroll = 
   const top = [styles.top, hasBar && styles.underBar];
 
   return (
-    <View role="main" style={[styles.page, clearance]}>
+    <Box role="main" style={[styles.page, clearance]}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={isCard ? insets.top + SPACE.md : 0}
@@ -81,21 +82,21 @@ export function Screen({ title, subtitle, back, modal, action, footer, scroll = 
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.scrolled}
           >
-            <View style={[top, styles.content]}>
+            <Box style={[top, styles.content]}>
               {heading}
               {children}
-            </View>
+            </Box>
           </ScrollView>
         ) : (
-          <View style={[styles.fill, CAPPED]}>
-            <View style={[top, styles.fixedHeading]}>{heading}</View>
+          <Box style={[styles.fill, CAPPED]}>
+            <Box style={[top, styles.fixedHeading]}>{heading}</Box>
             {children}
-          </View>
+          </Box>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <Box style={styles.footer}>{footer}</Box> : null}
       </KeyboardAvoidingView>
       {isCard && <OverlayOutlet withToasts />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
-import { View } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { RADIUS, SIZE, SPACE } from "../../src/design";
+import { Box } from "./elements";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import { useRoom } from "./useRoom";
@@ -10,7 +10,7 @@ export function Segmented({ label, options, value, onChange }) {
   const styles = useStyles();
   const { hasLargeText } = useRoom();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <Box role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -22,15 +22,15 @@ export function Segmented({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={[styles.target, hasLargeText && styles.asWideAsText]}
           >
-            <View style={[styles.segment, isChosen && styles.chosen]}>
+            <Box style={[styles.segment, isChosen && styles.chosen]}>
               <Text variant="label" tone={isChosen ? "onAccent" : "muted"} align="center">
                 {option.label}
               </Text>
-            </View>
+            </Box>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

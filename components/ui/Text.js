@@ -1,6 +1,7 @@
-import { Text as NativeText, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { TABULAR, TYPE } from "../../src/design";
+import { Words } from "./elements";
 
 const HEADING_LEVELS = { title: 1, heading: 2 };
 const LARGEST_SCALE = { hero: 1.2, metric: 1.4, title: 1.5, tab: 1.2 };
@@ -13,18 +14,12 @@ export function Text({ variant = "body", tone = "text", align, lines, tabular, s
   const tones = useTones();
   const level = HEADING_LEVELS[variant];
   return (
-    <NativeText
+    <Words
       role={level && "heading"}
       aria-level={level}
       numberOfLines={lines}
       maxFontSizeMultiplier={LARGEST_SCALE[variant] ?? 2}
-      style={[
-        faces[variant],
-        tones[tone],
-        align && { textAlign: align },
-        tabular && TABULAR,
-        style,
-      ]}
+      style={[faces[variant], tones[tone], alignments[align], tabular && faces.tabular, style]}
       {...props}
     />
   );
@@ -39,7 +34,12 @@ export function Footnote({ children }) {
   ) : null;
 }
 
-const faces = StyleSheet.create(TYPE);
+const faces = StyleSheet.create({ ...TYPE, tabular: TABULAR });
+
+const alignments = StyleSheet.create({
+  center: { textAlign: "center" },
+  right: { textAlign: "right" },
+});
 
 const useTones = themedStyles((colors) =>
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),

@@ -1,6 +1,6 @@
-import { View } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { RADIUS, SIZE, SPACE } from "../../src/design";
+import { Box } from "./elements";
 import { Icon } from "./Icon";
 import { Inline } from "./layout";
 import { Text } from "./Text";
@@ -23,7 +23,7 @@ export function Tile({ label, value, detail, tone, inset, onPress }) {
   const styles = useStyles();
   const { isNarrow, hasLargeText } = useRoom();
   const isTight = isNarrow || String(value).length > LONGEST_FIGURE;
-  const Frame = onPress ? Touchable : View;
+  const Frame = onPress ? Touchable : Box;
   return (
     <Frame
       accessible

@@ -1,27 +1,22 @@
-import { View } from "react-native";
+import { StyleSheet } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { SPACE } from "../../src/design";
+import { Box } from "./elements";
 import * as Gluestack from "./gluestack";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-const GROW = { flex: 1, minWidth: 0 };
+const ALIGNMENTS = ["flex-start", "center", "flex-end", "baseline", "stretch"];
 
 /** Children top to bottom. `gap` is a key of SPACE, and `grow` takes the room that is left. */
 export function Column({ gap = "md", align, grow, style, ...props }) {
-  return <View style={[{ gap: SPACE[gap], alignItems: align }, grow && GROW, style]} {...props} />;
+  return <Box style={[gaps[gap], alignments[align], grow && flows.grow, style]} {...props} />;
 }
 
 /** Children side by side. `spread` pushes them to the two ends. */
 export function Inline({ gap = "sm", align = "center", spread, wrap, grow, style, ...props }) {
-  const row = {
-    flexDirection: "row",
-    flexWrap: wrap ? "wrap" : "nowrap",
-    justifyContent: spread ? "space-between" : "flex-start",
-    alignItems: align,
-    gap: SPACE[gap],
-  };
-  return <View style={[row, grow && GROW, style]} {...props} />;
+  const row = [flows.row, wrap && flows.wrap, spread && flows.spread];
+  return <Box style={[row, gaps[gap], alignments[align], grow && flows.grow, style]} {...props} />;
 }
 
 /** A heading over an optional quiet line. */
@@ -55,7 +50,7 @@ export function Section({ title, subtitle, action, children }) {
 export function Card({ gap = "md", onPress, label, style, children, ...props }) {
   const styles = useStyles();
   const card = (
-    <Gluestack.Card style={[styles.card, { gap: SPACE[gap] }, style]} {...props}>
+    <Gluestack.Card style={[styles.card, gaps[gap], style]} {...props}>
       {children}
     </Gluestack.Card>
   );
@@ -68,8 +63,23 @@ export function Card({ gap = "md", onPress, label, style, children, ...props }) 
 }
 
 export function Divider({ style }) {
-  return <View style={[useStyles().divider, style]} />;
+  return <Box style={[useStyles().divider, style]} />;
 }
+
+const flows = StyleSheet.create({
+  row: { flexDirection: "row" },
+  wrap: { flexWrap: "wrap" },
+  spread: { justifyContent: "space-between" },
+  grow: { flex: 1, minWidth: 0 },
+});
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])),
+);
+
+const alignments = StyleSheet.create(
+  Object.fromEntries(ALIGNMENTS.map((alignItems) => [alignItems, { alignItems }])),
+);
 
 const useStyles = themedStyles((colors) => ({
   card: { backgroundColor: colors.card, padding: SPACE.lg },

@@ -15,7 +15,13 @@ export const SIZE = {
   dialog: 380,
 };
 
-export const MOTION = { quick: 150, standard: 220, pressedScale: 0.98, pressedOpacity: 0.7 };
+export const MOTION = {
+  quick: 150,
+  standard: 220,
+  rise: 16,
+  pressedScale: 0.98,
+  pressedOpacity: 0.7,
+};
 
 export const DISABLED_OPACITY = 0.45;
 

@@ -16,7 +16,7 @@ const SHIPPED_AS_SOURCE = [
   "@legendapp",
   "@shopify/flash-list",
   "@kingstinct",
-  "lucide-react-native",
+  "lucide",
   "country-to-currency",
   "uuid",
   "fflate",

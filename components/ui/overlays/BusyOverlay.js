@@ -1,10 +1,10 @@
-import { View } from "react-native";
 import SpinnerOverlay from "react-native-loading-spinner-overlay";
 import { themedStyles, useColors } from "../../../context/theme";
 import { RADIUS, SPACE } from "../../../src/design";
 import { Spinner } from "../Button";
 import { ProgressBar } from "../ProgressBar";
 import { Text } from "../Text";
+import { Box } from "../elements";
 
 /** Blocks the screen during work that cannot be left. `progress`, from 0 to 1, adds a bar. */
 export function BusyOverlay({ visible, message, progress, children }) {
@@ -13,16 +13,16 @@ export function BusyOverlay({ visible, message, progress, children }) {
   if (!visible) return null;
   return (
     <SpinnerOverlay visible spinnerKey="busy" overlayColor={scrim}>
-      <View style={styles.centre}>
-        <View role="status" style={styles.card}>
+      <Box style={styles.centre}>
+        <Box role="status" style={styles.card}>
           <Spinner tone="text" size="large" />
           <Text variant="strong" align="center">
             {message}
           </Text>
           {typeof progress === "number" && <ProgressBar label={message} value={progress} />}
           {children}
-        </View>
-      </View>
+        </Box>
+      </Box>
     </SpinnerOverlay>
   );
 }

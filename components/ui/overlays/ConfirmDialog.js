@@ -3,9 +3,9 @@ import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-
 import { themedStyles } from "../../../context/theme";
 import { RADIUS, SIZE, SPACE } from "../../../src/design";
 import { Button } from "../Button";
+import { Arrival } from "../elements";
 import { Column } from "../layout";
 import { Text } from "../Text";
-import { Arrival } from "./Arrival";
 
 export function ConfirmDialog({
   title,

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { FlatList, View } from "react-native";
+import { FlatList } from "react-native";
 import { themedStyles } from "../../../context/theme";
 import { RADIUS, SIZE, SPACE } from "../../../src/design";
 import { foldText } from "../../../utils/wording.js";
@@ -9,6 +9,7 @@ import { Icon } from "../Icon";
 import { Row } from "../Rows";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
+import { Box } from "../elements";
 import { Sheet } from "./Sheet";
 
 const MOST_WITHOUT_SEARCH = { list: 10, grid: 21 };
@@ -40,9 +41,9 @@ function OpenPicker({ options, value, onChange, grid, emptyMessage, ...sheet }) 
   return (
     <Sheet scroll={false} tall={isSearchable} {...sheet}>
       {isSearchable && (
-        <View style={styles.search}>
+        <Box style={styles.search}>
           <SearchField label="Search" value={query} onChange={setQuery} />
-        </View>
+        </Box>
       )}
       <FlatList
         data={shown}
@@ -84,12 +85,12 @@ function GridOption({ option, isChosen, onPress }) {
   const tone = isChosen ? "onAccent" : "text";
   return (
     <Touchable haptic onPress={onPress} style={styles.cell} {...toggleState(isChosen)}>
-      <View style={[styles.tile, isChosen && styles.chosen]}>
+      <Box style={[styles.tile, isChosen && styles.chosen]}>
         <Icon name={option.icon} tone={tone} size={22} />
         <Text variant="label" tone={tone} align="center" lines={2}>
           {option.label}
         </Text>
-      </View>
+      </Box>
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import RawSheet from "react-native-raw-bottom-sheet";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,7 +7,7 @@ import { themedStyles } from "../../../context/theme";
 import { RADIUS, SIZE, SPACE } from "../../../src/design";
 import { RoundButton } from "../Button";
 import { Inline, Titles } from "../layout";
-import { Arrival } from "./Arrival";
+import { Arrival, Box } from "../elements";
 import { OverlayOutlet } from "./Overlays";
 
 /**
@@ -61,7 +61,7 @@ function OpenSheet({ title, subtitle, onClose, footer, tall, scroll = true, chil
             children
           )}
         </Arrival>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <Box style={styles.footer}>{footer}</Box> : null}
         <OverlayOutlet />
       </GestureHandlerRootView>
     </RawSheet>

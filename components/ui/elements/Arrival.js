@@ -1,18 +1,17 @@
 import { useEffect, useState } from "react";
-import { Animated, Platform } from "react-native";
+import { Animated } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
-import { MOTION, SPACE } from "../../../src/design";
+import { MOTION } from "../../../src/design";
 
 /** A view that rises into place when it is mounted. */
 export function Arrival({ style, ...props }) {
   const isStill = useReducedMotion();
-  const [translateY] = useState(() => new Animated.Value(isStill ? 0 : SPACE.lg));
+  const [translateY] = useState(() => new Animated.Value(isStill ? 0 : MOTION.rise));
   useEffect(() => {
-    const useNativeDriver = Platform.OS !== "web";
     const rise = Animated.timing(translateY, {
       toValue: 0,
       duration: MOTION.quick,
-      useNativeDriver,
+      useNativeDriver: true,
     });
     rise.start();
     return rise.stop;

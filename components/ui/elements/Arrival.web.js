@@ -1,0 +1,5 @@
+import { domProps } from "./dom";
+
+export function Arrival(props) {
+  return <div {...domProps("box rising", props)} />;
+}

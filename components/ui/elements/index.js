@@ -1,0 +1,8 @@
+// What the kit is made of. Each has a twin for the browser that is one plain element, since
+// react-native-web's views carry hooks and a paint layer each, and take twice as long to show.
+export { Arrival } from "./Arrival";
+export { Box } from "./Box";
+export { Fill } from "./Fill";
+export { Glyph } from "./Glyph";
+export { Target } from "./Target";
+export { Words } from "./Words";
