@@ -9,8 +9,8 @@ export default function TransactionsRoute() {
       <DayList
         rows={rows}
         categoryId={filter.categoryId}
-        ListHeaderComponent={<TotalCard rows={rows} totals={totals} kind={kind} />}
-        ListEmptyComponent={
+        header={<TotalCard rows={rows} totals={totals} kind={kind} />}
+        empty={
           <EmptyView icon="list" title="Nothing here" message="Go back to choose another month." />
         }
       />

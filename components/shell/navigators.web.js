@@ -9,14 +9,19 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZE } from "../../src/design";
 import { Box } from "../ui";
 
+// Chromium searches a covered screen on every frame for a caret that was left in it.
+function dropSelection() {
+  const selection = document.getSelection();
+  if (selection.type !== "None") selection.removeAllRanges();
+}
+
 function Layers({ state, descriptors }) {
   const shownKey = state.routes[state.index].key;
   const [visited, setVisited] = useState([]);
   const mounted = state.routes.filter(({ key }) => key === shownKey || visited.includes(key));
   if (!visited.includes(shownKey)) setVisited(mounted.map(({ key }) => key));
 
-  // Chromium searches a covered screen on every frame for a caret that was left in it.
-  useLayoutEffect(() => () => document.getSelection().removeAllRanges(), [shownKey]);
+  useLayoutEffect(() => dropSelection, [shownKey]);
 
   return (
     <Box style={styles.layers}>

@@ -70,7 +70,7 @@ export function ActivityList({
         listKey={activities.listKey}
         refreshing={activities.refreshing}
         onRefresh={activities.refresh}
-        ListEmptyComponent={<Box style={styles.empty}>{empty}</Box>}
+        empty={<Box style={styles.empty}>{empty}</Box>}
       />
     </>
   );

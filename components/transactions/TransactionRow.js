@@ -28,13 +28,12 @@ export const TransactionRow = memo(function TransactionRow({
   amount,
   detail,
   onFix,
-  onOpen = openTransaction,
 }) {
   const styles = useStyles();
   const { name, icon } = lookOf(row, category);
   return (
     <Box style={styles.place}>
-      <Touchable onPress={() => onOpen(row)} style={styles.row}>
+      <Touchable onPress={() => openTransaction(row)} style={styles.row}>
         <IconDisc name={icon} />
         <Box style={styles.words}>
           <Box style={styles.line}>
@@ -54,7 +53,7 @@ export const TransactionRow = memo(function TransactionRow({
         small
         title={name}
         label={`${name}, change category of ${row.merchant}`}
-        onPress={() => (icon === "split" ? onOpen(row) : onFix(row))}
+        onPress={() => (icon === "split" ? openTransaction(row) : onFix(row))}
         style={styles.chip}
       />
     </Box>

@@ -1,6 +1,8 @@
-import { useDeferredValue } from "react";
+import { startTransition, useEffect, useState } from "react";
 
-/** For a list, or the end of a long screen: it is mounted once the top has answered the tap. */
+/** Mounts its children once what is around them has been shown, without holding up a tap. */
 export function AfterFirstPaint({ children }) {
-  return useDeferredValue(true, false) ? children : null;
+  const [isDue, setDue] = useState(false);
+  useEffect(() => startTransition(() => setDue(true)), []);
+  return isDue ? children : null;
 }

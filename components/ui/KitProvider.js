@@ -1,10 +1,10 @@
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect } from "react";
-import { useColorScheme } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { StyleSheet, useColorScheme } from "react-native";
 import { SchemeContext } from "../../context/theme";
 import { PALETTES } from "../../src/design";
+import { GestureRoot } from "./elements";
 import { GLUESTACK_CONFIG, StyledProvider } from "./gluestack";
 import { OverlayProvider } from "./overlays/Overlays";
 
@@ -17,10 +17,12 @@ export function KitProvider({ appearance = "system", children }) {
     <SchemeContext value={scheme}>
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
       <StyledProvider config={GLUESTACK_CONFIG}>
-        <GestureHandlerRootView>
+        <GestureRoot style={styles.fill}>
           <OverlayProvider>{children}</OverlayProvider>
-        </GestureHandlerRootView>
+        </GestureRoot>
       </StyledProvider>
     </SchemeContext>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

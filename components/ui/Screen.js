@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../context/theme";
 import { CAPPED, SIZE, SPACE } from "../../src/design";
 import { Box } from "./elements";
+import { AfterFirstPaint } from "./AfterFirstPaint";
 import { RoundButton } from "./Button";
 import { Column, Inline } from "./layout";
 import { OverlayOutlet } from "./overlays/Overlays";
@@ -84,16 +85,20 @@ export function Screen({ title, subtitle, back, modal, action, footer, scroll = 
           >
             <Box style={[top, styles.content]}>
               {heading}
-              {children}
+              <AfterFirstPaint>{children}</AfterFirstPaint>
             </Box>
           </ScrollView>
         ) : (
           <Box style={[styles.fill, CAPPED]}>
             <Box style={[top, styles.fixedHeading]}>{heading}</Box>
-            {children}
+            <AfterFirstPaint>{children}</AfterFirstPaint>
           </Box>
         )}
-        {footer ? <Box style={styles.footer}>{footer}</Box> : null}
+        {footer ? (
+          <Box style={styles.footer}>
+            <AfterFirstPaint>{footer}</AfterFirstPaint>
+          </Box>
+        ) : null}
       </KeyboardAvoidingView>
       {isCard && <OverlayOutlet withToasts />}
     </Box>

@@ -18,6 +18,7 @@ export const GLUESTACK_CONFIG = createConfig({
       alignItems: "center",
       justifyContent: "center",
       gap: SPACE.sm,
+      userSelect: "none",
       ":active": { opacity: MOTION.pressedOpacity },
       ":disabled": { opacity: DISABLED_OPACITY },
     }),

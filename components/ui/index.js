@@ -3,7 +3,7 @@ export { BrandMark } from "./BrandMark";
 export { Button, RoundButton, Spinner } from "./Button";
 export { CategoryField, CategoryIcon, CategoryPicker, iconOfCategory } from "./categories";
 export { Badge, Chip, toggleState } from "./Chip";
-export { Box } from "./elements";
+export { Box, LongList, Swipeable } from "./elements";
 export { ChoiceField } from "./fields/ChoiceField";
 export { DateField, TimeField } from "./fields/DateField";
 export { Field } from "./fields/Field";

@@ -44,6 +44,7 @@ export function recordsOf(book, type) {
 const byId = oncePerObject((records) => new Map(records.map((record) => [record.id, record])));
 
 export function findRecord(book, type, id) {
+  if (!id) return null;
   for (const shelf of monthsOf(book, type)) {
     const record = byId(book[type][shelf]).get(id);
     if (record) return record;

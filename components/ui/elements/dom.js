@@ -13,7 +13,7 @@ const BASE_RULES = `
     font-weight: normal; white-space: pre-wrap; overflow-wrap: break-word; unicode-bidi: plaintext;
   }
   :where(.glyph) { flex-shrink: 0; fill: none; stroke-linecap: round; stroke-linejoin: round; }
-  :where(.target) { cursor: pointer; touch-action: manipulation; user-select: none; }
+  :where(.target) { cursor: pointer; user-select: none; }
   .target:disabled { cursor: default; }
   .target:active:enabled { opacity: ${MOTION.pressedOpacity}; }
   @media (prefers-reduced-motion: no-preference) {

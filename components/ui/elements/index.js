@@ -3,6 +3,9 @@
 export { Arrival } from "./Arrival";
 export { Box } from "./Box";
 export { Fill } from "./Fill";
+export { GestureRoot } from "./GestureRoot";
 export { Glyph } from "./Glyph";
+export { LongList } from "./LongList";
+export { Swipeable } from "./Swipeable";
 export { Target } from "./Target";
 export { Words } from "./Words";

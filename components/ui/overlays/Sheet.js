@@ -1,13 +1,12 @@
 import { useEffect, useRef } from "react";
 import { ScrollView } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import RawSheet from "react-native-raw-bottom-sheet";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../../context/theme";
 import { RADIUS, SIZE, SPACE } from "../../../src/design";
 import { RoundButton } from "../Button";
 import { Inline, Titles } from "../layout";
-import { Arrival, Box } from "../elements";
+import { Arrival, Box, GestureRoot } from "../elements";
 import { OverlayOutlet } from "./Overlays";
 
 /**
@@ -47,7 +46,7 @@ function OpenSheet({ title, subtitle, onClose, footer, tall, scroll = true, chil
         draggableIcon: styles.handle,
       }}
     >
-      <GestureHandlerRootView style={styles.body}>
+      <GestureRoot style={styles.body}>
         <Inline style={styles.header}>
           <Titles title={title} subtitle={subtitle} />
           <RoundButton icon="close" label="Close" onPress={close} />
@@ -63,7 +62,7 @@ function OpenSheet({ title, subtitle, onClose, footer, tall, scroll = true, chil
         </Arrival>
         {footer ? <Box style={styles.footer}>{footer}</Box> : null}
         <OverlayOutlet />
-      </GestureHandlerRootView>
+      </GestureRoot>
     </RawSheet>
   );
 }

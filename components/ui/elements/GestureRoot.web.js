@@ -1,0 +1,1 @@
+export { Box as GestureRoot } from "./Box";
