@@ -43,7 +43,7 @@ export function AppNavigator() {
         <Stack.Protected guard={stage === "onboarding"}>
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
-        <Stack.Screen name={OPEN_TO_ALL} options={{ presentation: presentationOf(false) }} />
+        <Stack.Screen name={OPEN_TO_ALL} options={{ presentation: "card" }} />
       </Stack>
       <RefusalToasts />
       <HabitKeeper />
