@@ -1,4 +1,3 @@
-// Imported only by the twins for the browser.
 import { StyleSheet } from "react-native";
 import { MOTION } from "../../../src/design";
 
