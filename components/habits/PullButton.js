@@ -15,7 +15,7 @@ export function PullButton({ leading = false }) {
         icon="bolt"
         title="Feeling the pull?"
         variant={leading ? "primary" : "secondary"}
-        onPress={() => router.push("/impulse")}
+        onPress={() => router.push("/impulse?from=today")}
       />
       {needsBanner && dismissedNight !== night && (
         <Notice

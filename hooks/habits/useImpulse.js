@@ -1,6 +1,6 @@
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { useRef } from "react";
-import { useRecordForm, useToast } from "../../components/ui";
+import { leaveScreen, useRecordForm, useToast } from "../../components/ui";
 import { FieldError } from "../../utils/FieldError.js";
 import { goalsOf, latestCheckIn } from "../../utils/habits/index.js";
 import { readTypedAmount } from "../../utils/money.js";
@@ -19,6 +19,7 @@ export function useImpulse() {
   const money = useMoney();
   const toast = useToast();
   const { create } = useRecordActions();
+  const { from } = useLocalSearchParams();
   const chosen = useRef(null);
   const isSaved = useRef(false);
   const goals = goalsOf(book).filter(({ status }) => status !== "archived");
@@ -49,7 +50,9 @@ export function useImpulse() {
     if (outcome === "redirected") toast(redirect(event, values));
     else toast(CONFIRMATIONS[create("impulse-events", event).outcome]);
     isSaved.current = true;
-    router.dismissTo("/");
+    // Going to Today by its address draws every tab again, so it is done only from elsewhere.
+    if (from === "today") leaveScreen("/");
+    else router.dismissTo("/");
   }
 
   function finish(outcome) {

@@ -22,6 +22,7 @@ export function usualCategoryId(book, merchant, kind) {
   const ruled = findCategory(book, ruleOutcome(book, merchant).categoryId);
   if (ruled?.kind === kind) return ruled.id;
   const key = merchantKey(merchant);
+  if (!key) return DEFAULT_CATEGORY_BY_KIND[kind];
   const latest = recordsOf(book, "transactions").find(
     (row) => row.type === kind && !row.transfer && merchantKey(row.merchant) === key,
   );
