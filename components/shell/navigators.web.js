@@ -3,25 +3,18 @@
 import { StackRouter, TabRouter, withLayoutContext } from "expo-router";
 import { BottomTabBarHeightContext } from "expo-router/js-tabs";
 import { useNavigationBuilder } from "expo-router/react-navigation";
-import { useLayoutEffect, useState } from "react";
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZE } from "../../src/design";
 import { Box } from "../ui";
-
-// Chromium searches a covered screen on every frame for a caret that was left in it.
-function dropSelection() {
-  const selection = document.getSelection();
-  if (selection.type !== "None") selection.removeAllRanges();
-}
+import "./caret.web";
 
 function Layers({ state, descriptors }) {
   const shownKey = state.routes[state.index].key;
   const [visited, setVisited] = useState([]);
   const mounted = state.routes.filter(({ key }) => key === shownKey || visited.includes(key));
   if (!visited.includes(shownKey)) setVisited(mounted.map(({ key }) => key));
-
-  useLayoutEffect(() => dropSelection, [shownKey]);
 
   return (
     <Box style={styles.layers}>
