@@ -1,6 +1,7 @@
 import { createContext, useContext } from "react";
 import { StyleSheet } from "react-native";
 import { PALETTES } from "../src/design";
+import { oncePerKey } from "../utils/remember.js";
 
 /** "dark" or "light". */
 export const SchemeContext = createContext("dark");
@@ -13,15 +14,14 @@ export function useColors() {
   return PALETTES[useScheme()];
 }
 
+/** Each takes a scheme, and gives one `themedStyles` sheet. */
+export const sheetMakers = [];
+
 /** `const useStyles = themedStyles((colors) => ({ … }))`: a style sheet made once per scheme. */
 export function themedStyles(describe) {
-  const sheets = {};
+  const sheetFor = oncePerKey((scheme) => StyleSheet.create(describe(PALETTES[scheme])));
+  sheetMakers.push(sheetFor);
   return function useStyles() {
-    const scheme = useScheme();
-    return sheetFor(sheets, scheme, describe);
+    return sheetFor(useScheme());
   };
-}
-
-function sheetFor(sheets, scheme, describe) {
-  return (sheets[scheme] ??= StyleSheet.create(describe(PALETTES[scheme])));
 }

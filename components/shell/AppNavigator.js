@@ -5,6 +5,7 @@ import { HabitKeeper } from "../habits";
 import { RefusalToasts } from "../sync";
 import { KitProvider } from "../ui";
 import { Stack } from "./navigators";
+import { WarmUp } from "./WarmUp";
 
 // Health Connect links to the Privacy screen, whether or not anyone has signed in.
 const OPEN_TO_ALL = "profile/privacy";
@@ -47,6 +48,7 @@ export function AppNavigator() {
       </Stack>
       <RefusalToasts />
       <HabitKeeper />
+      <WarmUp />
     </KitProvider>
   );
 }

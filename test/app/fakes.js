@@ -42,6 +42,9 @@ jest.mock(
 );
 jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () => ({}));
 
+// Only the bundler can list a folder's modules.
+jest.mock("expo-router/_ctx", () => ({ ctx: { keys: () => [] } }));
+
 jest.mock("expo-haptics", () => ({ selectionAsync: async () => {} }));
 
 jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));

@@ -6,7 +6,7 @@ import { merchantKey } from "./merchantKey.js";
 const AMOUNT_TERM = /^[^\p{L}\d.,]*([\d.,]+)[^\p{L}\d]*$/u;
 
 // Kept for each month, so the next letter, or a search after an edit, reads little but these.
-const textsOf = oncePerObject((rows) => ({
+export const textsOf = oncePerObject((rows) => ({
   merchants: rows.map(({ merchant }) => merchantKey(merchant)),
   notes: rows.map(({ note }) => note && foldText(note)),
 }));

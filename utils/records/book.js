@@ -41,7 +41,9 @@ export function recordsOf(book, type) {
   return flattened(shelvesOf(book, type));
 }
 
-const byId = oncePerObject((records) => new Map(records.map((record) => [record.id, record])));
+export const byId = oncePerObject(
+  (records) => new Map(records.map((record) => [record.id, record])),
+);
 
 export function findRecord(book, type, id) {
   if (!id) return null;

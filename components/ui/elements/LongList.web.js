@@ -18,6 +18,7 @@ export function LongList({ items, keyOf, heightOf, draw, listKey, onEndReached, 
       observed?.borderBoxSize[0].blockSize || measurementsCache[element.dataset.index].size,
     initialRect: { width: window.innerWidth, height: window.innerHeight / 2 },
     overscan: SPARE_ITEMS,
+    useFlushSync: false,
   });
   const shown = list.getVirtualItems();
   const isNearEnd = shown.at(-1)?.index > items.length - NEAR_THE_END;
