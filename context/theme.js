@@ -1,7 +1,6 @@
 import { createContext, useContext } from "react";
 import { StyleSheet } from "react-native";
 import { PALETTES } from "../src/design";
-import { oncePerKey } from "../utils/remember.js";
 
 /** "dark" or "light". */
 export const SchemeContext = createContext("dark");
@@ -19,7 +18,8 @@ export const sheetMakers = [];
 
 /** `const useStyles = themedStyles((colors) => ({ … }))`: a style sheet made once per scheme. */
 export function themedStyles(describe) {
-  const sheetFor = oncePerKey((scheme) => StyleSheet.create(describe(PALETTES[scheme])));
+  const sheets = {};
+  const sheetFor = (scheme) => (sheets[scheme] ??= StyleSheet.create(describe(PALETTES[scheme])));
   sheetMakers.push(sheetFor);
   return function useStyles() {
     return sheetFor(useScheme());

@@ -1,11 +1,11 @@
 import { SplashScreen, useSitemap } from "expo-router";
 import { useEffect } from "react";
 import { useAppearance, useStage } from "../../hooks/store";
+import { useWarmUp } from "../../hooks/useWarmUp";
 import { HabitKeeper } from "../habits";
 import { RefusalToasts } from "../sync";
 import { KitProvider } from "../ui";
 import { Stack } from "./navigators";
-import { WarmUp } from "./WarmUp";
 
 // Health Connect links to the Privacy screen, whether or not anyone has signed in.
 const OPEN_TO_ALL = "profile/privacy";
@@ -18,6 +18,12 @@ function useMemberRoutes() {
     .children.filter((route) => !route.isInternal)
     .map((route) => route.contextKey.replace(/^\.\/|(\/_layout)?\.js$/g, ""))
     .filter((name) => !OWN_GUARD.includes(name));
+}
+
+// Apart from the navigator, which would otherwise be drawn again after every edit.
+function WarmUp() {
+  useWarmUp();
+  return null;
 }
 
 export function AppNavigator() {

@@ -1,11 +1,11 @@
 import { ctx as routeFiles } from "expo-router/_ctx";
 import { useEffect } from "react";
 import { useSelector } from "react-redux";
-import { sheetMakers, useScheme } from "../../context/theme";
-import { selectBook } from "../../storage/selectors.js";
-import { textsOf } from "../../utils/ledger/search.js";
-import { byId, shelvesOf } from "../../utils/records/book.js";
-import { RECORD_TYPES } from "../../utils/records/index.js";
+import { sheetMakers, useScheme } from "../context/theme";
+import { selectBook } from "../storage/selectors.js";
+import { textsOf } from "../utils/ledger/search.js";
+import { byId, shelvesOf } from "../utils/records/book.js";
+import { RECORD_TYPES } from "../utils/records/index.js";
 
 const QUIET_MS = 500;
 const SLICE_MS = 8;
@@ -34,9 +34,8 @@ function useSpareMoments(stepsFor, subject) {
 }
 
 /** Does in spare moments what a first tap would wait for: loading screens and indexing months. */
-export function WarmUp() {
+export function useWarmUp() {
   const months = useSelector((state) => shelvesOf(selectBook(state), "transactions"));
   useSpareMoments(codeSteps, useScheme());
   useSpareMoments(historySteps, months);
-  return null;
 }
