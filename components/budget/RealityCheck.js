@@ -2,6 +2,7 @@ import { memo, useState } from "react";
 import { useMoney } from "../../hooks/store";
 import { realityCheck } from "../../utils/budget/index.js";
 import { monthName } from "../../utils/dateLabels.js";
+import { roundHalfAway } from "../../utils/money.js";
 import { countOf, listOf } from "../../utils/wording.js";
 import { Button, Card, Column, Footnote, Icon, Inline, Section, Text } from "../ui";
 
@@ -63,6 +64,11 @@ function Saved({ saved, money }) {
   );
 }
 
+// Between the figures as they are rounded, so that the line adds up.
+function shownChange(from, to) {
+  return (roundHalfAway(to / 100) - roundHalfAway(from / 100)) * 100;
+}
+
 function Cuts({ check: { usualSpending, shortfall, cuts, saved }, percent, money }) {
   const [showsAll, setShowsAll] = useState(false);
   if (usualSpending === 0) return null;
@@ -87,7 +93,7 @@ function Cuts({ check: { usualSpending, shortfall, cuts, saved }, percent, money
           key={category.id}
           category={category}
           detail={`${money(amount)} to ${money(limit)}`}
-          value={money(-excess)}
+          value={money(shownChange(amount, limit) || -excess)}
         />
       ))}
       {hidden > 0 && (
