@@ -27,6 +27,11 @@ export class Pipeline {
     return this.#client !== null || this.#waiting.length > 0;
   }
 
+  /** Whether anyone else holds a connection or waits for one. */
+  get hasCompany() {
+    return this.#database.demand() > (this.#client ? 1 : 0);
+  }
+
   queue(statement) {
     this.#waiting.push(statement);
   }

@@ -25,7 +25,8 @@ export async function databaseOn(engine, { version, mustExist } = {}) {
     db,
     /** A connection from the same pool, for a member's transaction. */
     connect: () => engine.pool.connect(),
-    isAwaited: () => engine.pool.waitingCount > 0,
+    /** The connections that are held or waited for. */
+    demand: () => engine.pool.totalCount - engine.pool.idleCount + engine.pool.waitingCount,
     embedded: Boolean(engine.embedded),
     /** A transaction that sees the rows of one user id, or of one keyed address. */
     inScope: (scope, work) => transaction((trx) => enterScope(trx, scope), work),

@@ -154,6 +154,7 @@ async function tryStatement(ledger, accountId, statement) {
         importId,
         rows: withSafeIds(statement, (id) => ledger.keyedId(id)),
       });
+  await draft.pauseIfDue();
   const reply = { ...outcome.counts, ...summaryOf(draft.book, statement) };
   return { ...outcome, draft, account, imports, importId, earlier, reply };
 }

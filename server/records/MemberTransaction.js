@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
+import { setImmediate as nextTurn, setTimeout as sleep } from "node:timers/promises";
 import { Pipeline } from "../database/Pipeline.js";
 import { signedOut } from "../errors.js";
 import { forgetUndo, keepUndo, SKIP_FLUSH, undoUnfinished } from "./undo.js";
@@ -6,12 +6,13 @@ import { forgetUndo, keepUndo, SKIP_FLUSH, undoUnfinished } from "./undo.js";
 /** PostgreSQL's own code for a write in a read-only transaction. */
 export const NEEDS_WRITING = "25006";
 
+const LONGEST_GIVEN_MS = 8;
 const BEGIN_WRITING = { text: "begin" };
 const BEGIN_READING = { text: "begin isolation level repeatable read read only" };
 
 /** A transaction in one member's row-level scope, with their keys and, for writing, their lock. */
 export class MemberTransaction {
-  #database;
+  #embedded;
   #keyring;
   #writing;
   #firstChange;
@@ -19,7 +20,7 @@ export class MemberTransaction {
 
   /** A `wary` one takes no record to be new. */
   constructor({ database, keyring }, userId, { writing, wary = false }) {
-    this.#database = database;
+    this.#embedded = database.embedded;
     this.#keyring = keyring;
     this.#writing = writing;
     this.wary = wary;
@@ -50,7 +51,7 @@ export class MemberTransaction {
   }
 
   beginLongWrite() {
-    if (!this.#database.embedded || !this.#isUnwritten) return;
+    if (!this.#embedded || !this.#isUnwritten) return;
     this.#undoable = true;
     this.pipeline.queue(keepUndo(this.userId, this.#firstChange));
   }
@@ -69,10 +70,20 @@ export class MemberTransaction {
       pipeline.queue(SKIP_FLUSH);
       await pipeline.commit(work);
     }
-    await nextTurn();
-    if (this.#database.embedded && this.#database.isAwaited() && this.#isUnwritten)
-      await pipeline.commit();
+    await this.#giveWay();
     return result;
+  }
+
+  // A request needs a turn for each of its round trips, so those under way get a little time.
+  async #giveWay() {
+    await nextTurn();
+    const { pipeline } = this;
+    if (this.#embedded && pipeline.hasCompany) {
+      if (pipeline.hasBegun && !this.#isUnwritten) return;
+      await pipeline.commit();
+    }
+    const until = performance.now() + LONGEST_GIVEN_MS;
+    while (pipeline.hasCompany && performance.now() < until) await sleep(1);
   }
 
   /** Whether a commit now would hold none of the work. */

@@ -44,8 +44,7 @@ export class Ledger {
     this.userId = member.userId;
     /** The transaction's time, as an ISO instant. */
     this.now = now;
-    /** A `forEach` for long work, which pauses as it should. */
-    this.inTurns = takingTurns(() => this.pause());
+    this.turns = takingTurns(() => this.pause());
   }
 
   /** Kysely, inside the transaction and the member's row-level scope. */
@@ -146,11 +145,11 @@ export class Ledger {
     await this.#fetch({
       records: writes.filter(({ type, isNew }) => !isNew && !this.#wholeTypes.has(type)),
     });
-    await this.inTurns(writes, (write) => this.#put(write, this.now));
+    await this.turns.inTurns(writes, (write) => this.#put(write, this.now));
   }
 
   /**
-   * Lets other members' requests run; long work should call it every few milliseconds.
+   * Lets other members' requests run; long work calls it through `turns`.
    * Records stay all or nothing, but on the embedded database it commits writes to other tables.
    */
   pause() {

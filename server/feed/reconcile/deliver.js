@@ -95,7 +95,7 @@ export async function deliver(draft, accountId, delivery) {
   const given = [];
   await draft.inTurns(delivery.rows, (row) => given.push(toReport(row)));
   const usable = withUsableIds(given);
-  await draft.pause();
+  await draft.pauseIfDue();
   const rowIds = await loadCandidates(draft, accountId, usable);
   const { reports, matches } = await matchReports(draft, accountId, delivery, usable);
 

@@ -75,13 +75,13 @@ export async function settle(draft, touched) {
   await draft.inTurns(touched, (entry) => amend(entry, { merchant: outcomeOf(entry).merchant }));
   await draft.loadIds(touched.flatMap(({ row }) => row.pairId ?? []));
   const inDoubt = await inflowsInDoubt(draft, touched);
-  await draft.pause();
+  await draft.pauseIfDue();
   const open = openToPairing(draft, touched);
   await recallMerchants(draft, touched.concat(inDoubt, open.filter(couldBeRefund)));
 
-  await draft.pause();
+  await draft.pauseIfDue();
   const history = merchantHistory(draft);
-  await draft.pause();
+  await draft.pauseIfDue();
   const partners = await findMoves(draft, open, history);
   const affected = withPartnersAffected(draft, touched, partners);
   const standing = [...affected, ...inDoubt].filter((entry) => !entry.dropped);

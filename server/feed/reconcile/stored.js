@@ -44,7 +44,7 @@ function monthsAround(days) {
 
 export async function openDraft(ledger) {
   const draft = startDraft(await ledger.load({ types: READ_BY_IMPORTS }));
-  const { inTurns } = ledger;
+  const { inTurns, pauseIfDue } = ledger.turns;
   const include = (rows) =>
     inTurns(rows, (row) => {
       if (!draft.entries.has(row.id)) draft.include(unpacked(row, ledger.sideOf(TYPE, row.id)));
@@ -54,7 +54,7 @@ export async function openDraft(ledger) {
   return {
     ...draft,
     inTurns,
-    pause: () => ledger.pause(),
+    pauseIfDue,
     rowIdOf: (accountId, externalId) => ledger.keyedId(`row/${accountId}/${externalId}`),
     loadAround: (days) => load({ months: monthsAround(days) }),
     loadMonths: (from, through) => load({ months: [{ type: TYPE, from, through }] }),
