@@ -36,6 +36,8 @@ test.each(versions)("data saved at %s opens whole", async (version) => {
   for (const { type, record } of (await member.call("POST", "/sync")).writes) {
     expect(record).toMatchObject(validFields(type, record));
   }
+  const counted = ({ member: { storedBytes } }) => storedBytes;
+  expect(await server.app.readLedger(member.userId, counted)).toBeGreaterThan(4000);
   const route = `/linked-accounts/${records["linked-accounts"][0].id}/statements`;
   expect((await member.call("POST", route, Buffer.from(statement))).added).toBe(0);
 });
