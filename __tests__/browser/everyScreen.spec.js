@@ -43,13 +43,46 @@ function pastTheEdge() {
     Boolean(element) &&
     (window.getComputedStyle(element).overflowX === "auto" ||
       scrollsSideways(element.parentElement));
-  return [...document.querySelectorAll("[dir=auto], [role=button], button, input, svg")]
+  return [...document.querySelectorAll(".words, [role=button], button, input, svg")]
     .filter((element) => element.checkVisibility() && !element.closest("[aria-hidden=true]"))
     .filter((element) => {
       const { left, right } = element.getBoundingClientRect();
       return (left < -1 || right > window.innerWidth + 1) && !scrollsSideways(element);
     })
     .map((element) => element.textContent || element.outerHTML.slice(0, 120));
+}
+
+// Runs in the page: notes each stop of the focus, and any that is hidden or shows no ring.
+function watchFocus() {
+  const [reached, faults] = [new Set(), []];
+  const isHidden = (element) => !element.checkVisibility() || element.closest("[aria-hidden=true]");
+  const hasRing = (element) => element && window.getComputedStyle(element).outlineStyle !== "none";
+  const nameOf = (element) => element.ariaLabel || element.textContent.slice(0, 60);
+  document.onkeyup = ({ target }) => {
+    if (target === document.body) return;
+    reached.add(target);
+    if (isHidden(target)) faults.push(`hidden: ${nameOf(target)}`);
+    if (![target, target.firstElementChild].some(hasRing))
+      faults.push(`no ring: ${nameOf(target)}`);
+  };
+  const controls = [
+    ...document.querySelectorAll("[role=main] :is(button, input, textarea):enabled"),
+  ].filter((control) => !isHidden(control));
+  const missed = () => controls.filter((control) => control.isConnected && !reached.has(control));
+  window.focusFaults = () => [
+    ...faults,
+    ...missed().map((control) => `missed: ${nameOf(control)}`),
+  ];
+  controls[0].focus();
+  reached.add(controls[0]);
+  return controls.length;
+}
+
+async function expectReachableByTab(page, route) {
+  // The page's scroller and the parts of a date are stops too.
+  const presses = (await page.evaluate(watchFocus)) + 5;
+  for (let count = 0; count < presses; count++) await page.keyboard.press("Tab");
+  expect(await page.evaluate(() => window.focusFaults()), route).toEqual([]);
 }
 
 async function expectSound(page, route) {
@@ -62,6 +95,7 @@ async function expectSound(page, route) {
       await expect(() => expectAccessible(page)).toPass({ timeout: 10_000 });
     });
   }
+  await expectReachableByTab(page, route);
 }
 
 test("sign-in and onboarding", async ({ page }) => {

@@ -48,7 +48,7 @@ test("the figure shows the day, the pace and its own arithmetic", async ({
   await open("/");
   await expect(figureOn(page)).toContainText("$90.00");
   await expect(page.getByRole("button", { name: /^Spent today/ })).toContainText(
-    /\$110\.00.*began at \$100\.00.*\$10\.00 over/,
+    /\$110\.00.*budget of \$100\.00.*\$10\.00 over/,
   );
   await expect(page.getByText("$76.67 over pace")).toBeVisible();
   await expect(page.getByText("Elm Diner")).toBeVisible();

@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, View } from "react-native";
 import { G, Line, Rect } from "react-native-svg";
 import { useColors } from "../../context/theme";
+import { INNER_RING } from "../../src/design";
 import { hapticTick, toggleState } from "../ui";
 import { ChartFrame, ChartLabel, LABEL_BAND, textWidth } from "./ChartFrame";
 import { verticalScale, withTones } from "./scale";
@@ -168,4 +169,7 @@ function Bar({ bar, series, x, y, slot, faded }) {
   );
 }
 
-const styles = StyleSheet.create({ targets: { flexDirection: "row" }, target: { flex: 1 } });
+const styles = StyleSheet.create({
+  targets: { flexDirection: "row" },
+  target: { flex: 1, ...INNER_RING },
+});

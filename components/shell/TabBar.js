@@ -1,5 +1,5 @@
 import { themedStyles } from "../../context/theme";
-import { CAPPED, RADIUS, SIZE, SPACE } from "../../src/design";
+import { CAPPED, INNER_RING, RADIUS, SIZE, SPACE } from "../../src/design";
 import { SyncBanner } from "../sync";
 import { Box, Icon, Text, Touchable } from "../ui";
 
@@ -44,7 +44,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
 const useStyles = themedStyles((colors) => ({
   bar: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.page },
   tabs: { ...CAPPED, flexDirection: "row", height: SIZE.tabBar },
-  tab: { flex: 1, alignItems: "center", gap: SPACE.xxs },
+  tab: { ...INNER_RING, flex: 1, alignItems: "center", gap: SPACE.xxs },
   marker: { width: 20, height: 2, marginBottom: SPACE.xs + SPACE.xxs, borderRadius: RADIUS.pill },
   activeMarker: { backgroundColor: colors.text },
 }));

@@ -3,12 +3,13 @@
 import { StackRouter, TabRouter, withLayoutContext } from "expo-router";
 import { BottomTabBarHeightContext } from "expo-router/js-tabs";
 import { useNavigationBuilder } from "expo-router/react-navigation";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZE } from "../../src/design";
 import { Box } from "../ui";
 import "./caret.web";
+import { focusScreen } from "./keyboard.web";
 
 function Layers({ state, descriptors }) {
   const shownKey = state.routes[state.index].key;
@@ -16,11 +17,16 @@ function Layers({ state, descriptors }) {
   const mounted = state.routes.filter(({ key }) => key === shownKey || visited.includes(key));
   if (!visited.includes(shownKey)) setVisited(mounted.map(({ key }) => key));
 
+  const shown = useRef(null);
+  useEffect(() => focusScreen(shown.current), [shownKey]);
+
   return (
     <Box style={styles.layers}>
       {mounted.map(({ key }) => (
         <Box
           key={key}
+          ref={key === shownKey ? shown : null}
+          data-layer
           aria-hidden={key !== shownKey}
           style={[styles.layer, key !== shownKey && styles.covered]}
         >

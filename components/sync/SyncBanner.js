@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { View } from "react-native";
 import { themedStyles, useColors } from "../../context/theme";
 import { useSyncStatus } from "../../hooks/store";
-import { CAPPED, SIZE, softFill, SPACE } from "../../src/design";
+import { CAPPED, INNER_RING, SIZE, softFill, SPACE } from "../../src/design";
 import { countOf } from "../../utils/wording.js";
 import { Footnote, Icon, Text, Touchable } from "../ui";
 
@@ -45,6 +45,7 @@ export function SyncBanner() {
 const useStyles = themedStyles(() => ({
   strip: {
     ...CAPPED,
+    ...INNER_RING,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.sm,

@@ -3,7 +3,7 @@ import { memo } from "react";
 import { themedStyles } from "../../context/theme";
 import { SPACE } from "../../src/design";
 import { countsAs } from "../../utils/ledger/counting.js";
-import { Box, Chip, IconDisc, iconOfCategory, Text, Touchable } from "../ui";
+import { Box, Chip, IconDisc, iconOfCategory, roomNow, Text, Touchable } from "../ui";
 import { statusOf } from "./labels";
 
 export function openTransaction(row) {
@@ -31,20 +31,26 @@ export const TransactionRow = memo(function TransactionRow({
 }) {
   const styles = useStyles();
   const { name, icon } = lookOf(row, category);
+  const { hasLargeText } = roomNow();
   return (
     <Box style={styles.place}>
       <Touchable onPress={() => openTransaction(row)} style={styles.row}>
-        <IconDisc name={icon} />
+        {!hasLargeText && <IconDisc name={icon} />}
         <Box style={styles.words}>
-          <Box style={styles.line}>
-            <Text variant="strong" lines={1} style={styles.merchant}>
+          <Box style={hasLargeText ? styles.lines : styles.line}>
+            <Text variant="strong" lines={1} style={!hasLargeText && styles.merchant}>
               {row.merchant}
             </Text>
             <Text variant="amount" tone={amountTone(row)} style={row.excluded && styles.struck}>
               {amount}
             </Text>
           </Box>
-          <Text variant="small" tone="muted" lines={1} style={styles.detail}>
+          <Text
+            variant="small"
+            tone="muted"
+            lines={1}
+            style={hasLargeText ? styles.shortDetail : styles.detail}
+          >
             {[statusOf(row), detail].filter(Boolean).join(" · ")}
           </Text>
         </Box>
@@ -54,7 +60,7 @@ export const TransactionRow = memo(function TransactionRow({
         title={name}
         label={`${name}, change category of ${row.merchant}`}
         onPress={() => (icon === "split" ? openTransaction(row) : onFix(row))}
-        style={styles.chip}
+        style={[styles.chip, hasLargeText && styles.wideChip]}
       />
     </Box>
   );
@@ -67,8 +73,16 @@ const useStyles = themedStyles(() => ({
   row: { flexDirection: "row", alignItems: "center", gap: SPACE.md, paddingVertical: SPACE.md },
   words: { flex: 1, minWidth: 0, gap: SPACE.xs + SPACE.xxs },
   line: { flexDirection: "row", gap: SPACE.md },
+  lines: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: SPACE.md,
+  },
   merchant: { flex: 1 },
   detail: { marginRight: CHIP_ROOM },
+  shortDetail: { marginRight: "58%" },
+  wideChip: { bottom: SPACE.sm, maxWidth: "56%" },
   struck: { textDecorationLine: "line-through" },
   chip: { position: "absolute", right: 0, bottom: 0, maxWidth: "36%" },
 }));

@@ -84,6 +84,7 @@ const useStyles = themedStyles((colors) => ({
     alignSelf: "flex-start",
   },
   round: {
+    outlineOffset: SPACE.xxs,
     width: SIZE.target,
     height: SIZE.target,
     borderRadius: RADIUS.pill,

@@ -18,7 +18,13 @@ export function Chip({ title, icon, endIcon, selected, small, style, ...props })
   const styles = useStyles();
   const tone = selected ? "onAccent" : "text";
   return (
-    <Touchable haptic {...toggleState(selected)} style={[styles.target, style]} {...props}>
+    <Touchable
+      haptic
+      ringsChild
+      {...toggleState(selected)}
+      style={[styles.target, style]}
+      {...props}
+    >
       <Box style={[styles.chip, small && styles.small, selected && styles.selected]}>
         {icon && <Icon name={icon} tone={tone} size={SIZE.smallIcon} />}
         <Text variant={small ? "caption" : "label"} tone={tone} lines={1} style={styles.title}>
@@ -35,7 +41,7 @@ export function Badge({ title, tone = "muted" }) {
   const styles = useStyles();
   return (
     <Box style={[styles.badge, { backgroundColor: softFill(useColors(), tone) }]}>
-      <Text variant="label" tone={tone} lines={1}>
+      <Text variant="label" tone={tone}>
         {title}
       </Text>
     </Box>
@@ -58,5 +64,10 @@ const useStyles = themedStyles((colors) => ({
   small: { minHeight: SPACE.xl, paddingHorizontal: SPACE.sm + SPACE.xxs },
   selected: { backgroundColor: colors.accent },
   title: { flexShrink: 1 },
-  badge: { paddingHorizontal: SPACE.sm, paddingVertical: SPACE.xxs, borderRadius: RADIUS.pill },
+  badge: {
+    maxWidth: "100%",
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xxs,
+    borderRadius: RADIUS.pill,
+  },
 }));

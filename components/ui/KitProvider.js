@@ -1,18 +1,17 @@
 import { StatusBar } from "expo-status-bar";
-import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect } from "react";
 import { StyleSheet, useColorScheme } from "react-native";
 import { SchemeContext } from "../../context/theme";
-import { PALETTES } from "../../src/design";
 import { GestureRoot } from "./elements";
 import { GLUESTACK_CONFIG, StyledProvider } from "./gluestack";
 import { OverlayProvider } from "./overlays/Overlays";
+import { showPageIn } from "./pageScheme";
 
 /** What every primitive needs above it. `appearance` is "system", "light" or "dark". */
 export function KitProvider({ appearance = "system", children }) {
   const systemScheme = useColorScheme() === "light" ? "light" : "dark";
   const scheme = appearance === "system" ? systemScheme : appearance;
-  useEffect(() => void setBackgroundColorAsync(PALETTES[scheme].page), [scheme]);
+  useEffect(() => showPageIn(scheme), [scheme]);
   return (
     <SchemeContext value={scheme}>
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />

@@ -15,7 +15,7 @@ export function MonthStepper({ month, first, last, onChange }) {
         disabled={Boolean(first) && month <= first}
         onPress={() => onChange(shiftMonth(month, -1))}
       />
-      <Text variant="strong" aria-live="polite">
+      <Text variant="strong" align="center" aria-live="polite" style={{ flex: 1 }}>
         {monthTitle(month)}
       </Text>
       <RoundButton

@@ -5,6 +5,7 @@ import { Button, RoundButton } from "./Button";
 import { Icon, IconDisc } from "./Icon";
 import { Column, Inline } from "./layout";
 import { Text } from "./Text";
+import { roomNow } from "./useRoom";
 
 const TONE_ICONS = { muted: "info", good: "done", warn: "warning", bad: "warning" };
 
@@ -35,7 +36,7 @@ export function Notice({
       role={tone === "bad" ? "alert" : "status"}
       style={[styles.notice, { backgroundColor: colors[`${tone}Soft`] ?? colors.card }]}
     >
-      <Icon name={icon ?? TONE_ICONS[tone]} tone={tone} />
+      {!roomNow().hasLargeText && <Icon name={icon ?? TONE_ICONS[tone]} tone={tone} />}
       <Column grow>
         <Column gap="xxs">
           {title ? <Text variant="strong">{title}</Text> : null}

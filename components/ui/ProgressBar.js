@@ -5,6 +5,7 @@ import { Icon } from "./Icon";
 import { Column, Inline } from "./layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { roomNow } from "./useRoom";
 
 function toPercent(share) {
   return Math.min(Math.max(share || 0, 0), 1) * 100;
@@ -37,12 +38,13 @@ export function ProgressBar({ value, mark, tone = "accent", label, height = SPAC
 /** A ranked or budgeted line: a name and `value`, a bar for its `share`, and a `detail` below. */
 export function ShareRow({ title, value, detail, endDetail, start, share, mark, tone, ...props }) {
   const styles = useStyles();
+  const { isCramped } = roomNow();
   const Frame = props.onPress ? Touchable : Box;
   return (
     <Frame accessible style={styles.shareRow} {...props}>
-      {start}
+      {!isCramped && start}
       <Column gap="xs" grow>
-        <Inline spread>
+        <Inline spread wrap={isCramped} style={styles.lines}>
           <Text lines={2} style={styles.shrink}>
             {title}
           </Text>
@@ -50,7 +52,7 @@ export function ShareRow({ title, value, detail, endDetail, start, share, mark, 
         </Inline>
         <ProgressBar value={share} mark={mark} tone={tone} height={6} />
         {detail || endDetail ? (
-          <Inline spread wrap align="flex-start" style={{ rowGap: 0 }}>
+          <Inline spread wrap align="flex-start" style={styles.lines}>
             <Text variant="small" tone="muted" style={styles.shrink}>
               {detail}
             </Text>
@@ -78,5 +80,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.outline,
   },
   shareRow: { flexDirection: "row", alignItems: "center", gap: SPACE.md, minHeight: SIZE.target },
+  lines: { rowGap: 0 },
   shrink: { flexShrink: 1 },
 }));

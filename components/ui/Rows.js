@@ -1,6 +1,6 @@
 import { Children, Fragment } from "react";
 import { themedStyles } from "../../context/theme";
-import { RADIUS, SIZE, SPACE } from "../../src/design";
+import { INNER_RING, RADIUS, SIZE, SPACE } from "../../src/design";
 import { Box } from "./elements";
 import { Icon } from "./Icon";
 import { Column, Divider, Inline } from "./layout";
@@ -64,16 +64,17 @@ export function Row({
     </Text>
   );
   // With little room the value joins the title's line, and the subtitle runs under both.
-  const isStacked = (isNarrow || hasLargeText) && value !== undefined && Boolean(subtitle);
+  const isStacked = value !== undefined && (hasLargeText || (isNarrow && Boolean(subtitle)));
+  const lead = icon ? <Icon name={icon} tone={destructive ? "bad" : "muted"} /> : start;
   const figure = value !== undefined && (
     <Text tabular tone={valueTone} align="right" style={isStacked ? null : styles.value}>
       {value}
     </Text>
   );
   return (
-    <Frame onPress={onPress} style={[styles.row, style]} {...props}>
-      {icon ? <Icon name={icon} tone={destructive ? "bad" : "muted"} /> : start}
-      <Box style={styles.words}>
+    <Frame onPress={onPress} style={[styles.row, hasLargeText && styles.wrapped, style]} {...props}>
+      {!hasLargeText && lead}
+      <Box style={[styles.words, hasLargeText && styles.wideWords]}>
         {isStacked ? (
           <Inline spread wrap style={{ rowGap: 0 }}>
             {name}
@@ -128,8 +129,12 @@ const useStyles = themedStyles((colors) => ({
     minHeight: SIZE.row,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
+    borderRadius: RADIUS.card,
+    ...INNER_RING,
   },
+  wrapped: { flexWrap: "wrap" },
   words: { flex: 1, minWidth: 0 },
+  wideWords: { minWidth: "66%" },
   title: { flexShrink: 1 },
   value: { maxWidth: "58%" },
   switch: {

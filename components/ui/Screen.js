@@ -8,12 +8,9 @@ import { CAPPED, SIZE, SPACE } from "../../src/design";
 import { Box } from "./elements";
 import { AfterFirstPaint } from "./AfterFirstPaint";
 import { RoundButton } from "./Button";
-import { Column, Inline } from "./layout";
+import { Column, Inline, SCROLLER_TAB_INDEX } from "./layout";
 import { OverlayOutlet } from "./overlays/Overlays";
 import { Text } from "./Text";
-
-// Without a stop of its own, a page of plain text cannot be scrolled by keyboard.
-const SCROLLER_TAB_INDEX = Platform.OS === "web" ? 0 : undefined;
 
 /** Goes back, or to `parent` when the screen was opened by a link and has nothing behind it. */
 export function leaveScreen(parent = "/") {
@@ -24,7 +21,7 @@ export function leaveScreen(parent = "/") {
 function Heading({ title, subtitle, action }) {
   if (!title) return null;
   return (
-    <Inline>
+    <Inline yields>
       <Column gap="xxs" grow>
         <Text variant="title">{title}</Text>
         {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
@@ -34,9 +31,9 @@ function Heading({ title, subtitle, action }) {
   );
 }
 
-function TopBar({ back, modal, action }) {
+function TopBar({ back, modal, action, cap }) {
   return (
-    <Inline spread style={useStyles().bar}>
+    <Inline spread style={[useStyles().bar, cap]}>
       <RoundButton
         icon={modal ? "close" : "back"}
         label={modal ? "Close" : "Back"}
@@ -52,9 +49,20 @@ function TopBar({ back, modal, action }) {
  *
  * - `back`: on a pushed screen, its parent's route (or a function to call). `modal` shows a cross.
  * - `action`: buttons at the top right. `footer`: buttons that stay at the bottom.
+ * - `wide`: takes a tablet's whole width, for `Panes`. A tab always does, and the rest keep to a column.
  * - `scroll={false}`: for a screen that brings its own list. Its children then reach the edges.
  */
-export function Screen({ title, subtitle, back, modal, action, footer, scroll = true, children }) {
+export function Screen({
+  title,
+  subtitle,
+  back,
+  modal,
+  action,
+  footer,
+  wide,
+  scroll = true,
+  children,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
@@ -67,7 +75,8 @@ export function Screen({ title, subtitle, back, modal, action, footer, scroll = 
     paddingRight: insets.right,
   };
   const heading = <Heading title={title} subtitle={subtitle} action={!hasBar && action} />;
-  const top = [styles.top, hasBar && styles.underBar];
+  const cap = !wide && !isInTabs && styles.column;
+  const top = [styles.top, cap, hasBar && styles.underBar];
 
   return (
     <Box role="main" style={[styles.page, clearance]}>
@@ -76,7 +85,7 @@ export function Screen({ title, subtitle, back, modal, action, footer, scroll = 
         keyboardVerticalOffset={isCard ? insets.top + SPACE.md : 0}
         style={styles.fill}
       >
-        {hasBar && <TopBar back={back} modal={modal} action={action} />}
+        {hasBar && <TopBar back={back} modal={modal} action={action} cap={cap} />}
         {scroll ? (
           <ScrollView
             tabIndex={SCROLLER_TAB_INDEX}
@@ -89,13 +98,13 @@ export function Screen({ title, subtitle, back, modal, action, footer, scroll = 
             </Box>
           </ScrollView>
         ) : (
-          <Box style={[styles.fill, CAPPED]}>
+          <Box style={[styles.fill, CAPPED, cap]}>
             <Box style={[top, styles.fixedHeading]}>{heading}</Box>
             <AfterFirstPaint>{children}</AfterFirstPaint>
           </Box>
         )}
         {footer ? (
-          <Box style={styles.footer}>
+          <Box style={[styles.footer, cap]}>
             <AfterFirstPaint>{footer}</AfterFirstPaint>
           </Box>
         ) : null}
@@ -110,6 +119,7 @@ const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   bar: { ...CAPPED, minHeight: SIZE.row, paddingLeft: SPACE.xs, paddingRight: SPACE.md },
   top: { ...CAPPED, paddingHorizontal: SPACE.edge, paddingTop: SPACE.edge },
+  column: { maxWidth: SIZE.column },
   underBar: { paddingTop: 0 },
   scrolled: { flexGrow: 1 },
   content: { flexGrow: 1, gap: SPACE.edge, paddingBottom: SPACE.xxl },

@@ -17,12 +17,13 @@ export function Segmented({ label, options, value, onChange }) {
           <Touchable
             key={String(option.value)}
             haptic
+            ringsChild
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
             style={[styles.target, hasLargeText && styles.asWideAsText]}
           >
-            <Box style={[styles.segment, isChosen && styles.chosen]}>
+            <Box style={[styles.segment, hasLargeText && styles.padded, isChosen && styles.chosen]}>
               <Text variant="label" tone={isChosen ? "onAccent" : "muted"} align="center">
                 {option.label}
               </Text>
@@ -49,5 +50,6 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.small,
   },
+  padded: { paddingHorizontal: SPACE.sm },
   chosen: { backgroundColor: colors.accent },
 }));

@@ -2,9 +2,10 @@ import { StyleSheet } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { TABULAR, TYPE } from "../../src/design";
 import { Words } from "./elements";
+import { scaledType } from "./useRoom";
 
 const HEADING_LEVELS = { title: 1, heading: 2 };
-const LARGEST_SCALE = { hero: 1.2, metric: 1.4, title: 1.5, tab: 1.2 };
+const LARGEST_SCALE = { hero: 1.2, metric: 1.4, figure: 1.6, title: 1.5, tab: 1.2 };
 
 /**
  * `variant` is a key of TYPE. `tone` is "text", "muted", "good", "warn", "bad" or "onAccent".
@@ -34,7 +35,12 @@ export function Footnote({ children }) {
   ) : null;
 }
 
-const faces = StyleSheet.create({ ...TYPE, tabular: TABULAR });
+const faces = StyleSheet.create({
+  ...Object.fromEntries(
+    Object.entries(TYPE).map(([name, type]) => [name, scaledType(type, LARGEST_SCALE[name])]),
+  ),
+  tabular: TABULAR,
+});
 
 const alignments = StyleSheet.create({
   center: { textAlign: "center" },

@@ -9,7 +9,7 @@ import { useRoom } from "./useRoom";
 
 const LONGEST_FIGURE = 11;
 
-/** A grid of `Tile`s: two columns, or one with large text. */
+/** A grid of `Tile`s: two columns, or one where a figure needs the room. */
 export function Tiles({ children }) {
   return (
     <Inline wrap gap="md" align="stretch">
@@ -22,13 +22,14 @@ export function Tiles({ children }) {
 export function Tile({ label, value, detail, tone, inset, onPress }) {
   const styles = useStyles();
   const { isNarrow, hasLargeText } = useRoom();
-  const isTight = isNarrow || String(value).length > LONGEST_FIGURE;
+  const isLong = String(value).length > LONGEST_FIGURE;
+  const isWide = hasLargeText || (isNarrow && isLong);
   const Frame = onPress ? Touchable : Box;
   return (
     <Frame
       accessible
       onPress={onPress}
-      style={[styles.tile, inset && styles.inset, hasLargeText && styles.wide]}
+      style={[styles.tile, inset && styles.inset, isWide && styles.wide]}
     >
       <Inline spread>
         <Text variant="label" tone="muted" style={styles.label}>
@@ -36,7 +37,7 @@ export function Tile({ label, value, detail, tone, inset, onPress }) {
         </Text>
         {onPress && <Icon name="next" tone="muted" size={SIZE.smallIcon} />}
       </Inline>
-      <Text variant={isTight ? "amount" : "figure"} tone={tone}>
+      <Text variant={isNarrow || isLong ? "amount" : "figure"} tone={tone}>
         {value}
       </Text>
       {detail ? (

@@ -1,22 +1,41 @@
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { SPACE } from "../../src/design";
 import { Box } from "./elements";
 import * as Gluestack from "./gluestack";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { roomNow } from "./useRoom";
+
+// Without a stop of its own, a page of plain text cannot be scrolled by keyboard.
+export const SCROLLER_TAB_INDEX = Platform.OS === "web" ? 0 : undefined;
 
 const ALIGNMENTS = ["flex-start", "center", "flex-end", "baseline", "stretch"];
 
-/** Children top to bottom. `gap` is a key of SPACE, and `grow` takes the room that is left. */
-export function Column({ gap = "md", align, grow, style, ...props }) {
-  return <Box style={[gaps[gap], alignments[align], grow && flows.grow, style]} {...props} />;
+// With large text, what grows keeps most of its line, so that a row that `yields` wraps.
+function growing() {
+  return roomNow().hasLargeText ? flows.growWide : flows.grow;
 }
 
-/** Children side by side. `spread` pushes them to the two ends. */
-export function Inline({ gap = "sm", align = "center", spread, wrap, grow, style, ...props }) {
-  const row = [flows.row, wrap && flows.wrap, spread && flows.spread];
-  return <Box style={[row, gaps[gap], alignments[align], grow && flows.grow, style]} {...props} />;
+/** Children top to bottom. `gap` is a key of SPACE, and `grow` takes the room that is left. */
+export function Column({ gap = "md", align, grow, style, ...props }) {
+  return <Box style={[gaps[gap], alignments[align], grow && growing(), style]} {...props} />;
+}
+
+/** Children side by side. `spread` pushes them to the two ends, and `yields` wraps large text. */
+export function Inline({
+  gap = "sm",
+  align = "center",
+  spread,
+  wrap,
+  yields,
+  grow,
+  style,
+  ...props
+}) {
+  const wraps = wrap || (yields && roomNow().hasLargeText);
+  const row = [flows.row, wraps && flows.wrap, spread && flows.spread];
+  return <Box style={[row, gaps[gap], alignments[align], grow && growing(), style]} {...props} />;
 }
 
 /** A heading over an optional quiet line. */
@@ -37,7 +56,7 @@ export function Titles({ title, subtitle }) {
 export function Section({ title, subtitle, action, children }) {
   return (
     <Column>
-      <Inline spread>
+      <Inline spread yields>
         <Titles title={title} subtitle={subtitle} />
         {action}
       </Inline>
@@ -71,6 +90,7 @@ const flows = StyleSheet.create({
   wrap: { flexWrap: "wrap" },
   spread: { justifyContent: "space-between" },
   grow: { flex: 1, minWidth: 0 },
+  growWide: { flex: 1, minWidth: "66%" },
 });
 
 const gaps = StyleSheet.create(

@@ -11,6 +11,7 @@ export const SIZE = {
   smallIcon: 16,
   tabBar: 60,
   content: 820,
+  column: 600,
   sheet: 560,
   dialog: 380,
 };
@@ -27,3 +28,6 @@ export const DISABLED_OPACITY = 0.45;
 
 /** Centres a block and caps its width on tablets. */
 export const CAPPED = { width: "100%", maxWidth: SIZE.content, alignSelf: "center" };
+
+/** Draws the keyboard's focus ring inside a target that reaches its neighbours or the edge. */
+export const INNER_RING = { outlineOffset: -2 };

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { MOTION } from "../../../src/design";
+import { MOTION, RADIUS, SPACE } from "../../../src/design";
 
 // The defaults of React Native's views. `:where` lets any style given to an element win over them.
 const BASE_RULES = `
@@ -12,7 +12,14 @@ const BASE_RULES = `
     font-weight: normal; white-space: pre-wrap; overflow-wrap: break-word; unicode-bidi: plaintext;
   }
   :where(.glyph) { flex-shrink: 0; fill: none; stroke-linecap: round; stroke-linejoin: round; }
-  :where(.target) { cursor: pointer; user-select: none; }
+  :where(.target) { cursor: pointer; user-select: none; border-radius: ${RADIUS.small / 2}px; }
+  :where(:focus-visible, input:focus-within) {
+    outline: 2px solid CanvasText; outline-offset: 2px; scroll-margin: ${SPACE.sm}px;
+  }
+  :where(.target:focus-visible) { outline-offset: 4px; }
+  :where(div:focus-visible) { outline-offset: -2px; }
+  .rings-child:focus-visible { outline: none; }
+  .rings-child:focus-visible > div { outline: 2px solid CanvasText; outline-offset: 1px; }
   .target:disabled { cursor: default; }
   .target:active:enabled { opacity: ${MOTION.pressedOpacity}; }
   @media (prefers-reduced-motion: no-preference) {

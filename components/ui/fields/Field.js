@@ -4,6 +4,7 @@ import { Icon } from "../Icon";
 import { Column } from "../layout";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
+import { scaledType } from "../useRoom";
 
 /** A label above a control, and its error or hint below. In a row, `grow` shares the width. */
 export function Field({ label, error, hint, grow, children }) {
@@ -67,9 +68,9 @@ export const useFieldStyles = themedStyles((colors) => ({
   },
   focused: { borderColor: colors.text, boxShadow: `0 0 0 1px ${colors.text}` },
   invalid: { borderColor: colors.bad },
-  chosen: { ...INPUT_TYPE, flex: 1 },
+  chosen: { ...scaledType(INPUT_TYPE), flex: 1 },
   input: {
-    ...INPUT_TYPE,
+    ...scaledType(INPUT_TYPE),
     flex: 1,
     minWidth: 0,
     alignSelf: "stretch",

@@ -1,12 +1,13 @@
 import { useColors, useScheme } from "../../../context/theme";
 import { INPUT_TYPE, RADIUS, SIZE, SPACE } from "../../../src/design";
+import { scaledType } from "../useRoom";
 import { Field } from "./Field";
 
 /** The browser's own picker, which can also be typed in and cleared. */
 export function MomentField({ mode, value, onChange, min, max, disabled, ...field }) {
   const colors = useColors();
   const style = {
-    ...INPUT_TYPE,
+    ...scaledType(INPUT_TYPE),
     boxSizing: "border-box",
     width: "100%",
     minHeight: SIZE.control,

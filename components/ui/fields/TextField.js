@@ -6,6 +6,7 @@ import { RoundButton } from "../Button";
 import { Input, InputField } from "../gluestack";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
+import { scaledType } from "../useRoom";
 import { Field, useFieldStyles } from "./Field";
 
 /** `onChange` gets the text. `start` and `end` sit inside the box; other props go to the input. */
@@ -94,7 +95,11 @@ export function SearchField({ label, placeholder = label, value, onChange }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  large: { fontFamily: FONT.semibold, fontSize: TYPE.metric.fontSize, paddingVertical: SPACE.md },
+  large: {
+    fontFamily: FONT.semibold,
+    fontSize: scaledType(TYPE.metric, 1.4).fontSize,
+    paddingVertical: SPACE.md,
+  },
   tall: { minHeight: SIZE.target * 2, paddingVertical: SPACE.md, textAlignVertical: "top" },
   search: { minHeight: SIZE.target + 2, paddingRight: 0, borderColor: colors.line },
 }));

@@ -4,8 +4,10 @@ import { themedStyles } from "../../../context/theme";
 import { RADIUS, SIZE, SPACE } from "../../../src/design";
 import { Button } from "../Button";
 import { Arrival } from "../elements";
-import { Column } from "../layout";
+import { Column, SCROLLER_TAB_INDEX } from "../layout";
 import { Text } from "../Text";
+import { roomNow } from "../useRoom";
+import { useDialogFocus } from "./useDialogFocus";
 
 export function ConfirmDialog({
   title,
@@ -17,6 +19,7 @@ export function ConfirmDialog({
 }) {
   const styles = useStyles();
   const [given, setGiven] = useState(null);
+  useDialogFocus();
   // iOS can neither close the sheet below nor show another modal until this one has gone.
   const give = Platform.OS === "ios" ? setGiven : answer;
   const cancel = () => give(false);
@@ -32,7 +35,10 @@ export function ConfirmDialog({
     >
       <View style={styles.scrim}>
         <Arrival style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.words}>
+          <ScrollView
+            tabIndex={roomNow().hasLargeText ? SCROLLER_TAB_INDEX : undefined}
+            contentContainerStyle={styles.words}
+          >
             <Text variant="heading">{title}</Text>
             {message ? <Text tone="muted">{message}</Text> : null}
           </ScrollView>

@@ -9,6 +9,7 @@ import { Icon } from "../Icon";
 import { Row } from "../Rows";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
+import { roomNow } from "../useRoom";
 import { Box } from "../elements";
 import { Sheet } from "./Sheet";
 
@@ -31,7 +32,8 @@ function OpenPicker({ options, value, onChange, grid, emptyMessage, ...sheet }) 
   const shown = options.filter(({ label, detail = "" }) =>
     foldText(`${label} ${detail}`).includes(wanted),
   );
-  const Option = grid ? GridOption : ListOption;
+  const isGrid = grid && !roomNow().hasLargeText;
+  const Option = isGrid ? GridOption : ListOption;
 
   function choose(option) {
     sheet.onClose();
@@ -47,11 +49,12 @@ function OpenPicker({ options, value, onChange, grid, emptyMessage, ...sheet }) 
       )}
       <FlatList
         data={shown}
-        numColumns={grid ? GRID_COLUMNS : 1}
+        key={isGrid}
+        numColumns={isGrid ? GRID_COLUMNS : 1}
         initialNumToRender={14}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={grid ? styles.grid : styles.list}
+        contentContainerStyle={isGrid ? styles.grid : styles.list}
         renderItem={({ item }) => (
           <Option option={item} isChosen={item.value === value} onPress={() => choose(item)} />
         )}
@@ -84,7 +87,7 @@ function GridOption({ option, isChosen, onPress }) {
   const styles = useStyles();
   const tone = isChosen ? "onAccent" : "text";
   return (
-    <Touchable haptic onPress={onPress} style={styles.cell} {...toggleState(isChosen)}>
+    <Touchable haptic ringsChild onPress={onPress} style={styles.cell} {...toggleState(isChosen)}>
       <Box style={[styles.tile, isChosen && styles.chosen]}>
         <Icon name={option.icon} tone={tone} size={22} />
         <Text variant="label" tone={tone} align="center" lines={2}>

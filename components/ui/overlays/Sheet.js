@@ -5,9 +5,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../../context/theme";
 import { RADIUS, SIZE, SPACE } from "../../../src/design";
 import { RoundButton } from "../Button";
-import { Inline, Titles } from "../layout";
+import { Inline, SCROLLER_TAB_INDEX, Titles } from "../layout";
 import { Arrival, Box, GestureRoot } from "../elements";
 import { OverlayOutlet } from "./Overlays";
+import { useDialogFocus } from "./useDialogFocus";
 
 /**
  * A bottom sheet as tall as its content, or most of the screen when `tall`. `onClose` is a request:
@@ -21,6 +22,7 @@ export function Sheet({ visible = true, ...props }) {
 function OpenSheet({ title, subtitle, onClose, footer, tall, scroll = true, children }) {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.md;
+  useDialogFocus();
 
   // The library's drag handler keeps the callback from its first render.
   const latestClose = useRef(onClose);
@@ -53,7 +55,11 @@ function OpenSheet({ title, subtitle, onClose, footer, tall, scroll = true, chil
         </Inline>
         <Arrival style={styles.body}>
           {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              tabIndex={SCROLLER_TAB_INDEX}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           ) : (

@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../../context/theme";
-import { RADIUS, SIZE, SPACE } from "../../../src/design";
+import { INNER_RING, RADIUS, SIZE, SPACE } from "../../../src/design";
 import { Arrival } from "../elements";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
@@ -61,6 +61,8 @@ const useStyles = themedStyles((colors) => ({
   },
   toast: {
     flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
     alignItems: "center",
     width: "100%",
     maxWidth: SIZE.sheet,
@@ -69,9 +71,11 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.accent,
   },
   untouchable: { pointerEvents: "none" },
-  message: { flex: 1, padding: SPACE.sm },
-  hide: { padding: SPACE.md, marginRight: -SPACE.xs },
+  message: { flex: 1, minWidth: "50%", padding: SPACE.sm },
+  hide: { ...INNER_RING, outlineColor: colors.onAccent, padding: SPACE.md, marginRight: -SPACE.xs },
   action: {
+    outlineOffset: SPACE.xxs,
+    outlineColor: colors.onAccent,
     minHeight: SIZE.target,
     justifyContent: "center",
     paddingHorizontal: SPACE.lg,

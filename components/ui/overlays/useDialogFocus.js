@@ -1,0 +1,2 @@
+/** A phone's modal keeps and returns the focus by itself. */
+export function useDialogFocus() {}
