@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { HabitChips, PullButton, ReadinessCard } from "../../components/habits";
 import { RecentActivity, RemainingCard, TodayNotices } from "../../components/today";
-import { AfterFirstPaint, Button, Inline, RoundButton, Screen } from "../../components/ui";
+import { AfterFirstPaint, Button, Inline, Panes, RoundButton, Screen } from "../../components/ui";
 import { useToday } from "../../hooks/store";
 import { longDate } from "../../utils/dateLabels.js";
 
@@ -22,15 +22,22 @@ export default function TodayRoute() {
         </Inline>
       }
     >
-      <PullButton leading />
-      <RemainingCard />
-      <PullButton />
-      <AfterFirstPaint>
-        <TodayNotices />
-        <ReadinessCard />
-        <HabitChips />
-        <RecentActivity />
-      </AfterFirstPaint>
+      <Panes
+        side={
+          <AfterFirstPaint>
+            <ReadinessCard />
+            <HabitChips />
+            <RecentActivity />
+          </AfterFirstPaint>
+        }
+      >
+        <PullButton leading />
+        <RemainingCard />
+        <PullButton />
+        <AfterFirstPaint>
+          <TodayNotices />
+        </AfterFirstPaint>
+      </Panes>
     </Screen>
   );
 }

@@ -37,7 +37,7 @@ export function SampleBank({ onLinked, onRemoved }) {
 
   return (
     <Card>
-      <Inline spread>
+      <Inline spread wrap>
         <Text variant="heading">{linked ? "Sample bank linked" : "Just looking?"}</Text>
         <Badge title="Sample data" />
       </Inline>

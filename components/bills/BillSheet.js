@@ -57,9 +57,14 @@ export function BillSheet({ standing, onClose }) {
       onClose={() => form.leave(onClose)}
       footer={<Button title={standing ? saveTitle : "Set aside"} onPress={form.submit} />}
     >
-      <TextField label="Name" placeholder="Rent" {...form.field("merchant")} />
-      <Inline gap="md" align="flex-start">
-        <AmountField grow label="Amount" {...form.field("amount")} />
+      <TextField
+        label="Name"
+        placeholder="Rent"
+        onSubmit={form.submit}
+        {...form.field("merchant")}
+      />
+      <Inline yields gap="md" align="flex-start">
+        <AmountField grow label="Amount" onSubmit={form.submit} {...form.field("amount")} />
         <ChoiceField grow label="Repeats" options={CADENCE_OPTIONS} {...form.field("cadence")} />
       </Inline>
       <DateField label="Next due" {...form.field("dueDate")} />
@@ -68,6 +73,7 @@ export function BillSheet({ standing, onClose }) {
         label="Name in Activities (optional)"
         placeholder={lastPayee}
         hint="Left blank, payments are matched by name, amount and date."
+        onSubmit={form.submit}
         {...form.field("payee")}
       />
       <Notice tone="bad" message={form.error} />

@@ -14,7 +14,7 @@ function Suggestion({ repeat, book, today, answer }) {
       <Inline gap="md">
         <CategoryIcon category={findCategory(book, categoryId)} />
         <Column gap="none" grow>
-          <Inline spread align="flex-start">
+          <Inline spread yields align="flex-start">
             <Column grow>
               <Text>{merchant}</Text>
             </Column>

@@ -4,12 +4,15 @@ import { useMoney } from "../../hooks/store";
 import { useBudget } from "../../hooks/useBudget";
 import { usePlanChoice } from "../../hooks/usePlanChoice";
 import { useRestingValue } from "../../hooks/useRestingValue";
-import { AfterFirstPaint, Card, Column, Inline, Slider, Text, Tile, Tiles } from "../ui";
+import { AfterFirstPaint, Card, Column, Inline, Panes, Slider, Text, Tile, Tiles } from "../ui";
 import { CategoryProgress } from "./CategoryProgress";
 import { RealityCheck } from "./RealityCheck";
 
-/** The slider and all that follows it. The percentage is saved when the thumb is let go. */
-export function LiveBudget() {
+/**
+ * The slider and all that follows it. The percentage is saved when the thumb is let go. `income`
+ * stands above the slider and the children after the categories; neither is drawn again as it moves.
+ */
+export function LiveBudget({ income, children }) {
   const [trialPercent, setTrialPercent] = useState();
   const { book, today, budget } = useBudget(trialPercent);
   const choose = usePlanChoice();
@@ -24,10 +27,14 @@ export function LiveBudget() {
 
   return (
     <>
-      <SavingsCard budget={budget} onChange={setTrialPercent} onCommit={save} />
-      <RealityCheck book={book} today={today} budget={settled} />
+      <Panes side={<RealityCheck book={book} today={today} budget={settled} />}>
+        {income}
+        <SavingsCard budget={budget} onChange={setTrialPercent} onCommit={save} />
+      </Panes>
       <AfterFirstPaint>
-        <CategoryProgress book={book} today={today} budget={settled} />
+        <Panes side={children}>
+          <CategoryProgress book={book} today={today} budget={settled} />
+        </Panes>
       </AfterFirstPaint>
     </>
   );

@@ -23,7 +23,7 @@ function Finding({ icon, tone = "muted", title, detail, children }) {
 
 function ExcessLine({ category, detail, value }) {
   return (
-    <Inline accessible>
+    <Inline accessible yields>
       <Column grow>
         <Text lines={1} variant="label">
           {category.name}

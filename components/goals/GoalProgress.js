@@ -5,7 +5,7 @@ import { Badge, Column, Inline, ProgressBar, Text } from "../ui";
 
 export function GoalBadges({ goal: { status, sample } }) {
   return (
-    <Inline>
+    <Inline yields style={{ maxWidth: "100%" }}>
       {sample && <Badge title="Sample data" />}
       {status === "reached" && <Badge title="Reached" tone="good" />}
       {status === "archived" && <Badge title="Archived" />}

@@ -21,8 +21,13 @@ export function GoalSheet({ goal, onClose }) {
       saveTitle="Save goal"
       onClose={onClose}
     >
-      <TextField label="Name" placeholder="A week by the sea" {...form.field("name")} />
-      <AmountField label="Target amount" {...form.field("target")} />
+      <TextField
+        label="Name"
+        placeholder="A week by the sea"
+        onSubmit={form.submit}
+        {...form.field("name")}
+      />
+      <AmountField label="Target amount" onSubmit={form.submit} {...form.field("target")} />
       <DateField optional label="Date (optional)" min={today} {...form.field("dueDate")} />
     </FormSheet>
   );

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useBook, useMoney } from "../../hooks/store";
 import { goalsOf, reserveBalance } from "../../utils/habits/index.js";
-import { Button, Card, EmptyView, Row, RowGroup, Screen, Section } from "../ui";
+import { Button, Card, EmptyView, Panes, Row, RowGroup, Screen, Section } from "../ui";
 import { GoalBadges, GoalProgress } from "./GoalProgress";
 import { GoalSheet } from "./GoalSheet";
 
@@ -18,27 +18,8 @@ export function GoalsScreen() {
   const open = goals.filter(({ status }) => status !== "archived");
   const archived = goals.filter(({ status }) => status === "archived");
   const newGoal = { title: "New goal", onPress: () => setAdding(true) };
-  return (
-    <Screen
-      title="Goals"
-      subtitle="What the saving is for."
-      action={open.length > 0 && <Button small variant="secondary" icon="plus" {...newGoal} />}
-    >
-      {open.map((goal) => (
-        <Card key={goal.id} onPress={() => openGoal(goal)}>
-          <Section title={goal.name} action={<GoalBadges goal={goal} />}>
-            <GoalProgress goal={goal} />
-          </Section>
-        </Card>
-      ))}
-      {open.length === 0 && (
-        <EmptyView
-          icon="target"
-          title="Name the thing you actually want."
-          message="When an urge to buy comes, you can send that money here instead."
-          actions={[newGoal]}
-        />
-      )}
+  const side = (
+    <>
       <RowGroup>
         <Row
           icon="gift"
@@ -59,6 +40,31 @@ export function GoalsScreen() {
           ))}
         </RowGroup>
       )}
+    </>
+  );
+  return (
+    <Screen
+      title="Goals"
+      subtitle="What the saving is for."
+      action={open.length > 0 && <Button small variant="secondary" icon="plus" {...newGoal} />}
+    >
+      <Panes side={side}>
+        {open.map((goal) => (
+          <Card key={goal.id} onPress={() => openGoal(goal)}>
+            <Section title={goal.name} action={<GoalBadges goal={goal} />}>
+              <GoalProgress goal={goal} />
+            </Section>
+          </Card>
+        ))}
+        {open.length === 0 && (
+          <EmptyView
+            icon="target"
+            title="Name the thing you actually want."
+            message="When an urge to buy comes, you can send that money here instead."
+            actions={[newGoal]}
+          />
+        )}
+      </Panes>
       {isAdding && <GoalSheet onClose={() => setAdding(false)} />}
     </Screen>
   );

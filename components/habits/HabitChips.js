@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useHabits } from "../../hooks/habits";
 import { repsAndSets } from "../../utils/habits/index.js";
 import { countOf } from "../../utils/wording.js";
-import { Button, Card, Chip, Inline, Section } from "../ui";
+import { Button, Card, Chip, Footnote, Inline, Section } from "../ui";
 import { CheckInSheet } from "./CheckInSheet";
 import { shownName } from "./labels";
 
@@ -41,6 +41,11 @@ export function HabitChips() {
             <Chip icon="plus" title="Start a habit" onPress={() => router.push("/habits")} />
           )}
         </Inline>
+        {sets === 0 && (
+          <Footnote>
+            Purchases, check-ins and redirected urges are reps. A day with a check-in is a set.
+          </Footnote>
+        )}
       </Section>
       {isCheckingIn && <CheckInSheet onClose={() => setCheckingIn(false)} />}
     </Card>

@@ -71,21 +71,32 @@ export function HabitSheet({ habit, onClose }) {
       onClose={() => form.leave(onClose)}
       footer={<Button title="Save habit" onPress={form.submit} />}
     >
-      <TextField label="Name" placeholder="Cook at home" {...form.field("name")} />
+      <TextField
+        label="Name"
+        placeholder="Cook at home"
+        onSubmit={form.submit}
+        {...form.field("name")}
+      />
       <ChoiceField
         segmented
         label="Days a week"
         options={TARGETS}
         {...form.field("targetPerWeek")}
       />
-      <Inline gap="md" align="flex-start">
+      <Inline yields gap="md" align="flex-start">
         <TextField
           grow
           label="Reward (optional)"
           placeholder="A film"
+          onSubmit={form.submit}
           {...form.field("rewardLabel")}
         />
-        <AmountField grow label="Reward amount" {...form.field("rewardAmount")} />
+        <AmountField
+          grow
+          label="Reward amount"
+          onSubmit={form.submit}
+          {...form.field("rewardAmount")}
+        />
       </Inline>
       <Notice tone="bad" message={form.error} />
       {habit && (

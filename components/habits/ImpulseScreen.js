@@ -45,7 +45,7 @@ export function ImpulseScreen() {
           value={goal.id}
         />
       ) : (
-        <Inline gap="md" align="flex-start">
+        <Inline yields gap="md" align="flex-start">
           <TextField grow label="Name a goal" placeholder="A new bike" {...form.field("name")} />
           <AmountField grow label="Target" {...form.field("target")} />
         </Inline>

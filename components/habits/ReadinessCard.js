@@ -6,16 +6,15 @@ import { Badge, Card, Column, Inline, Text } from "../ui";
 import { ReadinessDial } from "./ReadinessDial";
 
 const BAND_TONES = { low: "bad", steady: "warn", ready: "good" };
-const LEFT_OUT = "Not counted";
 
-function Input({ name, value }) {
+function Input({ name, value, missing }) {
   return (
     <Inline spread wrap gap="none">
       <Text variant="small" tone="muted">
         {name}
       </Text>
       <Text tabular variant="small" tone={value ? "text" : "muted"}>
-        {value ?? LEFT_OUT}
+        {value ?? missing}
       </Text>
     </Inline>
   );
@@ -27,15 +26,15 @@ function Score({ score, band, night, checkIn, overPace }) {
     night && `${Math.floor(night.minutesAsleep / 60)} h ${night.minutesAsleep % 60} min`;
   const mood = checkIn && `${MOOD_NAMES[checkIn.mood - 1]}${checkIn.sample ? " (sample)" : ""}`;
   return (
-    <Inline gap="lg">
+    <Inline yields gap="lg">
       <ReadinessDial score={score} band={band} tone={BAND_TONES[band]} />
       <Column gap="xs" grow>
         <Inline spread wrap gap="none">
           <Text variant="heading">Readiness</Text>
           <Badge title={capitalised(band)} tone={BAND_TONES[band]} />
         </Inline>
-        <Input name="Sleep" value={slept} />
-        <Input name="Mood" value={mood} />
+        <Input name="Sleep" value={slept} missing="Not counted" />
+        <Input name="Mood" value={mood} missing="No check-in yet" />
         <Input name="Pace" value={overPace > 0 ? `${money(overPace)} over` : "Within budget"} />
       </Column>
     </Inline>

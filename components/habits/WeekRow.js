@@ -32,7 +32,7 @@ export function WeekRow({ days, today, onMark }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  day: { flex: 1, alignItems: "center", gap: SPACE.xs },
+  day: { outlineOffset: 0, flex: 1, alignItems: "center", gap: SPACE.xs },
   dot: {
     width: SIZE.chip,
     height: SIZE.chip,

@@ -1,12 +1,22 @@
 import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { openInsight, openRows } from "../../hooks/insights";
-import { SIZE } from "../../src/design";
+import { SIZE, SPACE } from "../../src/design";
 import { monthTitle, shortMonthName } from "../../utils/dateLabels.js";
 import { incomeAndSpending, percentText } from "../../utils/insights/index.js";
 import { countOf } from "../../utils/wording.js";
 import { BarChart } from "../charts";
-import { Column, Divider, Footnote, Icon, Inline, Text, Touchable, useFirstOf } from "../ui";
+import {
+  Column,
+  Divider,
+  Footnote,
+  Icon,
+  Inline,
+  roomNow,
+  Text,
+  Touchable,
+  useFirstOf,
+} from "../ui";
 import { EvidenceCard } from "./EvidenceCard";
 import { monthBar } from "./MonthChart";
 
@@ -15,8 +25,8 @@ const SERIES = [
   { name: "Spending", tone: "accent" },
 ];
 
-/** Four columns of figures have no room for more. */
-const TABLE_SCALE = 1.3;
+/** Four columns have no room for a longer figure, and each month then takes two lines. */
+const LONGEST_IN_COLUMNS = { roomy: 9, narrow: 7 };
 
 function overallText({ count, rate, kept }, format) {
   if (rate === null) return "A savings rate needs a whole month of income";
@@ -26,63 +36,82 @@ function overallText({ count, rate, kept }, format) {
     : `You kept ${percentText(rate)} of your income over ${span}`;
 }
 
-function Rate({ rate, target }) {
+function Rate({ rate, target, style }) {
   const isMet = rate !== null && target !== null && Math.round(rate * 100) >= target;
   const tone = isMet ? "good" : rate < 0 ? "bad" : "text";
   return (
-    <Inline gap="xxs" style={styles.rate}>
+    <Inline gap="xxs" style={style}>
       {isMet && <Icon name="check" tone={tone} size={SIZE.smallIcon} />}
-      <Text
-        maxFontSizeMultiplier={TABLE_SCALE}
-        variant={rate <= -10 ? "caption" : "amount"}
-        tone={rate === null ? "muted" : tone}
-      >
+      <Text variant={rate <= -10 ? "caption" : "amount"} tone={rate === null ? "muted" : tone}>
         {rate === null ? "–" : percentText(rate)}
       </Text>
     </Inline>
   );
 }
 
-function Figure({ label, text, strong, onPress }) {
+function Figure({ name, month, amount, strong, isStacked, onPress }) {
   return (
-    <Touchable label={`${label}: ${text}`} onPress={onPress} style={styles.figure}>
-      <Text
-        tabular
-        maxFontSizeMultiplier={TABLE_SCALE}
-        align="right"
-        variant={text.length > 9 ? "caption" : strong ? "strong" : "body"}
-      >
-        {text}
+    <Touchable
+      label={`${name} in ${monthTitle(month)}: ${amount}`}
+      onPress={onPress}
+      style={[styles.figure, !isStacked && styles.grow]}
+    >
+      {isStacked && <Footnote>{name}</Footnote>}
+      <Text tabular align={isStacked ? undefined : "right"} variant={strong ? "strong" : "body"}>
+        {amount}
       </Text>
     </Touchable>
   );
 }
 
-function MonthLine({ line, strong, format }) {
+function MonthLine({ line, format, ...look }) {
   const { month, income, spent } = line;
+  const { strong, isStacked } = look;
+  const title = (
+    <Text
+      variant={strong || isStacked ? "label" : "small"}
+      tone={strong || isStacked ? "text" : "muted"}
+      style={!isStacked && styles.month}
+    >
+      {shortMonthName(month)} {month.slice(0, 4)}
+    </Text>
+  );
+  const figures = (
+    <>
+      <Figure
+        name="Income"
+        amount={format(income)}
+        {...{ month, ...look }}
+        onPress={() => openRows({ month, type: "income" })}
+      />
+      <Figure
+        name="Spending"
+        amount={format(spent)}
+        {...{ month, ...look }}
+        onPress={() => openInsight("month", { month })}
+      />
+    </>
+  );
   return (
     <>
       <Divider />
-      <Inline gap="xs">
-        <Text
-          variant={strong ? "label" : "small"}
-          tone={strong ? "text" : "muted"}
-          style={styles.month}
-        >
-          {shortMonthName(month)} {month.slice(0, 4)}
-        </Text>
-        <Figure
-          label={`Income in ${monthTitle(month)}`}
-          {...{ strong, text: format(income) }}
-          onPress={() => openRows({ month, type: "income" })}
-        />
-        <Figure
-          label={`Spending in ${monthTitle(month)}`}
-          {...{ strong, text: format(spent) }}
-          onPress={() => openInsight("month", { month })}
-        />
-        <Rate {...line} />
-      </Inline>
+      {isStacked ? (
+        <Column gap="none" style={styles.stack}>
+          <Inline spread>
+            {title}
+            <Rate {...line} />
+          </Inline>
+          <Inline wrap gap="xl" style={styles.stackedFigures}>
+            {figures}
+          </Inline>
+        </Column>
+      ) : (
+        <Inline gap="xs">
+          {title}
+          {figures}
+          <Rate {...line} style={styles.rate} />
+        </Inline>
+      )}
     </>
   );
 }
@@ -95,6 +124,10 @@ export function SavingsRateCard({ book, today, money, daysNeeded, count }) {
   );
   const [lines, more] = useFirstOf(months.filter(({ state }) => state !== "gap").reverse(), 12);
   const format = (amount) => money(amount, { whole: true });
+  const { isNarrow, hasLargeText } = roomNow();
+  const largest = Math.max(0, ...lines.flatMap(({ income, spent }) => [income, spent]));
+  const isStacked =
+    hasLargeText || format(largest).length > LONGEST_IN_COLUMNS[isNarrow ? "narrow" : "roomy"];
   const overall = overallText(together, format);
   const bars = months.map((each) => ({
     ...monthBar(each, months.length),
@@ -121,20 +154,26 @@ export function SavingsRateCard({ book, today, money, daysNeeded, count }) {
         height={150}
       />
       <Column gap="none">
-        <Inline gap="xs" style={styles.headings}>
-          {heading("", styles.month)}
-          {heading("Income", styles.grow)}
-          {heading("Spending", styles.grow)}
-          {heading("Kept", styles.rate)}
-        </Inline>
+        {!isStacked && (
+          <Inline gap="xs" style={styles.headings}>
+            {heading("", styles.month)}
+            {heading("Income", styles.grow)}
+            {heading("Spending", styles.grow)}
+            {heading("Kept", styles.rate)}
+          </Inline>
+        )}
         {lines.map((line) => (
-          <MonthLine key={line.month} {...{ line, format }} strong={line.month === selected} />
+          <MonthLine
+            key={line.month}
+            {...{ line, format, isStacked }}
+            strong={line.month === selected}
+          />
         ))}
       </Column>
       {more}
       <Footnote>
-        Kept is the share of a whole month’s income that you did not spend. A tick shows that it met
-        your savings percentage.
+        The percentage is the share of a whole month’s income that you kept. A tick shows that it
+        met your savings percentage.
       </Footnote>
     </EvidenceCard>
   );
@@ -144,6 +183,8 @@ const styles = StyleSheet.create({
   headings: { minHeight: SIZE.chip },
   month: { width: "20%" },
   grow: { flex: 1 },
-  figure: { flex: 1, minHeight: SIZE.target, justifyContent: "center" },
+  stack: { paddingVertical: SPACE.sm },
+  stackedFigures: { rowGap: 0 },
+  figure: { minHeight: SIZE.target, justifyContent: "center" },
   rate: { width: "20%", justifyContent: "flex-end" },
 });

@@ -6,7 +6,18 @@ import { daysApart } from "../../utils/calendar.js";
 import { shortDate } from "../../utils/dateLabels.js";
 import { daysOfSaving, repeatingCosts, savingDaysText } from "../../utils/insights/index.js";
 import { countOf } from "../../utils/wording.js";
-import { Button, Column, EmptyView, Row, RowGroup, Screen, Text, Tile, Tiles } from "../ui";
+import {
+  Button,
+  Column,
+  EmptyView,
+  roomNow,
+  Row,
+  RowGroup,
+  Screen,
+  Text,
+  Tile,
+  Tiles,
+} from "../ui";
 import { EvidenceCard } from "./EvidenceCard";
 
 const RISE_IS_NEWS_FOR_DAYS = 365;
@@ -14,7 +25,19 @@ const RISE_IS_NEWS_FOR_DAYS = 365;
 function CostLine({ line, today, money }) {
   const { merchant, cadence, amount, dueDate, rise } = line;
   const { label } = CADENCES[cadence];
+  const { isCramped } = roomNow();
+  const monthly = money(line.monthlyCost);
+  const yearly = `${money(line.yearlyCost, { whole: true })} a year`;
+  const costs = (
+    <Column gap="none" align="flex-end">
+      <Text variant="amount">{monthly}</Text>
+      <Text tabular variant="small" tone="muted">
+        {yearly}
+      </Text>
+    </Column>
+  );
   const notes = [
+    isCramped && yearly,
     `${cadence === "monthly" ? label : `${money(amount)} ${label.toLowerCase()}`} · ${dueDate < today ? "due" : "next"} ${shortDate(dueDate, today)}`,
     rise &&
       daysApart(rise.date, today) <= RISE_IS_NEWS_FOR_DAYS &&
@@ -25,14 +48,7 @@ function CostLine({ line, today, money }) {
       testID="repeat-line"
       title={merchant}
       subtitle={notes.filter(Boolean).join("\n")}
-      end={
-        <Column gap="none" align="flex-end">
-          <Text variant="amount">{money(line.monthlyCost)}</Text>
-          <Text tabular variant="small" tone="muted">
-            {money(line.yearlyCost, { whole: true })} a year
-          </Text>
-        </Column>
-      }
+      {...(isCramped ? { value: monthly, valueTone: "text" } : { end: costs })}
       onPress={() => openInsight("merchant", { name: merchant })}
     />
   );

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { RADIUS, SPACE } from "../../src/design";
 import { TransactionRows } from "../transactions";
-import { Button, Column, Row, Segmented, Text, useFirstOf } from "../ui";
+import { Button, Column, roomNow, Row, Segmented, Text, useFirstOf } from "../ui";
 
 const SPENDING_KINDS = [
   { value: true, label: "Everyday" },
@@ -11,7 +11,9 @@ const SPENDING_KINDS = [
 
 /** A quiet link at a card's title. */
 export function CardLink(props) {
-  return <Button small variant="quiet" style={layout.cardLink} {...props} />;
+  return (
+    <Button small variant="quiet" style={!roomNow().hasLargeText && layout.cardLink} {...props} />
+  );
 }
 
 /** What a chart's selected bar stands for, and the way to its rows. */

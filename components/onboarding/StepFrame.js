@@ -9,7 +9,7 @@ export function StepFrame({ step, title, subtitle, children, ...screen }) {
       <Column gap="sm">
         <Inline gap="xs">
           {STEPS.map((number) => (
-            <Column key={number} grow>
+            <Column key={number} style={{ flex: 1 }}>
               <ProgressBar value={Number(number <= step)} height={SPACE.xs} />
             </Column>
           ))}

@@ -9,7 +9,7 @@ function Step({ title, detail, value, isResult }) {
   return (
     <>
       {isResult && <Divider />}
-      <Inline accessible align="flex-start">
+      <Inline accessible yields align="flex-start">
         <Column gap="none" grow>
           <Text variant={isResult ? "strong" : "body"}>{title}</Text>
           <Footnote>{detail}</Footnote>
@@ -73,6 +73,9 @@ export function ArithmeticSheet({ budget, onClose }) {
           value={money(budget.remainingToday)}
         />
       </Card>
+      <Footnote>
+        A purchase is spread over the days left, so the figure falls by less than you spend.
+      </Footnote>
       {budget.joiningShare > 0 && (
         <Button
           variant="quiet"

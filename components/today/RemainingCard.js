@@ -8,10 +8,11 @@ import { shiftDay } from "../../utils/calendar.js";
 import { relativeDay } from "../../utils/dateLabels.js";
 import { paceFor } from "../../utils/outlook/index.js";
 import { countOf } from "../../utils/wording.js";
-import { Card, Column, Divider, Icon, Inline, ShareRow, Text, Touchable } from "../ui";
+import { Card, Column, Divider, Icon, Inline, roomNow, ShareRow, Text, Touchable } from "../ui";
 import { ArithmeticSheet } from "./ArithmeticSheet";
 
-const LONGEST_HERO = 9;
+/** With room, with a narrow screen or large text, and with both. */
+const LONGEST_HERO = [9, 7, 6];
 
 /** The day's figure, with the day and the month held against it. */
 export function RemainingCard() {
@@ -39,6 +40,8 @@ function DailyFigure({
 }) {
   const money = useMoney();
   const figure = money(remainingToday);
+  const { isNarrow, hasLargeText } = roomNow();
+  const fits = figure.length <= LONGEST_HERO[isNarrow + hasLargeText];
   const standing = overspend
     ? `${money(overspend)} over budget this month`
     : `${money(left)} left for ${daysLeft === 1 ? "the month's last day" : countOf(daysLeft, "day")}`;
@@ -55,7 +58,7 @@ function DailyFigure({
           </Text>
           <Icon name="info" tone="muted" size={SIZE.smallIcon} />
         </Inline>
-        <Text variant={figure.length > LONGEST_HERO ? "metric" : "hero"}>{figure}</Text>
+        <Text variant={fits ? "hero" : "metric"}>{figure}</Text>
         <Text tone={overspend ? "bad" : "muted"}>{caption}</Text>
       </Column>
     </Touchable>
@@ -71,7 +74,7 @@ function DayBar({ budget: { spentToday, morningFigure } }) {
       value={money(spentToday)}
       share={spentToday / morningFigure}
       tone={over > 0 ? "warn" : "accent"}
-      detail={`The day began at ${money(morningFigure)}`}
+      detail={`Day’s budget of ${money(morningFigure)}`}
       endDetail={over > 0 ? `${money(over)} over` : null}
       onPress={() => router.push("/activities")}
     />
@@ -120,7 +123,7 @@ function StaleLine({ account, through, today }) {
       icon="clock"
       tone="warn"
       title={`Data through ${relativeDay(through, today)}`}
-      detail={`Newer spending in ${account.name} is not counted yet.`}
+      detail={`Newer spending in ${account.name} is missing.`}
       href={`/accounts/${account.id}`}
     />
   );

@@ -50,7 +50,7 @@ const DayHeading = memo(function DayHeading({ day, spent }) {
   const money = useMoney();
   const today = useToday();
   return (
-    <Inline spread style={useStyles().day}>
+    <Inline spread yields style={useStyles().day}>
       <Text variant="overline" tone="muted" role="heading" aria-level={2}>
         {relativeDay(day, today)}
       </Text>

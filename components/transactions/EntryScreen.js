@@ -89,4 +89,4 @@ export function EntryScreen({ row }) {
   );
 }
 
-const styles = StyleSheet.create({ names: { gap: SPACE.sm } });
+const styles = StyleSheet.create({ names: { gap: SPACE.sm, paddingHorizontal: SPACE.xs } });

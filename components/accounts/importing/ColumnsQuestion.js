@@ -2,9 +2,9 @@ import { useState } from "react";
 import { ScrollView } from "react-native";
 import { themedStyles } from "../../../context/theme";
 import { RADIUS, SPACE } from "../../../src/design";
-import { Button, Column, Field, Segmented, Text, toggleState, Touchable } from "../../ui";
+import { Button, Column, Field, roomNow, Segmented, Text, toggleState, Touchable } from "../../ui";
 
-const TILE_WIDTH = 124;
+const TILE_WIDTH = { usual: 124, largeText: 200 };
 const SHOWN_VALUES = 2;
 const SHAPES = [
   { value: "one", label: "One amount column" },
@@ -21,9 +21,10 @@ const MONEY_ANSWERS = { one: ["amountColumn"], two: ["debitColumn", "creditColum
 
 function ColumnStrip({ label, table: { headings, rows }, value, error, onChange }) {
   const styles = useStyles();
+  const width = TILE_WIDTH[roomNow().hasLargeText ? "largeText" : "usual"];
   const showChosen = (strip) =>
     strip?.scrollTo({
-      x: Math.max(0, (value ?? 0) - 1) * (TILE_WIDTH + SPACE.sm),
+      x: Math.max(0, (value ?? 0) - 1) * (width + SPACE.sm),
       animated: false,
     });
   const [scrollOnce] = useState(() => showChosen);
@@ -40,7 +41,7 @@ function ColumnStrip({ label, table: { headings, rows }, value, error, onChange 
               haptic
               label={`${label}: ${name}, ${values[0] ?? "empty"}`}
               onPress={() => onChange(index)}
-              style={[styles.tile, isChosen && styles.chosen]}
+              style={[styles.tile, { width }, isChosen && styles.chosen]}
               {...toggleState(isChosen)}
             >
               <Text variant="label" tone={isChosen ? "onAccent" : "text"} lines={1}>
@@ -109,9 +110,9 @@ export function ColumnsQuestion({ job }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  strip: { gap: SPACE.sm },
+  strip: { gap: SPACE.sm, padding: SPACE.xs },
   tile: {
-    width: TILE_WIDTH,
+    outlineOffset: SPACE.xxs,
     padding: SPACE.md,
     borderRadius: RADIUS.control,
     backgroundColor: colors.card,

@@ -10,6 +10,7 @@ import {
   CategoryField,
   Inline,
   Notice,
+  roomNow,
   RoundButton,
   Sheet,
   Text,
@@ -19,6 +20,7 @@ import {
 const BLANK_PART = { categoryId: null, amount: "" };
 const SPENDING = ["expense"];
 const AMOUNT_COLUMN = { width: 112 };
+const WIDE_AMOUNT_COLUMN = { flex: 1, minWidth: "50%" };
 const BESIDE_FIELDS = { marginTop: SPACE.xl, marginLeft: -SPACE.xs, marginRight: -SPACE.md };
 
 export function SplitSheet({ row, onClose }) {
@@ -30,6 +32,7 @@ export function SplitSheet({ row, onClose }) {
     edit("transactions", row.id, { splits: readSplitParts(row, values.parts) });
     onClose();
   });
+  const { hasLargeText } = roomNow();
   const { parts } = form.values;
   const remainder = splitRemainder(row, parts);
 
@@ -51,14 +54,14 @@ export function SplitSheet({ row, onClose }) {
       }
     >
       {parts.map((part, index) => (
-        <Inline key={index} align="flex-start">
+        <Inline yields key={index} align="flex-start">
           <CategoryField
             grow
             label={`Part ${index + 1}`}
             kinds={SPENDING}
             {...form.field(`parts.${index}.categoryId`)}
           />
-          <View style={AMOUNT_COLUMN}>
+          <View style={hasLargeText ? WIDE_AMOUNT_COLUMN : AMOUNT_COLUMN}>
             <AmountField
               label="Amount"
               aria-label={`Amount of part ${index + 1}`}
@@ -66,7 +69,7 @@ export function SplitSheet({ row, onClose }) {
               {...form.field(`parts.${index}.amount`)}
             />
           </View>
-          <View style={BESIDE_FIELDS}>
+          <View style={hasLargeText ? { alignSelf: "flex-end" } : BESIDE_FIELDS}>
             <RoundButton
               icon="minus"
               label={`Remove part ${index + 1}`}
