@@ -3,10 +3,12 @@ import { BROWSER_TEXT_SCALE } from "./textScale";
 
 const NARROW_PHONE = 360;
 const LARGE_TEXT = 1.3;
+// No phone is this narrow, but its browser is once the page is zoomed in.
+const ZOOMED_PAGE = 280;
 
 function roomIn({ width, fontScale }) {
   const isNarrow = width < NARROW_PHONE;
-  const hasLargeText = fontScale * BROWSER_TEXT_SCALE >= LARGE_TEXT;
+  const hasLargeText = fontScale * BROWSER_TEXT_SCALE >= LARGE_TEXT || width < ZOOMED_PAGE;
   return { width, isNarrow, hasLargeText, isCramped: isNarrow || hasLargeText };
 }
 
