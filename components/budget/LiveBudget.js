@@ -45,7 +45,7 @@ function SavingsCard({ budget, ...slider }) {
   const { savingsPercent, savingsTarget, spendable, remainingToday } = budget;
   return (
     <Card gap="sm">
-      <Inline spread>
+      <Inline spread yields>
         <Column gap="none" grow>
           <Text variant="strong">Share of income to save</Text>
           <Text tabular variant="small" tone="muted">

@@ -7,7 +7,7 @@ import { Box, Icon, Inline, Text, Touchable } from "../ui";
 export function WeekRow({ days, today, onMark }) {
   const styles = useStyles();
   return (
-    <Inline gap="none">
+    <Inline yields gap="none">
       {days.map(({ date, kept }, index) => (
         <Touchable
           key={date}
@@ -32,7 +32,7 @@ export function WeekRow({ days, today, onMark }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  day: { outlineOffset: 0, flex: 1, alignItems: "center", gap: SPACE.xs },
+  day: { outlineOffset: 0, flex: 1, minWidth: SIZE.chip, alignItems: "center", gap: SPACE.xs },
   dot: {
     width: SIZE.chip,
     height: SIZE.chip,

@@ -12,7 +12,7 @@ import { Card, Column, Divider, Icon, Inline, roomNow, ShareRow, Text, Touchable
 import { ArithmeticSheet } from "./ArithmeticSheet";
 
 /** With room, with a narrow screen or large text, and with both. */
-const LONGEST_HERO = [9, 7, 6];
+const LONGEST_HERO = [9, 7, 0];
 
 /** The day's figure, with the day and the month held against it. */
 export function RemainingCard() {

@@ -82,7 +82,7 @@ const useStyles = themedStyles(() => ({
   merchant: { flex: 1 },
   detail: { marginRight: CHIP_ROOM },
   shortDetail: { marginRight: "58%" },
-  wideChip: { bottom: SPACE.sm, maxWidth: "56%" },
+  wideChip: { bottom: SPACE.xxs, maxWidth: "56%" },
   struck: { textDecorationLine: "line-through" },
   chip: { position: "absolute", right: 0, bottom: 0, maxWidth: "36%" },
 }));

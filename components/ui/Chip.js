@@ -68,6 +68,6 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: "100%",
     paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.xxs,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.card,
   },
 }));
