@@ -17,6 +17,8 @@ const coverages = oncePerBookAndDay((book, today) =>
   oncePerKey((id) => (id ? accountCoverage(book, today, id) : coverageOf(book, today))),
 );
 
+const fullCoverage = oncePerBookAndDay((book, today) => coverageOf(book, today, "allSpending"));
+
 function rowsIn(book, month, accountId) {
   const rows = recordsIn(book, "transactions", month);
   return accountId ? rows.filter((row) => row.accountId === accountId) : rows;
@@ -44,6 +46,9 @@ export function monthExtent(book, month, today, accountId = null) {
   if (month === monthOf(today)) {
     return { state: "running", from, through: through < today ? through : today };
   }
+  // A few typed purchases do not stand in for the rest of a statement that stops partway.
+  const full = extent === "whole" && !accountId && coverageIn(fullCoverage(book, today), month);
+  if (full.extent === "part") return { state: "part", from: full.from, through: full.through };
   return { state: extent === "whole" ? "whole" : "part", from, through };
 }
 

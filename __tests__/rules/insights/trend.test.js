@@ -19,6 +19,17 @@ describe("the trend", () => {
   const rows = [buy("2026-02-20", 50_00, "Tram", "Transport"), ...steadyMonth("2026-03")];
   const patchy = bookOf(plan({ periodStart: "2026-06-01" }), bankAccount(rows, { spans }));
 
+  test("leaves out of the average a month whose statement stops early, typed purchase or not", () => {
+    const statement = bankAccount([
+      ["2026-02-01", -900_00],
+      ["2026-03-10", -40_00],
+    ]);
+    const book = bookOf(plan(), statement, row("2026-03-12", -18_50));
+    const trend = spendingTrend(book, "2026-04-01", { count: 3 });
+    expect(trend.average).toBe(900_00);
+    expect(trend.months[1]).toMatchObject({ state: "part", spent: 58_50 });
+  });
+
   test("tells a gap from a month with no spending, and averages whole months only", () => {
     const trend = spendingTrend(patchy, TODAY);
     expect(states(trend)).toEqual([
