@@ -125,7 +125,7 @@ describe("the question about bills", () => {
       row(`2026-${month}-20`, -50_00, "Fibre", { category: "Bills" }),
     );
     expect(questionOn("2026-04-01", HISTORY, fibre)).toBe(
-      "Oakwood of 1500 is due on the 28th, and one other payment is 50. That leaves 55 a day. Set them aside?",
+      "2 bills are still due this month, 1550 in all. That leaves 55 a day. Set them aside?",
     );
   });
 
@@ -134,7 +134,7 @@ describe("the question about bills", () => {
       row(`2026-${month}-02`, -50_00, "Fibre", { category: "Bills" }),
     );
     expect(questionOn("2026-04-06", HISTORY, fibre)).toBe(
-      "Oakwood of 1500 is due on the 28th. That leaves 66 a day. Set it aside, with 1 bill already paid?",
+      "Oakwood of 1500 is due on the 28th. That leaves 66 a day. Set all of this month’s bills aside?",
     );
     const { repeats } = billOfferFor(bookOf(plan(), HISTORY, fibre), "2026-04-06");
     expect(repeats.map(({ merchant }) => merchant).sort()).toEqual(["Fibre", "Oakwood"]);
@@ -143,6 +143,16 @@ describe("the question about bills", () => {
   test("is asked about this month's rent when it was paid last month", () => {
     expect(questionOn("2026-04-01", rentOn("2026-02-01", "2026-03-01", "2026-03-30"))).toBe(
       "Rent of 1500 for April was paid on 30 Mar. That leaves 57 a day. Set it aside?",
+    );
+  });
+
+  test("does not call a bill due that was paid ahead", () => {
+    const rent = rentOn("2026-02-01", "2026-03-01", "2026-03-30");
+    const fibre = ["02", "03"].map((month) =>
+      row(`2026-${month}-20`, -50_00, "Fibre", { category: "Bills" }),
+    );
+    expect(questionOn("2026-04-01", rent, fibre)).toBe(
+      "2 bills for this month are not counted yet, 1550 in all. That leaves 55 a day. Set them aside?",
     );
   });
 

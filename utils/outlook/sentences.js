@@ -3,7 +3,6 @@ import { dayIn } from "../calendar.js";
 import { monthName, ordinalDay, shortDate } from "../dateLabels.js";
 import { findCategory } from "../ledger/categories.js";
 import { WHOLE } from "../money.js";
-import { countOf } from "../wording.js";
 
 /** A gap within this share of the usual is no news. */
 const ABOUT_USUAL = 0.03;
@@ -14,24 +13,25 @@ function whenDue({ date, paidOn }, today) {
   return `${date < today ? "was" : "is"} due on the ${ordinalDay(date)}`;
 }
 
-export function billQuestion(
-  { repeats, uncounted, total, alreadyPaid, remainingToday, overspend },
-  today,
-  money,
-) {
-  const exact = (amount) => money(amount, { whole: amount % 100 === 0 });
-  const [{ bill, amount }] = uncounted;
-  const dearest = `${bill.merchant} of ${exact(amount)} ${whenDue(uncounted[0], today)}`;
-  const others = uncounted.length - 1;
-  const addUp = others > 1 ? `${others} other payments total` : "one other payment is";
-  const rest = others > 0 ? `, and ${addUp} ${exact(total - amount)}` : "";
+function whatIsUncounted({ uncounted, total }, today, money) {
+  const amount = money(total, { whole: total % 100 === 0 });
+  const [first] = uncounted;
+  if (uncounted.length === 1) return `${first.bill.merchant} of ${amount} ${whenDue(first, today)}`;
+  const state = uncounted.some(({ paidOn }) => paidOn)
+    ? "for this month are not counted yet"
+    : "are still due this month";
+  return `${uncounted.length} bills ${state}, ${amount} in all`;
+}
+
+export function billQuestion(offer, today, money) {
+  const { uncounted, alreadyPaid, remainingToday, overspend } = offer;
   const effect =
     overspend > 0
       ? `That puts the month ${money(overspend, WHOLE)} over.`
       : `That leaves ${money(remainingToday, WHOLE)} a day.`;
-  const them = repeats.length - alreadyPaid > 1 ? "them" : "it";
-  const withPaid = alreadyPaid > 0 ? `, with ${countOf(alreadyPaid, "bill")} already paid` : "";
-  return `${dearest}${rest}. ${effect} Set ${them} aside${withPaid}?`;
+  const them = uncounted.length > 1 ? "them" : "it";
+  const which = alreadyPaid > 0 ? "all of this month’s bills" : them;
+  return `${whatIsUncounted(offer, today, money)}. ${effect} Set ${which} aside?`;
 }
 
 /** `{ title, message }`, or null while the money is on course to last. */
