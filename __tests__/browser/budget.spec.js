@@ -94,7 +94,7 @@ test("each month says why it counts, and a one-off can be left out", async ({
   await open("/budget");
   await exactButton(page, /^Income basis.*\$6,900\.00/).click();
   await expect(page.getByText(/the 17th to the 30th, with 1 payment/)).toBeVisible();
-  await expect(page.getByText(/a gap and not a zero/)).toBeVisible();
+  await expect(page.getByText(/No history, so it is left out/)).toBeVisible();
   await expect(page.getByText(/^May had three paydays/)).toBeVisible();
   await expectAccessible(page);
 

@@ -35,7 +35,7 @@ export default function ExportRoute() {
         {others.map(({ type, count }) => (
           <Row
             key={type}
-            title={capitalised(type.replace(/-/g, " "))}
+            title={capitalised(type.replace(/-(?!ins$)/g, " "))}
             value={count.toLocaleString("en")}
             {...download(type)}
           />

@@ -41,7 +41,7 @@ export function basisSource(budget) {
 
 /** Why one of `incomeMonths` counts or was skipped. */
 export function incomeMonthNote({ verdict, extent, from, through, payments }) {
-  if (verdict === "uncovered") return "No history for this month, so it is a gap and not a zero.";
+  if (verdict === "uncovered") return "No history, so it is left out.";
   if (verdict === "whole") {
     return payments.length > 0
       ? "Your history covers this month."
