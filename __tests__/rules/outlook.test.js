@@ -1,6 +1,7 @@
 import { CATEGORY } from "../../constants/categories.js";
 import { planChange } from "../../utils/budget/index.js";
-import { dayIn, lengthOfMonth } from "../../utils/calendar.js";
+import { dayIn, daysOf, lengthOfMonth } from "../../utils/calendar.js";
+import { monthExtent } from "../../utils/insights/history.js";
 import {
   billOfferFor,
   billQuestion,
@@ -168,6 +169,40 @@ test("the usual month lays this one over the last three", () => {
     700_00, 500_00, 3000_00,
   ]);
   expect(usual.projected.at(-1)).toEqual({ day: 30, total: usual.forecast.total });
+});
+
+describe("typed purchases beside a statement that stops early", () => {
+  // 50 a day from 1 January, and the next statement is not imported yet.
+  const statementTo = (last) =>
+    bankAccount(
+      ["2026-01", "2026-02", "2026-03", "2026-04"]
+        .flatMap(daysOf)
+        .filter((day) => day <= last)
+        .map((day) => [day, -50_00, "Market", { category: "Groceries" }]),
+    );
+  const coffee = (day) => row(day, -5_00, "Kiosk", { category: "Dining" });
+
+  test.each(["2026-03-10", "2026-02-28"])("one does not make March usual after %s", (last) => {
+    const book = bookOf(plan(), statementTo(last), coffee("2026-03-02"));
+    const { usualTotal, forecast } = usualMonthFor(book, "2026-04-20");
+    expect([usualTotal, forecast.total]).toEqual([1475_00, 1500_00]);
+    expect(paceFor(book, "2026-04-20").state).toBe("unknown");
+    expect(reviewOf(book, "2026-03", "2026-04-20").isWhole).toBe(false);
+    expect(monthExtent(book, "2026-03", "2026-04-20").state).toBe("part");
+  });
+
+  test("one does not make the days since the statement free", () => {
+    const book = bookOf(plan(), statementTo("2026-04-05"), coffee("2026-04-12"));
+    const { daysAhead, total } = forecastFor(book, "2026-04-20");
+    expect(daysAhead).toBe(25);
+    expect(total / 100).toBeCloseTo(1509, 0);
+  });
+
+  test("a member who goes on by typing is not forecast the same days twice", () => {
+    const book = bookOf(plan(), statementTo("2026-03-31"), april(20_00, 20));
+    expect(forecastFor(book, "2026-04-20")).toMatchObject({ daysAhead: 10, total: 1500_00 });
+    expect(paceFor(book, "2026-04-20").state).toBe("onPace");
+  });
 });
 
 describe("the month review", () => {

@@ -13,11 +13,12 @@ const SPEAKS_FOR = {
   // A card or a few typed purchases show some spending. They cannot show that it was all of it.
   allSpending: (source) => isChecking(source) || (!source.account && source.paid),
   spending: ({ account }) => account?.type !== "savings",
+  importedSpending: ({ account }) => Boolean(account) && account.type !== "savings",
 };
 
 /**
  * One list of `{ from, through }` spans for each source that speaks for a subject: "income",
- * "spending" or "allSpending".
+ * "spending", "allSpending" or "importedSpending".
  */
 export function coverageOf(book, today, subject = "spending") {
   return sourcesOf(book, today)

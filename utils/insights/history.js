@@ -1,6 +1,7 @@
 // Which days and months the insights can speak for.
 import {
   accountCoverage,
+  awaitsStatement,
   coverageIn,
   coverageOf,
   coveredDaysIn,
@@ -49,6 +50,11 @@ export function monthExtent(book, month, today, accountId = null) {
   // A few typed purchases do not stand in for the rest of a statement that stops partway.
   const full = extent === "whole" && !accountId && coverageIn(fullCoverage(book, today), month);
   if (full.extent === "part") return { state: "part", from: full.from, through: full.through };
+  if (full && awaitsStatement(book, month, today)) {
+    const rows = rowsIn(book, month);
+    if (rows.length === 0) return { state: "gap", from: null, through: null };
+    return { state: "part", from: rows.at(-1).date, through: rows[0].date };
+  }
   return { state: extent === "whole" ? "whole" : "part", from, through };
 }
 

@@ -1,6 +1,6 @@
 // What a day of everyday spending is likely to cost for the rest of the month.
 import { BILL_CATEGORIES } from "../bills/index.js";
-import { coveredDaysIn, coversMonth } from "../budget/index.js";
+import { isRecordedWhole } from "../budget/index.js";
 import { lengthOfMonth, monthOf, monthsEndingWith, shiftMonth } from "../calendar.js";
 import { addTo, sumOf } from "../collections.js";
 import { partsOf } from "../ledger/counting.js";
@@ -25,23 +25,17 @@ function everydayIn(rows, cap) {
   return { habitual, occasional };
 }
 
-/** The days of today's month that history speaks for, through today. */
-export function knownDays(coverage, today) {
-  return coveredDaysIn(coverage, monthOf(today)).filter((day) => day <= today);
-}
-
 /**
  * A day's spending by category id: this month's pace, pulled toward that of the earlier months.
  * With none, it is pulled toward `allowance`, which is kept under the category null.
  */
-export function everydayRate(book, today, { coverage, isBill, spendable, allowance }) {
+export function everydayRate(book, today, { days, isBill, spendable, allowance }) {
   const everydayRows = (month) =>
     monthTotals(book, month).expenseRows.filter((row) => !isBill(row));
   const earlier = monthsEndingWith(shiftMonth(monthOf(today), -1), HISTORY_MONTHS_USED).filter(
-    (month) => coversMonth(coverage, month),
+    (month) => isRecordedWhole(book, month, today),
   );
   const cap = spendable > 0 ? spendable * ONE_OFF_SHARE : Infinity;
-  const days = knownDays(coverage, today);
   const present = everydayIn(
     everydayRows(monthOf(today)).filter(({ date }) => date <= today),
     cap,

@@ -5,13 +5,13 @@ import {
   shiftedSpending,
   suggestedDue,
 } from "../bills/index.js";
-import { budgetFor, coverageOf } from "../budget/index.js";
+import { budgetFor, coverageOf, knownDays } from "../budget/index.js";
 import { dayIn, dayOfMonth, lengthOfMonth, monthOf } from "../calendar.js";
 import { addTo, sumOf } from "../collections.js";
 import { monthTotals } from "../ledger/monthTotals.js";
 import { roundHalfAway } from "../money.js";
 import { oncePerBookAndDay } from "../remember.js";
-import { everydayRate, knownDays } from "./everydayRate.js";
+import { everydayRate } from "./everydayRate.js";
 
 /** A smaller gap, as a share of spendable, is well within the forecast's own error. */
 const NOTABLE_GAP = 0.03;
@@ -38,7 +38,7 @@ export const forecastFor = oncePerBookAndDay((book, today) => {
   const month = monthOf(today);
   const { spendable, spentSoFar: spent } = budget;
   const coverage = coverageOf(book, today);
-  const days = knownDays(coverage, today);
+  const days = knownDays(book, today);
   const bills = billsInMonth(book, today);
   const due = [...bills.due, ...suggestedDue(book, today)];
   const billsDue = sumOf(due, ({ amount }) => amount);
@@ -49,7 +49,7 @@ export const forecastFor = oncePerBookAndDay((book, today) => {
   );
   const allowance =
     Math.max(0, spendable - billsPaid - bills.shifted - billsDue) / lengthOfMonth(month);
-  const rates = everydayRate(book, today, { coverage, isBill, spendable, allowance });
+  const rates = everydayRate(book, today, { days, isBill, spendable, allowance });
   const perDay = Math.max(0, sumOf(rates.values()));
 
   // Days that a stale statement has not reached yet are forecast like those still to come.

@@ -1,8 +1,7 @@
 import { suggestedPaid } from "../bills/index.js";
-import { budgetFor, coverageOf } from "../budget/index.js";
+import { budgetFor, coverageOf, knownDays } from "../budget/index.js";
 import { lengthOfMonth, monthOf } from "../calendar.js";
 import { sumOf } from "../collections.js";
-import { knownDays } from "./everydayRate.js";
 
 /**
  * The month's spending against pro-rata, as `{ state, lead, earlyBills }`. `earlyBills` is what went
@@ -13,8 +12,7 @@ export function paceFor(book, today) {
   const { spentSoFar, proRata, daysLeft, joiningOffer } = budgetFor(book, today);
   const lead = spentSoFar - proRata;
   if (lead <= 0) {
-    const coverage = coverageOf(book, today);
-    const isBehind = coverage.length > 0 && knownDays(coverage, today).length === 0;
+    const isBehind = coverageOf(book, today).length > 0 && knownDays(book, today).length === 0;
     return { state: isBehind || joiningOffer ? "unknown" : "onPace", lead, earlyBills: 0 };
   }
   const earlyBills = sumOf(suggestedPaid(book, today), ({ amount }) => -amount);

@@ -1,6 +1,7 @@
 import { LIMITS } from "../../constants/limits.js";
 import { shiftedPayments, shiftedSpending } from "../bills/index.js";
 import {
+  awaitsStatement,
   budgetFor,
   budgetOfMonth,
   coverageIn,
@@ -37,7 +38,7 @@ function outcomeOf(book, month, today) {
   const usesBasis =
     basis !== undefined && received === 0 && coveredFor("income").extent !== "whole";
   const income = usesBasis ? basis : received;
-  const isWhole = covered.extent === "whole";
+  const isWhole = covered.extent === "whole" && !awaitsStatement(book, month, today);
   return {
     month,
     budget,

@@ -1,5 +1,5 @@
 import { shiftedPayments } from "../bills/index.js";
-import { budgetFor, coverageOf, coversMonth, windowBefore } from "../budget/index.js";
+import { budgetFor, isRecordedWhole, windowBefore } from "../budget/index.js";
 import { dayOfMonth, lengthOfMonth, monthOf } from "../calendar.js";
 import { meanOf, sumOf } from "../collections.js";
 import { monthTotals } from "../ledger/monthTotals.js";
@@ -37,9 +37,8 @@ export const usualMonthFor = oncePerBookAndDay((book, today) => {
   const forecast = forecastFor(book, today);
   if (!forecast) return null;
   const month = monthOf(today);
-  const coverage = coverageOf(book, today);
   const earlier = windowBefore(today)
-    .filter((each) => coversMonth(coverage, each))
+    .filter((each) => isRecordedWhole(book, each, today))
     .map((each) => {
       const running = runningTotals(book, each, today);
       const byNow = running[forecast.lastKnown] ?? running.at(-1);
