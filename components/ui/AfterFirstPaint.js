@@ -1,8 +1,13 @@
 import { startTransition, useEffect, useState } from "react";
 
-/** Mounts its children once what is around them has been shown, without holding up a tap. */
+/** False at first, and true in a later render that holds up no tap. */
+export function useIsPainted() {
+  const [isPainted, setPainted] = useState(false);
+  useEffect(() => startTransition(() => setPainted(true)), []);
+  return isPainted;
+}
+
+/** Mounts its children once what is around them has been shown. */
 export function AfterFirstPaint({ children }) {
-  const [isDue, setDue] = useState(false);
-  useEffect(() => startTransition(() => setDue(true)), []);
-  return isDue ? children : null;
+  return useIsPainted() ? children : null;
 }

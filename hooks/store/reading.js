@@ -1,8 +1,7 @@
-import { useNavigation } from "expo-router";
+import { useNavigation } from "expo-router/react-navigation";
 import { useCallback, useEffect, useMemo, useSyncExternalStore } from "react";
 import { useSelector, useStore } from "react-redux";
 import {
-  selectBook,
   selectProfile,
   selectStage,
   selectSyncStatus,
@@ -10,21 +9,8 @@ import {
 } from "../../storage/selectors.js";
 import { momentLabel } from "../../utils/dateLabels.js";
 import { showMoney } from "../../utils/money.js";
+import { bookWhileShown } from "./bookWhileShown";
 import { useServer } from "./StoreGate";
-
-function bookWhileShown(store, navigation) {
-  let book = selectBook(store.getState());
-  return {
-    subscribe(notify) {
-      const stops = [store.subscribe(notify), navigation.addListener("focus", notify)];
-      return () => stops.forEach((stop) => stop());
-    },
-    read() {
-      if (navigation.isFocused()) book = selectBook(store.getState());
-      return book;
-    },
-  };
-}
 
 /** The member's records with queued edits on top. A hidden screen catches up when it is shown. */
 export function useBook() {

@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { View } from "react-native";
 import { themedStyles } from "../../../context/theme";
 import { RADIUS, SIZE } from "../../../src/design";
+import { Box } from "../elements";
 import { SliderControl } from "./SliderControl";
 
 const THUMB = 28;
@@ -12,24 +12,30 @@ export function Slider({ value, min = 0, max = 100, step = 1, onCommit = () => {
   const [isFocused, setFocused] = useState(false);
   const reach = `${((value - min) / (max - min)) * 100}%`;
   return (
-    <View style={styles.slider}>
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: reach }]} />
-        <View style={[styles.thumb, isFocused && styles.focused, { left: reach }]} />
-      </View>
+    <Box style={styles.slider}>
+      <Box style={styles.track}>
+        <Box style={[styles.fill, { width: reach }]} />
+        <Box style={[styles.thumb, isFocused && styles.focused, { left: reach }]} />
+      </Box>
       <SliderControl
         {...{ value, min, max, step, onCommit }}
         inset={THUMB / 2}
         onFocusChange={setFocused}
         {...props}
       />
-    </View>
+    </Box>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  slider: { height: SIZE.target, justifyContent: "center", paddingHorizontal: THUMB / 2 },
+  slider: {
+    position: "relative",
+    height: SIZE.target,
+    justifyContent: "center",
+    paddingHorizontal: THUMB / 2,
+  },
   track: {
+    position: "relative",
     height: 6,
     justifyContent: "center",
     borderRadius: RADIUS.pill,

@@ -4,6 +4,7 @@ import RawSheet from "react-native-raw-bottom-sheet";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../../context/theme";
 import { RADIUS, SIZE, SPACE } from "../../../src/design";
+import { useIsPainted } from "../AfterFirstPaint";
 import { RoundButton } from "../Button";
 import { Inline, SCROLLER_TAB_INDEX, Titles } from "../layout";
 import { Arrival, Box, GestureRoot } from "../elements";
@@ -22,6 +23,8 @@ export function Sheet({ visible = true, ...props }) {
 function OpenSheet({ title, subtitle, onClose, footer, tall, scroll = true, children }) {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.md;
+  // The scrim answers the tap, and the sheet follows once its height is known.
+  const isFilled = useIsPainted();
   useDialogFocus();
 
   // The library's drag handler keeps the callback from its first render.
@@ -44,7 +47,12 @@ function OpenSheet({ title, subtitle, onClose, footer, tall, scroll = true, chil
       customAvoidingViewProps={{ behavior: "padding" }}
       customStyles={{
         wrapper: styles.scrim,
-        container: [styles.sheet, tall && styles.tall, { paddingBottom }],
+        container: [
+          styles.sheet,
+          tall && styles.tall,
+          !isFilled && styles.unseen,
+          { paddingBottom },
+        ],
         draggableIcon: styles.handle,
       }}
     >
@@ -53,20 +61,22 @@ function OpenSheet({ title, subtitle, onClose, footer, tall, scroll = true, chil
           <Titles title={title} subtitle={subtitle} />
           <RoundButton icon="close" label="Close" onPress={close} />
         </Inline>
-        <Arrival style={styles.body}>
-          {scroll ? (
-            <ScrollView
-              tabIndex={SCROLLER_TAB_INDEX}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-        </Arrival>
-        {footer ? <Box style={styles.footer}>{footer}</Box> : null}
+        {isFilled && (
+          <Arrival style={styles.body}>
+            {scroll ? (
+              <ScrollView
+                tabIndex={SCROLLER_TAB_INDEX}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+          </Arrival>
+        )}
+        {footer && isFilled ? <Box style={styles.footer}>{footer}</Box> : null}
         <OverlayOutlet />
       </GestureRoot>
     </RawSheet>
@@ -87,6 +97,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.page,
   },
+  unseen: { opacity: 0 },
   tall: { height: "90%" },
   handle: { marginBottom: SPACE.xs, backgroundColor: colors.outline },
   body: { flexGrow: 1, flexShrink: 1 },
