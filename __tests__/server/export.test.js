@@ -88,3 +88,10 @@ test("exported transactions import back to the same totals", async () => {
   expect(await totalsOf(other)).toEqual(await totalsOf(member));
   expect((await other.list("transactions")).map((row) => row.descriptor)).toContain("=Shop");
 });
+
+test("a member's 121st export in an hour is refused, and another member's is not", async () => {
+  const [member, other] = [await standIn.onboard(), await standIn.onboard()];
+  for (let count = 0; count < 120; count += 1) await download(member);
+  expect(await member.attempt("GET", "/export")).toMatchObject({ status: 429 });
+  expect(await other.attempt("GET", "/export")).toMatchObject({ status: 200 });
+});

@@ -1,11 +1,14 @@
 import { promisify } from "node:util";
 import { zip } from "fflate";
 import { z } from "zod";
+import { HOUR_MS } from "../../utils/durations.js";
 import { oneOf } from "../../utils/records/fields.js";
 import { RECORD_TYPES } from "../../utils/records/index.js";
+import { countAttempt } from "../auth/limits.js";
 import { csvOf, typesNeededFor } from "./exportTables.js";
 
 const EVERY_TYPE = Object.keys(RECORD_TYPES);
+const EXPORTS_PER_MEMBER = [{ kind: "export", most: 120, period: HOUR_MS }];
 const EXPORT_QUERY = z.object({ type: oneOf([...EVERY_TYPE, "all"]).default("transactions") });
 
 async function zipOf(book) {
@@ -24,6 +27,7 @@ export async function exportRoutes(app) {
       },
     },
     async ({ userId, query: { type } }, reply) => {
+      await countAttempt(app, userId, EXPORTS_PER_MEMBER);
       const types = type === "all" ? EVERY_TYPE : typesNeededFor(type);
       const book = await app.readLedger(userId, (ledger) => ledger.load({ types }));
       const [name, contentType, body] =
