@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { FlatList } from "react-native";
+import { FlatList, ScrollView } from "react-native";
 import { themedStyles } from "../../../context/theme";
 import { RADIUS, SIZE, SPACE } from "../../../src/design";
 import { foldText } from "../../../utils/wording.js";
@@ -15,6 +15,8 @@ import { Sheet } from "./Sheet";
 
 const MOST_WITHOUT_SEARCH = { list: 10, grid: 21 };
 const GRID_COLUMNS = 3;
+
+const keyOf = (option) => String(option.value);
 
 /**
  * Chooses one of `options`, each `{ value, label, detail?, icon? }`, and closes. A long list gets a
@@ -33,11 +35,13 @@ function OpenPicker({ options, value, onChange, grid, emptyMessage, ...sheet }) 
     foldText(`${label} ${detail}`).includes(wanted),
   );
   const isGrid = grid && !roomNow().hasLargeText;
-  const Option = isGrid ? GridOption : ListOption;
 
-  function choose(option) {
-    sheet.onClose();
-    onChange(option.value);
+  function propsOf(option) {
+    function onPress() {
+      sheet.onClose();
+      onChange(option.value);
+    }
+    return { option, isChosen: option.value === value, onPress };
   }
 
   return (
@@ -47,23 +51,27 @@ function OpenPicker({ options, value, onChange, grid, emptyMessage, ...sheet }) 
           <SearchField label="Search" value={query} onChange={setQuery} />
         </Box>
       )}
-      <FlatList
-        data={shown}
-        key={isGrid}
-        numColumns={isGrid ? GRID_COLUMNS : 1}
-        initialNumToRender={14}
-        keyExtractor={(option) => String(option.value)}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={isGrid ? styles.grid : styles.list}
-        renderItem={({ item }) => (
-          <Option option={item} isChosen={item.value === value} onPress={() => choose(item)} />
-        )}
-        ListEmptyComponent={
-          <Text tone="muted" align="center" style={styles.empty}>
-            {emptyMessage ?? "Nothing matches. Try fewer letters."}
-          </Text>
-        }
-      />
+      {shown.length === 0 && (
+        <Text tone="muted" align="center" style={styles.empty}>
+          {emptyMessage ?? "Nothing matches. Try fewer letters."}
+        </Text>
+      )}
+      {isGrid ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grid}>
+          {shown.map((option) => (
+            <GridOption key={keyOf(option)} {...propsOf(option)} />
+          ))}
+        </ScrollView>
+      ) : (
+        <FlatList
+          data={shown}
+          initialNumToRender={14}
+          keyExtractor={keyOf}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+          renderItem={({ item }) => <ListOption {...propsOf(item)} />}
+        />
+      )}
     </Sheet>
   );
 }
@@ -101,7 +109,12 @@ function GridOption({ option, isChosen, onPress }) {
 const useStyles = themedStyles((colors) => ({
   search: { paddingHorizontal: SPACE.edge, paddingVertical: SPACE.sm },
   list: { paddingHorizontal: SPACE.xs },
-  grid: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
+  grid: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.xs,
+  },
   empty: { padding: SPACE.xl },
   cell: { width: `${100 / GRID_COLUMNS}%`, padding: SPACE.xs },
   tile: {
