@@ -4,8 +4,6 @@ const { getDefaultConfig } = require("expo/metro-config");
 const UNUSED = [
   /\/zod\/v4\/locales\/index\./,
   /\/zod\/v4\/\w+\/(compile|serialize|deserialize|from-json-schema)\./,
-  // The web gestures of version 1, which run only after enableLegacyWebImplementation().
-  /\/react-native-gesture-handler\/.+\/web_hammer\//,
 ];
 
 const config = getDefaultConfig(__dirname);
