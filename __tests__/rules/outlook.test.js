@@ -1,5 +1,5 @@
 import { CATEGORY } from "../../constants/categories.js";
-import { planChange } from "../../utils/budget/index.js";
+import { budgetFor, planChange, realityCheck } from "../../utils/budget/index.js";
 import { dayIn, daysOf, lengthOfMonth } from "../../utils/calendar.js";
 import { monthExtent } from "../../utils/insights/history.js";
 import {
@@ -173,12 +173,13 @@ test("the usual month lays this one over the last three", () => {
 
 describe("typed purchases beside a statement that stops early", () => {
   // 50 a day from 1 January, and the next statement is not imported yet.
-  const statementTo = (last) =>
+  const statementTo = (last, fields) =>
     bankAccount(
       ["2026-01", "2026-02", "2026-03", "2026-04"]
         .flatMap(daysOf)
         .filter((day) => day <= last)
         .map((day) => [day, -50_00, "Market", { category: "Groceries" }]),
+      fields,
     );
   const coffee = (day) => row(day, -5_00, "Kiosk", { category: "Dining" });
 
@@ -189,6 +190,16 @@ describe("typed purchases beside a statement that stops early", () => {
     expect(paceFor(book, "2026-04-20").state).toBe("unknown");
     expect(reviewOf(book, "2026-03", "2026-04-20").isWhole).toBe(false);
     expect(monthExtent(book, "2026-03", "2026-04-20").state).toBe("part");
+  });
+
+  test("one does not lower the usual spending that a card alone shows", () => {
+    const book = bookOf(
+      plan(),
+      statementTo("2026-02-28", { type: "credit" }),
+      coffee("2026-03-02"),
+    );
+    const check = realityCheck(book, "2026-04-20", budgetFor(book, "2026-04-20"));
+    expect(check.usualSpending).toBe(1475_00);
   });
 
   test("one does not make the days since the statement free", () => {

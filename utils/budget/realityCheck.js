@@ -9,6 +9,7 @@ import { oncePerBookAndDay } from "../remember.js";
 import { apportion, spendingShares } from "./allocations.js";
 import { coverageOf, coversMonth } from "./coverage.js";
 import { incomeMonths, windowBefore } from "./income.js";
+import { awaitsStatement } from "./recorded.js";
 
 /** Bills over an allocation by less than this share of spendable are no news. */
 const NOTICEABLE_EXCESS = 0.01;
@@ -52,7 +53,10 @@ function monthlyBills(book, today) {
 
 const habitsOf = oncePerBookAndDay((book, today) => {
   const fullyKnown = wholeMonths(book, today, "allSpending");
-  const months = fullyKnown.length > 0 ? fullyKnown : wholeMonths(book, today, "spending");
+  const partlyKnown = wholeMonths(book, today, "spending").filter(
+    (month) => !awaitsStatement(book, month, today),
+  );
+  const months = fullyKnown.length > 0 ? fullyKnown : partlyKnown;
   const usual = spendingShares(book, months)
     .filter(({ amount }) => amount > 0)
     .map((share) => ({ ...share, amount: roundHalfAway(share.amount / months.length) }));
