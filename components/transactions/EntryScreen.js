@@ -21,7 +21,7 @@ import { accountOptions } from "./labels";
 
 const ENTRY_KINDS = [...KIND_OPTIONS, { value: "refund", label: "Refund" }];
 const WITHOUT_ACCOUNT = [
-  { value: null, label: "Any account" },
+  { value: null, label: "Whichever account it shows up in" },
   { value: CASH, label: "Cash" },
 ];
 const NAME_HINTS = {

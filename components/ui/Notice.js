@@ -9,9 +9,15 @@ import { roomNow } from "./useRoom";
 
 const TONE_ICONS = { muted: "info", good: "done", warn: "warning", bad: "warning" };
 
-function Actions({ actions, small }) {
+function Actions({ actions, small, secondaryStyle }) {
   return actions.map((action, index) => (
-    <Button key={action.title} small={small} variant={index ? "quiet" : "primary"} {...action} />
+    <Button
+      key={action.title}
+      small={small}
+      variant={index ? "quiet" : "primary"}
+      style={action.variant === "secondary" && secondaryStyle}
+      {...action}
+    />
   ));
 }
 
@@ -45,7 +51,7 @@ export function Notice({
         {children}
         {actions.length > 0 && (
           <Inline wrap>
-            <Actions small actions={actions} />
+            <Actions small actions={actions} secondaryStyle={tone !== "muted" && styles.onTint} />
           </Inline>
         )}
       </Column>
@@ -83,7 +89,8 @@ export function EmptyView({ icon, title, message, actions = [] }) {
   );
 }
 
-const useStyles = themedStyles(() => ({
+const useStyles = themedStyles((colors) => ({
+  onTint: { backgroundColor: colors.card },
   notice: { flexDirection: "row", gap: SPACE.md, padding: SPACE.lg, borderRadius: RADIUS.card },
   dismiss: { margin: -SPACE.md, marginLeft: -SPACE.sm },
   empty: { paddingVertical: SPACE.xl },

@@ -117,7 +117,13 @@ export function Screen({
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
-  bar: { ...CAPPED, minHeight: SIZE.row, paddingLeft: SPACE.xs, paddingRight: SPACE.md },
+  bar: {
+    ...CAPPED,
+    minHeight: SIZE.row,
+    paddingTop: SPACE.sm,
+    paddingLeft: SPACE.xs,
+    paddingRight: SPACE.edge,
+  },
   top: { ...CAPPED, paddingHorizontal: SPACE.edge, paddingTop: SPACE.edge },
   column: { maxWidth: SIZE.column },
   underBar: { paddingTop: 0 },
