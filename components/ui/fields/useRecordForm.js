@@ -1,6 +1,6 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { get, useForm, useWatch } from "react-hook-form";
 import { useConfirm } from "../overlays/Overlays";
 
@@ -27,7 +27,8 @@ const DISCARD = {
  */
 export function useRecordForm(defaultValues, save, { guarded = true } = {}) {
   const { control, formState, ...form } = useForm({ defaultValues });
-  const { errors, isDirty, isSubmitting } = formState;
+  const { errors, isDirty } = formState;
+  const [busy, setBusy] = useState(false);
   const values = useWatch({ control });
   const confirm = useConfirm();
   const navigation = useNavigation();
@@ -45,21 +46,22 @@ export function useRecordForm(defaultValues, save, { guarded = true } = {}) {
     form.clearErrors([name, "root"]);
   }
 
-  async function trySaving(entered) {
+  // Not the library's `handleSubmit`, which draws the form three times before the screen can close.
+  async function submit() {
+    const entered = form.getValues();
+    form.clearErrors();
     isReleased.current = true;
     try {
-      await save(entered);
+      const saving = save(entered);
+      if (!saving?.then) return;
+      setBusy(true);
+      await saving.finally(() => setBusy(false));
     } catch (error) {
       isReleased.current = false;
       form.setError(get(entered, error.field) === undefined ? "root" : error.field, {
         message: error.message,
       });
     }
-  }
-
-  function submit() {
-    form.clearErrors();
-    return form.handleSubmit(trySaving)();
   }
 
   return {
@@ -69,7 +71,7 @@ export function useRecordForm(defaultValues, save, { guarded = true } = {}) {
     leave,
     reset: form.reset,
     release: () => void (isReleased.current = true),
-    busy: isSubmitting,
+    busy,
     error: errors.root?.message,
     field: (name) => ({
       value: get(values, name),
