@@ -1,8 +1,7 @@
 import { themedStyles, useColors } from "../../context/theme";
 import { RADIUS, SIZE, SPACE } from "../../src/design";
-import { Box } from "./elements";
+import { Box, ButtonTarget } from "./elements";
 import * as Gluestack from "./gluestack";
-import { hapticTick } from "./haptics";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -28,25 +27,23 @@ export function Button({
 }) {
   const styles = useStyles();
   const ink = INK[variant];
-
-  function press() {
-    if (haptic) hapticTick();
-    onPress();
-  }
+  const size = small ? styles.small : styles.full;
 
   return (
-    <Gluestack.Button
-      aria-label={label}
+    <Touchable
+      as={ButtonTarget}
+      label={label}
       aria-busy={busy}
-      isDisabled={Boolean(disabled || busy)}
-      onPress={press}
-      style={[small ? styles.small : styles.full, styles[variant], grow && styles.grow, style]}
+      haptic={haptic}
+      disabled={Boolean(disabled || busy)}
+      onPress={() => onPress()}
+      style={[styles.button, size, styles[variant], grow && styles.grow, style]}
     >
       {busy ? <Spinner tone={ink} /> : icon && <Icon name={icon} tone={ink} size={18} />}
       <Text variant="strong" tone={ink} align="center" style={styles.title}>
         {title}
       </Text>
-    </Gluestack.Button>
+    </Touchable>
   );
 }
 
@@ -70,6 +67,13 @@ export function Spinner({ tone = "muted", size }) {
 }
 
 const useStyles = themedStyles((colors) => ({
+  button: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACE.sm,
+    outlineOffset: SPACE.xxs,
+  },
   full: {
     minHeight: SIZE.control,
     paddingHorizontal: SPACE.lg,

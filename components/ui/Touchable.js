@@ -4,14 +4,23 @@ import { Target } from "./elements";
 import { hapticTick } from "./haptics";
 
 /** Anything that can be tapped. Without a `label`, a screen reader reads the text inside. */
-export function Touchable({ label, role = "button", haptic, disabled, onPress, style, ...props }) {
+export function Touchable({
+  as: Element = Target,
+  label,
+  role = "button",
+  haptic,
+  disabled,
+  onPress,
+  style,
+  ...props
+}) {
   function press(event) {
     if (haptic) hapticTick();
     onPress(event);
   }
 
   return (
-    <Target
+    <Element
       role={role}
       aria-label={label}
       disabled={disabled}

@@ -1,6 +1,6 @@
 // Imported one by one: the package's root would add 160 KB to the web bundle.
 import { createConfig, createStyle } from "@gluestack-style/react";
-import { DISABLED_OPACITY, MOTION, RADIUS, SIZE, SPACE } from "../../src/design";
+import { MOTION, RADIUS, SIZE } from "../../src/design";
 
 export { StyledProvider } from "@gluestack-style/react";
 export { Button } from "@gluestack-ui/themed/build/components/Button";
@@ -13,15 +13,7 @@ export const GLUESTACK_CONFIG = createConfig({
   aliases: {},
   tokens: {},
   components: {
-    Button: createStyle({
-      flexDirection: "row",
-      alignItems: "center",
-      justifyContent: "center",
-      gap: SPACE.sm,
-      userSelect: "none",
-      ":active": { opacity: MOTION.pressedOpacity },
-      ":disabled": { opacity: DISABLED_OPACITY },
-    }),
+    Button: createStyle({ ":active": { opacity: MOTION.pressedOpacity } }),
     Card: createStyle({ borderRadius: RADIUS.card }),
     Input: createStyle({ flexDirection: "row", alignItems: "center", minHeight: SIZE.control }),
   },

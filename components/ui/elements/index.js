@@ -2,6 +2,7 @@
 // react-native-web's views carry hooks and a paint layer each, and take twice as long to show.
 export { Arrival } from "./Arrival";
 export { Box } from "./Box";
+export { ButtonTarget } from "./ButtonTarget";
 export { Fill } from "./Fill";
 export { GestureRoot } from "./GestureRoot";
 export { Glyph } from "./Glyph";

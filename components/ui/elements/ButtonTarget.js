@@ -1,0 +1,1 @@
+export { Button as ButtonTarget } from "../gluestack";
