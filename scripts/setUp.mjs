@@ -9,7 +9,7 @@ export const ROOT = fileURLToPath(new URL("..", import.meta.url));
 
 const APP_SOURCES =
   `api app assets components constants context hooks notifications public sleep src
-  storage utils app.json metro.config.js package-lock.json`.split(/\s+/);
+  storage utils app.json package-lock.json`.split(/\s+/);
 const BUILD_STAMP = path.join(ROOT, "dist", ".sources");
 
 /** Runs a command line in the project's folder, and exits with its status if it fails. */
