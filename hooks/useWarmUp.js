@@ -1,4 +1,3 @@
-import { ctx as routeFiles } from "expo-router/_ctx";
 import { useEffect } from "react";
 import { useSelector } from "react-redux";
 import { sheetMakers, useScheme } from "../context/theme";
@@ -6,6 +5,7 @@ import { selectBook } from "../storage/selectors.js";
 import { textsOf } from "../utils/ledger/search.js";
 import { byId, shelvesOf } from "../utils/records/book.js";
 import { RECORD_TYPES } from "../utils/records/index.js";
+import { routeFiles } from "./routeFiles";
 
 const QUIET_MS = 500;
 const SLICE_MS = 8;

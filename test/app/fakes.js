@@ -43,7 +43,7 @@ jest.mock(
 jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () => ({}));
 
 // Only the bundler can list a folder's modules.
-jest.mock("expo-router/_ctx", () => ({ ctx: { keys: () => [] } }));
+jest.mock("../../hooks/routeFiles", () => ({ routeFiles: { keys: () => [] } }));
 
 jest.mock("expo-haptics", () => ({ selectionAsync: async () => {} }));
 
