@@ -92,10 +92,12 @@ function likeliestGaps(reports, pool, { isSamePurchase, isOnlyOne }) {
 // Each gap is tried for the same name first, and then for names that are merely alike.
 async function matchOnDays({ openReports, openEntries, claim, taken, matches, inTurns }, rules) {
   const { keyOf, accepts, gaps, fits = () => true } = rules;
+  let reports = openReports();
+  if (reports.length === 0) return;
   const entries = openEntries().filter(({ row }) => fits(row));
   const namedKey = (item, { merchant }) => `${keyOf(item)}|${merchantKey(merchant)}`;
   const alike = poolOf(entries, ({ row }) => keyOf(row), taken);
-  let reports = openReports().filter((report) => alike.has(keyOf(report)));
+  reports = reports.filter((report) => alike.has(keyOf(report)));
   if (reports.length === 0) return;
   const named = poolOf(entries, ({ row, reports: [first] }) => namedKey(row, first), taken);
   const rounds = [
