@@ -1,12 +1,18 @@
 // One full exchange with the server: send the queue, and take every page of changes.
 import { LIMITS } from "../constants/limits.js";
 import { historyReceived, pageReceived } from "../storage/slices/cache.js";
+import { canRestore } from "../utils/records/changes.js";
+
+// A copy of the whole record is most of a change's size.
+function asSent(change) {
+  return canRestore(change) ? change : { ...change, whole: undefined };
+}
 
 export async function exchangeChanges({ store, saveQueue, saveCache, saveCacheBeforeQueue }, http) {
   const { deviceId } = store.getState().outbox;
   let more;
   do {
-    const changes = store.getState().outbox.changes.slice(0, LIMITS.changesPerSync);
+    const changes = store.getState().outbox.changes.slice(0, LIMITS.changesPerSync).map(asSent);
     const { cursor } = store.getState().cache;
     if (changes.length > 0) await saveQueue();
     const { data } = await http.post("/sync", { deviceId, cursor, changes });

@@ -1,5 +1,6 @@
 // Settles a change against what is stored. An entry's `times` say when the member last set each
 // field. Bank writes and follow-ups leave them alone, so they never beat a member's offline edit.
+import { canRestore } from "../../utils/records/changes.js";
 
 export function later(a, b = "") {
   return a > b ? a : b;
@@ -17,8 +18,7 @@ export function winningPart(change, entry, now) {
   const timed = { ...change, updatedAt };
   if (entry?.deletedAt && change.action === "edit") {
     if (updatedAt < entry.deletedAt) return null;
-    // A bank's row was undone or merged, not deleted by the member: restoring it would count twice.
-    if (!change.whole || change.whole.source === "feed") return timed;
+    if (!canRestore(change)) return timed;
     return { ...timed, action: "create", fields: { ...change.whole, ...change.fields } };
   }
   const overtaken = Object.keys(entry?.times ?? {}).filter((name) => entry.times[name] > updatedAt);

@@ -97,6 +97,14 @@ export function writesFor(book, change) {
   ];
 }
 
+/**
+ * Whether a change's `whole` brings its record back after an earlier deletion. A bank's row was
+ * undone or merged, not deleted by the member: restoring it would count it twice.
+ */
+export function canRestore({ action, whole }) {
+  return action === "edit" && Boolean(whole) && whole.source !== "feed";
+}
+
 /** The fields that differ from the record's, so that saving a form undoes no other phone's edit. */
 export function changedFields(record, fields) {
   return Object.fromEntries(
