@@ -1,10 +1,10 @@
 import { sumOf } from "../../../utils/collections.js";
-import { readUngroupedAmount } from "./amounts.js";
+import { readUngroupedAmount, splitAmount } from "./amounts.js";
 import { currencyNamed } from "./currencies.js";
 import { dayInOrder, splitDate } from "./dateSpellings.js";
 import { nodesNamed, readMarkup, textOf } from "./markup.js";
 import { purchaseStamp } from "./purchaseTimes.js";
-import { faultIn, unreadable } from "./refusals.js";
+import { NO_DIRECTION, faultIn, unreadable } from "./refusals.js";
 
 const LONGEST_POSTING_DAYS = 10;
 const NOT_GIVEN = /^(?:|not ?provided|nonref|keine (?:information|angabe).*)$/i;
@@ -64,7 +64,10 @@ function readEntry(entry) {
   if (status === "INFO")
     return { line, reason: "The bank lists it for information only.", isVoid: true };
   if (!stamp) return { line, reason: faultIn("date", textAt(entry, "BookgDt/Dt")) };
-  if (amount === null) return { line, reason: faultIn("amount", textAt(entry, "Amt")) };
+  if (amount === null) {
+    const written = textAt(entry, "Amt");
+    return { line, reason: splitAmount(written) ? NO_DIRECTION : faultIn("amount", written) };
+  }
 
   const isReversal = textAt(entry, "RvslInd") === "true";
   const namePaths = amount < 0 !== isReversal ? CREDITOR_NAME : DEBTOR_NAME;

@@ -9,6 +9,7 @@ const SAMPLE_LENGTH = 16_384;
 const LONGEST_LINE = 20_000;
 const WRAPPED = /^"(?:[^"]|"")*"$/;
 const SAMPLE_ROWS = 60;
+const COMPARED_ROWS = 20;
 // Titles, headings and totals, which do not count toward the row limit.
 const SPARE_LINES = 1000;
 
@@ -74,6 +75,13 @@ function recordsOf(text, delimiter) {
   });
 }
 
+// A download that broke off ends without a line break, before cells that the rows above fill.
+function endsShort(text, rows) {
+  const above = rows.slice(-1 - COMPARED_ROWS, -1);
+  const fillsMore = ({ cells }) => cells.findLastIndex(Boolean) >= rows.at(-1).cells.length;
+  return !text.endsWith("\n") && above.length > 1 && above.every(fillsMore);
+}
+
 export function readCsv(written, options) {
   guardLines(written);
   const text = unwrapped(written);
@@ -86,5 +94,6 @@ export function readCsv(written, options) {
     line += 1 + sumOf(record, (cell) => (cell.includes("\n") ? cell.split("\n").length - 1 : 0));
   }
   guardRowCount(rows.length - SPARE_LINES);
+  if (endsShort(text, rows)) rows.at(-1).isCutOff = true;
   return readTable(rows, options);
 }

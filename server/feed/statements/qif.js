@@ -2,10 +2,11 @@ import { sumOf } from "../../../utils/collections.js";
 import { decimalMarkOf, splitAmount, valueOfAmount } from "./amounts.js";
 import { dateOrderOf } from "./dateOrder.js";
 import { dayInOrder, splitDate } from "./dateSpellings.js";
-import { faultIn, guardRowCount, unreadable } from "./refusals.js";
+import { CUT_OFF, faultIn, guardRowCount, unreadable } from "./refusals.js";
 import { isBalanceText } from "./table/vocabulary.js";
 
 const MONEY_SECTION = /^!type:\s*(?:bank|cash|ccard|oth|credit|checking|savings)/i;
+const ENDS_IN_AMOUNT = /\n[TU][-+]?[\d,.]*(?<![.,]\d\d)$/;
 
 // Records are `{ line, splits }` and the first value of each one-letter field.
 function recordsByAccount(text) {
@@ -35,6 +36,7 @@ function recordsByAccount(text) {
     else if (code === "$" && record.splits.length > 0) record.splits.at(-1).amount = value;
     else record[code] ??= value;
   });
+  if (record && ENDS_IN_AMOUNT.test(text.slice(-40))) record.isCutOff = true;
   close();
   return accounts;
 }
@@ -65,6 +67,7 @@ function readRecords(records, options) {
   return records.flatMap((record, index) => {
     const { line } = record;
     if (isBalanceText(record.P)) return [];
+    if (record.isCutOff) return { line, reason: CUT_OFF };
     const spelled = splitDate(record.D ?? "");
     const date = spelled && dayInOrder(spelled, order);
     if (!date) return { line, reason: faultIn("date", record.D) };

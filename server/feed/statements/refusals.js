@@ -11,6 +11,9 @@ export const STATEMENT_LIMITS = {
   nesting: 200,
 };
 
+export const NO_DIRECTION = "Nothing says whether it went in or out.";
+export const CUT_OFF = "The file ends in the middle of it. Download the file again.";
+
 export function unreadable(message) {
   return new FieldError("file", message);
 }

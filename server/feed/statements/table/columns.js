@@ -4,6 +4,7 @@ import { splitAmount } from "../amounts.js";
 import { currencyNamed } from "../currencies.js";
 import { isDate, readTimeOfDay } from "../dateSpellings.js";
 import { STATEMENT_LIMITS, unreadable } from "../refusals.js";
+import { guardDecimalCommas, usualLength } from "./alignment.js";
 import { DATE_ROLES, roleOfHeading } from "./headings.js";
 import { chooseMoneyColumns, isNegative } from "./moneyColumns.js";
 import { askForColumns, withPointedColumns } from "./pointedColumns.js";
@@ -140,6 +141,7 @@ export function layoutOf({ headings, body }, options) {
       category: withRole("category"),
       merchantCode: withRole("merchantCode"),
       width: headings.length,
+      usualWidth: usualLength(sample),
     },
     columns,
     options.answers,
@@ -147,5 +149,6 @@ export function layoutOf({ headings, body }, options) {
   const isComplete = layout.dates.length > 0 && (layout.amount || (layout.debit && layout.credit));
   if (!isComplete || options.answers.askAgain === "columns")
     throw askForColumns(columns, sample, layout);
+  guardDecimalCommas(layout.amount, columns, options.currency);
   return layout;
 }

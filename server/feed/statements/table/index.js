@@ -2,10 +2,10 @@ import { groupBy } from "../../../../utils/collections.js";
 import { oncePerKey } from "../../../../utils/remember.js";
 import { lastFourOf } from "../accounts.js";
 import { currencyInHeading, currencyNamed } from "../currencies.js";
-import { faultIn, guardRowCount, unreadable } from "../refusals.js";
+import { NO_DIRECTION, faultIn, guardRowCount, unreadable } from "../refusals.js";
 import { layoutOf } from "./columns.js";
 import { readMoney } from "./money.js";
-import { isBlankAmount } from "./moneyColumns.js";
+import { isUnreadable } from "./moneyColumns.js";
 import { cellOf, datedRows } from "./rows.js";
 import { layoutKey, sectionsOf } from "./sections.js";
 import { readTitles } from "./titles.js";
@@ -47,16 +47,11 @@ function readAccount(rows, layout, options) {
     const amount = amounts[index];
     if (row.isBalance) return null;
     if (row.isVoid) return { line, reason: "The bank did not carry it out.", isVoid: true };
-    if (Number.isNaN(amount)) return { line, reason: "Nothing says whether it went in or out." };
-    if (amount === null) {
-      const written = moneyColumns.map((column) => cellOf(row, column));
-      return {
-        line,
-        reason: faultIn(
-          "amount",
-          written.find((text) => !isBlankAmount(text)),
-        ),
-      };
+    if (Number.isNaN(amount)) return { line, reason: NO_DIRECTION };
+    if (!amount) {
+      // A zero on one side says nothing of a cell that cannot be read on the other.
+      const unread = moneyColumns.map((column) => cellOf(row, column)).find(isUnreadable);
+      if (unread || amount === null) return { line, reason: faultIn("amount", unread) };
     }
     const id = cellOf(row, layout.id);
     const { descriptor, memo } = textsOf(row, amount, layout);

@@ -10,8 +10,12 @@ export function isBlankAmount(text) {
   return BLANK.test(text);
 }
 
-export function holdsAmounts({ share, values }) {
-  return values.length === 0 || share((text) => isBlankAmount(text) || splitAmount(text)) >= 0.5;
+export function isUnreadable(text) {
+  return !isBlankAmount(text) && !splitAmount(text);
+}
+
+export function holdsAmounts({ share }) {
+  return share(isUnreadable) <= 0.5;
 }
 
 function valuesOf({ cells }) {

@@ -3,7 +3,8 @@ import { oncePerKey } from "../../../../utils/remember.js";
 import { splitAmount } from "../amounts.js";
 import { dateOrderOf } from "../dateOrder.js";
 import { dayInOrder, readTimeOfDay, splitDate, withoutClock } from "../dateSpellings.js";
-import { faultIn, unreadable } from "../refusals.js";
+import { CUT_OFF, faultIn } from "../refusals.js";
+import { realigned } from "./alignment.js";
 import { isBlankAmount } from "./moneyColumns.js";
 import { NOT_CARRIED_OUT, PENDING, TOTAL_LINE, isBalanceText, plainWords } from "./vocabulary.js";
 
@@ -24,32 +25,6 @@ function dateReader(body, column, options, nearby) {
     const date = spelled && dayInOrder(spelled, order);
     return date && { date, time: spelled.time };
   });
-}
-
-// An unquoted separator in a cell pushes the cells after it along.
-function realigned(row, layout, moneyColumns) {
-  const width = layout.width;
-  if (width === 0 || row.cells.length <= width) return row;
-  const extra = row.cells.findLastIndex(Boolean) + 1 - width;
-  if (extra <= 0) return row;
-  const fits = (tried) =>
-    moneyColumns
-      .map((column) => cellOf(tried, column))
-      .every((text) => isBlankAmount(text) || splitAmount(text));
-  const textAt = layout.texts[0]?.index;
-  if (!fits(row) && textAt !== undefined) {
-    const text = row.cells.slice(textAt, textAt + extra + 1).join(", ");
-    const mended = { ...row, cells: row.cells.toSpliced(textAt, extra + 1, text) };
-    if (fits(mended)) return mended;
-  }
-  const isCut = ({ index }) =>
-    /^\D{0,4}[\d.]+$/.test(row.cells[index]) &&
-    /^\d{1,3}(?:\.\d+)?\D{0,4}$/.test(row.cells[index + 1]);
-  if (!moneyColumns.some(isCut)) return row;
-  throw unreadable(
-    `Line ${row.line} has more cells than there are headings, so its amount is unclear. ` +
-      "An amount with a comma needs quotes around it.",
-  );
 }
 
 // "Pending - 03/14/2026" is a status and a date in one cell.
@@ -100,7 +75,9 @@ export function datedRows(body, titleTexts, layout, options) {
         )
       : cells.some(isBalanceText);
 
-    if (stamp || (pending && hasMoney)) {
+    if (stamp && row.isCutOff && !isBalance) {
+      rows.push({ line, cells, reason: CUT_OFF });
+    } else if (stamp || (pending && hasMoney)) {
       const time = stamp?.time ?? timeOf(cellOf(row, layout.time));
       const isVoid = states.some((state) => NOT_CARRIED_OUT.test(state));
       rows.push({ line, cells, date: stamp?.date, time, pending, isVoid, isBalance });
