@@ -1,4 +1,4 @@
-import { groupBy } from "../../../../utils/collections.js";
+import { groupBy, sumOf } from "../../../../utils/collections.js";
 import { oncePerKey } from "../../../../utils/remember.js";
 import { lastFourOf } from "../accounts.js";
 import { currencyInHeading, currencyNamed } from "../currencies.js";
@@ -9,7 +9,7 @@ import { isUnreadable } from "./moneyColumns.js";
 import { cellOf, datedRows } from "./rows.js";
 import { layoutKey, sectionsOf } from "./sections.js";
 import { readTitles } from "./titles.js";
-import { REQUEST_TYPE } from "./vocabulary.js";
+import { GRAND_TOTAL, REQUEST_TYPE, plainWords } from "./vocabulary.js";
 
 const SHORTEST_ID = 5;
 const MOST_TABLES = 50;
@@ -33,6 +33,14 @@ function textsOf(row, amount, { texts, type }) {
   const memo = parts.slice(count).join(" ");
   if (/\p{L}/u.test(descriptor)) return { descriptor, memo };
   return { descriptor: `${memo || cellOf(row, type)} ${descriptor}`, memo: "" };
+}
+
+// Total is a petrol station too, so a dated line of that name must also hold the sum of the rest.
+function withoutTotal(entries) {
+  const last = entries.at(-1);
+  if (entries.length < 3 || !GRAND_TOTAL.test(plainWords(last.descriptor ?? ""))) return entries;
+  const others = entries.slice(0, -1);
+  return sumOf(others, (entry) => entry.amount ?? 0) === last.amount ? others : entries;
 }
 
 function readAccount(rows, layout, options) {
@@ -77,8 +85,7 @@ function readAccount(rows, layout, options) {
     ...account,
     from: balanceDays.sort().find((day) => dated.every((row) => row.date >= day)),
     through: balanceDays.findLast((day) => dated.every((row) => row.date <= day)),
-    entries: entries
-      .filter(Boolean)
+    entries: withoutTotal(entries.filter(Boolean))
       .concat(faults)
       .sort((a, b) => a.line - b.line),
   };

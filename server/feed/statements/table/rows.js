@@ -12,6 +12,8 @@ export function cellOf(row, column) {
   return (column && row.cells[column.index]) || "";
 }
 
+const hasWords = (text) => /\p{L}{4}/u.test(text);
+
 function dateReader(body, column, options, nearby) {
   const lineByText = new Map();
   for (const row of body) {
@@ -57,6 +59,7 @@ export function datedRows(body, titleTexts, layout, options) {
   }
 
   const rows = [];
+  let followsLabels = false;
   for (const row of aligned) {
     const { line, cells } = row;
     const stamp = stampOf(row);
@@ -68,12 +71,14 @@ export function datedRows(body, titleTexts, layout, options) {
     });
     if (!/\d/.test(dateText)) states.push(wordsOf(dateText));
     const pending = row.pending || states.some((state) => PENDING.test(state));
-    // Only in the row's text: "Balance" is also where some wallets say that money came from.
+    // Not in any cell: "Balance" is also where some wallets say that money came from.
+    const labels = [layout.texts.find((column) => cellOf(row, column)), layout.type];
     const isBalance = stamp
-      ? [layout.texts.find((column) => cellOf(row, column)), layout.type].some((column) =>
-          isBalanceText(cellOf(row, column)),
-        )
-      : cells.some(isBalanceText);
+      ? isBalanceText(dateText) || labels.some((column) => isBalanceText(cellOf(row, column)))
+      : cells.some(isBalanceText) ||
+        (followsLabels && !splitDate(dateText) && !cells.some(hasWords));
+    // A summary may have its labels on one line and their figures on the next.
+    followsLabels = isBalance && !stamp;
 
     if (stamp && row.isCutOff && !isBalance) {
       rows.push({ line, cells, reason: CUT_OFF });

@@ -63,21 +63,24 @@ export const PENDING = whole(
 );
 
 export const NOT_CARRIED_OUT = whole(
-  "declined|denied|reverted|failed|cancell?ed|rejected|void(?:ed)?|expired|abgelehnt|storniert",
+  "(?:\\w+ )?(?:(?:declined|denied|failed|rejected)(?: .*)?|cancell?ed)",
+  "reverted|void(?:ed)?|expired|scheduled|forecasted|abgelehnt|storniert",
   "memo|refuse|annule|rechazad[oa]|cancelad[oa]",
 );
 
-const MAY_BE_BALANCE = /bal|forward|s ?a ?l ?d ?o|solde|kontostand|limit|likutis|apyvarta/i;
+const MAY_BE_BALANCE =
+  /bal|forward|s ?a ?l ?d ?o|solde|kontostand|limit|total|likutis|atlikums|apyvarta|apgroz|turnover|ive$/i;
 const BALANCE_LINE = within(
-  "^(?:opening|closing|beginning|ending|starting|previous|final|statement|ledger|available) (?:ledger )?balance(?: as (?:of|at).*|[ \\d]*)$",
+  "^(?:opening|closing|beginning|ending|starting|previous|final|statement|ledger|available|current|daily|end of day) (?:ledger )?bal(?:ance)?(?: as (?:of|at).*|[ \\d]*)$",
   "^balance(?: (?:brought|carried) forward| b f| c f| forward)?[ \\d]*$|^(?:brought|carried) forward$",
-  "^(?:anfangs|end|schluss|begin|eind)saldo|^(?:alter|neuer) (?:kontostand|saldo)|^kontostand",
+  "^(?:anfangs|end|schluss|begin|eind|alg|lopp)saldo|^(?:alter|neuer|letzter) (?:kontostand|saldo)|^kontostand",
   "^s ?a ?l ?d ?o(?: (?:anterior|inicial|final|iniziale|finale|(?:do )?dia|contabile).*)?$",
   "^(?:ancien|nouveau) solde|^solde (?:au|initial|final|precedent)\\b|^(?:in|ut)gaende saldo",
-  "^(?:arranged )?(?:overdraft|credit) limit$|^likutis (?:pradziai|pabaigai)$|^apyvarta$",
+  "^(?:arranged )?(?:overdraft|credit) limit$|^likutis (?:pradziai|pabaigai)$|^(?:sakuma|beigu) atlikums$",
+  "^(?:turnover|apyvarta|apgrozijums|kaive)$|^total (?:debits|credits|deposits|withdrawals|money (?:in|out))$",
 );
 
-/** Whether a row's text says that it states a balance and moves no money. */
+/** Whether a row's text says that it states a balance or a total, and moves no money. */
 export function isBalanceText(text = "") {
   return MAY_BE_BALANCE.test(text) && BALANCE_LINE.test(plainWords(text));
 }
@@ -85,6 +88,8 @@ export function isBalanceText(text = "") {
 export const TOTAL_LINE = within(
   "\\b(?:(?:sub)?tota(?:l[se]?|al|ux)|summe?|summa|gesamt\\w*|razem|balance|saldo|solde|итого)\\b|合計",
 );
+
+export const GRAND_TOTAL = whole("(?:grand |net )?tota(?:l[se]?|al)|(?:gesamt)?summe|sum");
 
 export const ACCOUNT_LINE = within(
   "account|acct|konto|compte|cuenta|\\bconta\\b|conto|rekening|iban|card|karte",
