@@ -1,4 +1,4 @@
-import { readSample } from "../../../test/statementFiles.js";
+import { readSample, sampleLines } from "../../../test/statementFiles.js";
 
 async function amountsIn(file, options) {
   const { rows, firstFault } = await readSample(file, options);
@@ -31,4 +31,58 @@ describe("a line that moves no money", () => {
       expect(await amountsIn(["Date,Name,Amount,Status", ...rows])).toEqual([-450]);
     },
   );
+});
+
+describe("of two amounts, the account's own is taken", () => {
+  test.each([
+    ["Date,Name,Amount (EUR),Amount (USD)", "-4.10,-4.50"],
+    ["Date,Name,Amount,Currency,Amount in account currency", "-4.10,EUR,-4.50"],
+    ["Date,Name,Card currency amount,Operation amount,Operation currency", "-4.50,-4.10,EUR"],
+  ])("%s", async (headings, cells) => {
+    expect(await amountsIn([headings, `2026-03-14,Baker,${cells}`])).toEqual([-450]);
+  });
+
+  test("a column for each currency is not money out and in", async () => {
+    const { rows, skippedLines } = await readSample([
+      "Date,Name,CAD$,USD$",
+      "2026-03-14,Baker,,-4.50",
+      "2026-03-15,Tram,-2.80,",
+    ]);
+    expect([rows.map(({ amount }) => amount), skippedLines.length]).toEqual([[-450], 1]);
+  });
+});
+
+test.each([
+  ["one amount", "Amount,Fee", ["0.00,3.00", "-100.00,2.00"]],
+  ["out and in", "Money In,Money Out,Fee", [",,-3.00", ",-100.00,-2.00"]],
+])("a fee with a row of its own shows that fees come on top of %s", async (_, headings, rows) => {
+  const file = [`Date,Name,${headings}`, ...rows.map((cells) => `2026-03-14,Bank,${cells}`)];
+  expect(await amountsIn(file)).toEqual([-300, -10200]);
+});
+
+test.each([
+  ["without a minus", ["50.00", "-5.00", "-10.00"]],
+  ["with one", ["-50.00", "5.00", "10.00"]],
+])("small reversals do not turn a short column of debits written %s", async (_, debits) => {
+  const file = ["Date,Name,Debit,Credit", ...debits.map((debit) => `2026-03-14,Shop,${debit},`)];
+  expect(await amountsIn(file)).toEqual([-5000, 500, 1000]);
+});
+
+test("accounts under Bank Account are not mixed", async () => {
+  const rows = ["770011112222", "770033334444"].flatMap((number) =>
+    ["Baker", "Tram"].map((name) => `${number},2026-03-14,${name},-4.50`),
+  );
+  await expect(readSample(["Bank Account,Date,Narrative,Amount", ...rows])).rejects.toMatchObject({
+    choices: ["Account ending 2222", "Account ending 4444"],
+  });
+});
+
+test.each([
+  ["the holder's name", "Naam,Naam tegenpartij", "A Peeters,Baker"],
+  ["an account number", "Counterparty,Name", "NL00TEST0123456789,Baker"],
+  ["the purpose", "Tegenrekeninghouder,Omschrijving", "Baker,Bread"],
+])("the other party comes before %s", async (_, headings, cells) => {
+  expect(await sampleLines([`Date,${headings},Amount`, `2026-03-14,${cells},-4.50`])).toEqual([
+    "2026-03-14 -450 Baker",
+  ]);
 });

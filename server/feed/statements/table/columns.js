@@ -5,7 +5,7 @@ import { currencyNamed } from "../currencies.js";
 import { isDate, readTimeOfDay } from "../dateSpellings.js";
 import { STATEMENT_LIMITS, unreadable } from "../refusals.js";
 import { guardDecimalCommas, usualLength } from "./alignment.js";
-import { DATE_ROLES, roleOfHeading } from "./headings.js";
+import { AS_BILLED, DATE_ROLES, roleOfHeading } from "./headings.js";
 import { chooseMoneyColumns, isNegative } from "./moneyColumns.js";
 import { askForColumns, withPointedColumns } from "./pointedColumns.js";
 import { looksLikeTransaction } from "./sections.js";
@@ -13,6 +13,7 @@ import { directionOf, plainWords } from "./vocabulary.js";
 
 const SAMPLE_ROWS = 120;
 const MOST_ACCOUNTS = 20;
+const IBAN = /^[A-Z]{2}\d\d[A-Z]{0,4}\d[A-Z\d]{8,25}$/;
 const TEXT_ROLES = ["party", "recipient", "payer", "description", "details", "memo"];
 
 function sampleOf(body) {
@@ -69,14 +70,27 @@ function currencyColumnsOf(columns, money) {
   const isSteady = ({ values }) => new Set(values).size === 1;
   const firstWord = (column) => plainWords(column?.heading ?? "").split(" ")[0];
   const isFor = (column) => firstWord(column) === firstWord(money);
-  const isBilled = /^bill/.test(firstWord(money));
+  const isBilled = AS_BILLED.test(plainWords(money?.heading ?? ""));
   return columns
     .filter((column) => column.role === "currency" || (!column.role && isBeside(column)))
     .filter((column) => column.share(currencyNamed) > 0.9 && (!isBilled || isFor(column)))
     .sort((a, b) => isFor(b) - isFor(a) || isBeside(b) - isBeside(a) || isSteady(b) - isSteady(a));
 }
 
-function textColumnsOf(columns) {
+// Beside "Counterparty name", a plain "Name" that never changes is the member's own.
+function namesHolder({ heading, values }, columns) {
+  const word = plainWords(heading);
+  const isQualified = (other) =>
+    other.role === "party" && other.heading !== heading && plainWords(other.heading).includes(word);
+  return (
+    /^(?:name|naam|nom)$/.test(word) && new Set(values).size === 1 && columns.some(isQualified)
+  );
+}
+
+function textColumnsOf(candidates) {
+  const columns = candidates.filter(
+    (column) => column.share((text) => IBAN.test(text)) < 1 && !namesHolder(column, candidates),
+  );
   const named = TEXT_ROLES.flatMap((role) => columns.filter((column) => column.role === role));
   // Beside "Description 1" and "Description 2", a plain "Description" is the account's own name.
   const numbered = named.filter(({ heading }) => /\D ?[1-9]$/.test(heading));
@@ -118,7 +132,7 @@ export function layoutOf({ headings, body }, options) {
   const direction = directionColumnOf(rest);
   const money = chooseMoneyColumns(
     rest.filter((column) => column !== time),
-    options.accountType,
+    options,
   );
   const currencies = currencyColumnsOf(rest, money.amount ?? money.debit);
   const taken = [time, direction, ...currencies, ...Object.values(money)];

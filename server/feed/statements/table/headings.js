@@ -12,6 +12,10 @@ const AMOUNT = anyOf(
 const OWN = "(?:transaction |billing |booking )?";
 const UNIT = "(?: ?amount| amt| ?金額)?(?: (?:in |en )?(?!cre|deb|out|bij)[a-z]{3}| euros?| r)?";
 const AMOUNT_FIRST = "(?:(?:amount|betrag|montant|importo|importe|valor|suma) )?";
+const BILLED = anyOf(
+  "bill(?:ing|ed) amount.*|(?:account|card) currency amount.*|amount (?:in )?(?:account|card) currency.*",
+  "betrag in kontowahrung|kwota w walucie rachunku|сумм?а в валют[еі] (?:счета|карт).*",
+);
 
 const ROLES = [
   [
@@ -22,6 +26,7 @@ const ROLES = [
     ),
   ],
   ["status", whole("balance impact")],
+  ["party", whole("counter ?(?:party )?account (?:name|holder)|tegenrekeninghouder")],
   [
     "payeeAccount",
     within(
@@ -79,7 +84,7 @@ const ROLES = [
     "fee",
     whole("(?:amount |total |source |transaction )?fees?(?: amount)?|gebuhr(?:en)?|frais|comision"),
   ],
-  ["netAmount", whole("net(?: amount)?|netto|(?:billing|billed|settled|account) amount.*")],
+  ["netAmount", whole("net(?: amount)?|netto|(?:settled|account) amount.*|сумма платежа", BILLED)],
   [
     "currency",
     within(
@@ -111,7 +116,7 @@ const ROLES = [
   [
     "accountNumber",
     whole(
-      "(?:account|acct) ?(?:number|no|nr|num)|konto(?:nummer|nr)?|rekeningnummer|iban|numero de (?:compte|cuenta)|compte|cuenta|szamlaszam",
+      "(?:account|acct) ?(?:number|no|nr|num)|(?:bank|client|posted) account|konto(?:nummer|nr)?|rekeningnummer|iban|numero de (?:compte|cuenta)|compte|cuenta|szamlaszam",
     ),
   ],
   [
@@ -176,12 +181,16 @@ const IN_A_CURRENCY = /^([Aa]mount|Betrag|Importo) in (?=[A-Z]{3}$|€)/;
 
 /** What a column holds, going by its heading. Null for a heading that is not known. */
 export function roleOfHeading(heading) {
+  if (/^[A-Z]{3}\$$/.test(heading)) return "amount";
   const words = plainWords(heading.replace(/#$/, " no").replace(IN_A_CURRENCY, "$1 "));
   return ROLES.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
 }
 
 export const DATE_ROLES = ["purchaseDate", "date", "postedDate", null, "valueDate"];
 export const MONEY_ROLES = ["netAmount", "amount", "debit", "credit"];
+
+/** The heading of an amount in the account's currency, whatever the purchase's was. */
+export const AS_BILLED = whole(BILLED);
 
 /** The heading of an amount from which a fee beside it has been left out. */
 export const AFTER_FEES = /after fees?/i;

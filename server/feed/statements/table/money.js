@@ -26,8 +26,13 @@ function readColumns(rows, layout, options) {
 }
 
 // Some banks write a whole column with minus signs. Against the column's habit, one is a reversal.
+function habitOf({ values }) {
+  const lead = sumOf(values, (value) => Math.sign(value));
+  const isClear = Math.abs(lead) * 2 >= values.filter(Boolean).length;
+  return Math.sign(isClear ? lead : sumOf(values)) || 1;
+}
+
 function fromTwoColumns({ debit, credit }) {
-  const habitOf = ({ values }) => Math.sign(sumOf(values, (value) => Math.sign(value))) || 1;
   const [out, into] = [habitOf(debit), habitOf(credit)];
   return debit.values.map((paid, index) => {
     const received = credit.values[index];
@@ -83,6 +88,10 @@ function signsFromBalances(rows, amounts, balances) {
   return amounts.map((amount, at) => (amount && fits(amount, at) ? steps[at] : amount && NaN));
 }
 
+function lessFees(amounts, fees) {
+  return amounts.map((value, at) => (fees[at] ? value - Math.abs(fees[at]) : value));
+}
+
 /**
  * `amounts` has null for a row without one and NaN where its direction is unknown. `signsAreOpen`
  * says that nothing in the table proves which sign a purchase has.
@@ -93,9 +102,16 @@ export function readMoney(rows, layout, options) {
   const read = layout.amount
     ? fromOneColumn(columns.amount, directions, layout.isSigned)
     : { amounts: fromTwoColumns(columns), isProven: !layout.sidesAreGuessed };
-  if (columns.fee && AFTER_FEES.test(layout.amount.heading)) {
-    const withFee = (value, at) => (value < 0 ? value - Math.abs(columns.fee.values[at]) : value);
+  const isCard = options.accountType === "credit";
+  const fees = columns.fee?.values;
+  // A row that is only a fee shows that the amounts leave the fees out.
+  const feesStandApart =
+    !isCard && !read.isUnsigned && fees?.some((fee, at) => fee && (read.amounts[at] ?? 0) === 0);
+  if (fees && AFTER_FEES.test(layout.amount?.heading)) {
+    const withFee = (value, at) => (value < 0 ? value - Math.abs(fees[at]) : value);
     read.amounts = read.amounts.map(withFee);
+  } else if (feesStandApart && layout.amount?.role !== "netAmount") {
+    read.amounts = lessFees(read.amounts, fees);
   }
   const written = (columns.amount ?? columns.debit).written;
   const currencyOf = oncePerKey((unit) => currencyMarked(unit, options.currency));
@@ -125,15 +141,8 @@ export function readMoney(rows, layout, options) {
       .filter((_, at) => movesBalance(rows[at]));
     return { amounts, ...followBalances(steps) };
   };
-  const isCard = options.accountType === "credit";
   const readings = [read.amounts];
-  if (columns.fee) {
-    readings.push(
-      read.amounts.map((value, at) =>
-        value === null ? null : value - Math.abs(columns.fee.values[at]),
-      ),
-    );
-  }
+  if (fees) readings.push(lessFees(read.amounts, fees));
   if (!isCard && (read.isUnsigned || read.amounts.includes(NaN))) {
     const stepped = signsFromBalances(rows, read.amounts, balances);
     const keepsOwn = (value, at) =>

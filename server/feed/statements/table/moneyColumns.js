@@ -27,7 +27,7 @@ function takeTurns(first, second) {
   return valuesOf(first).every((value, index) => !value !== !others[index]);
 }
 
-function byHeadings(columns) {
+function byHeadings(columns, currency) {
   const all = (role) => columns.filter((column) => column.role === role && holdsAmounts(column));
   const followsForeignCode = ({ index }) =>
     columns.some(
@@ -35,8 +35,12 @@ function byHeadings(columns) {
         each.index === index - 1 && each.role === "foreign" && each.share(currencyNamed) > 0.9,
     );
   // "Debit/Credit" heads a column of signed amounts as often as one of letters.
-  const amounts = [...all("netAmount"), ...all("amount"), ...all("direction")]
-    .filter(({ values }) => values.length > 0)
+  const filled = [...all("netAmount"), ...all("amount"), ...all("direction")].filter(
+    ({ values }) => values.length > 0,
+  );
+  const hasOwn = filled.some(({ heading }) => currencyInHeading(heading) === currency);
+  const amounts = filled
+    .filter(({ heading }) => !hasOwn || (currencyInHeading(heading) ?? currency) === currency)
     .sort(
       (a, b) => b.values.length - a.values.length || followsForeignCode(a) - followsForeignCode(b),
     );
@@ -48,7 +52,7 @@ function byHeadings(columns) {
   const [[debit], [credit], [fee]] = [all("debit"), all("credit"), all("fee")];
   const balance = all("balance").find(({ values }) => values.length > 0);
   const isSigned = amount?.values.length === amount?.cells.length && amount?.share(isNegative) > 0;
-  if (debit && credit && !isSigned) return { debit, credit, balance };
+  if (debit && credit && !isSigned) return { debit, credit, balance, fee };
   if (amounts.length === 2 && !isSigned && takeTurns(...amounts)) {
     return twoSides(...amounts.sort((a, b) => a.index - b.index), balance);
   }
@@ -123,8 +127,8 @@ function byOneSide(columns, balance) {
 }
 
 /** `{ amount }` or `{ debit, credit }`, with `balance` and `fee` where there are such columns. */
-export function chooseMoneyColumns(columns, accountType) {
-  const named = byHeadings(columns);
+export function chooseMoneyColumns(columns, { accountType, currency }) {
+  const named = byHeadings(columns, currency);
   if (named.amount || named.debit) return named;
   return byOneSide(columns, named.balance) ?? byContents(columns, named.balance, accountType);
 }
