@@ -49,6 +49,29 @@ describe("OFX", () => {
     expect(await sampleLines(file, { currency: "JPY" })).toEqual(["2026-03-14 -120000 Tram"]);
   });
 
+  test.each([
+    ["thousands beside a decimal point", "-2.80", -120000],
+    ["decimals beside a decimal comma", "-2,80", -120],
+  ])("takes the comma of 1,200 for %s", async (_, other, amount) => {
+    const file = ofxFile([{ ...tram, amount: -100 }, tram]);
+    const { rows } = await readSample(file.replace("-1.00", "-1,200").replace("-2.80", other));
+    expect(rows.map((row) => row.amount)).toEqual([amount, -280]);
+  });
+
+  test.each([
+    ["REPLACE", [{ externalId: "row-0", amount: -300 }]],
+    ["DELETE", []],
+  ])("does not count a row beside its correction by %s", async (action, corrected) => {
+    const file = ofxFile([tram, { ...tram, amount: -300 }, { ...tram, amount: -900 }]).replace(
+      "row-1",
+      `$&<CORRECTFITID>row-0<CORRECTACTION>${action}`,
+    );
+    expect(await readSample(file)).toMatchObject({
+      rows: [...corrected, { amount: -900 }],
+      firstFault: null,
+    });
+  });
+
   test("does not believe a start that lies years before the first row", async () => {
     const startOf = async (day) =>
       (await readSample(ofxFile([tram]).replace("<BANKTRANLIST>", `$&<DTSTART>${day}`))).from;

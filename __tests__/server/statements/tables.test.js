@@ -172,6 +172,14 @@ describe("amounts", () => {
     expect(await amountsOf(["-1.200", "-350"])).toEqual([-120000, -35000]);
   });
 
+  test("three decimals are decimals in a currency that has them", async () => {
+    expect(await amountsOf(["-12.345", "-4.500"], { currency: "KWD" })).toEqual([-1235, -450]);
+  });
+
+  test("two minus signs are money in", async () => {
+    expect(await amountsOf(["-4.50", "--90.00"])).toEqual([-450, 9000]);
+  });
+
   test("a dot that nothing explains is asked about", async () => {
     await expect(amountsOf(["-1.200"])).rejects.toMatchObject({ field: "decimalMark" });
     expect(await amountsOf(["-1.200"], { answers: { decimalMark: "point" } })).toEqual([-120]);

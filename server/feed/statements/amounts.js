@@ -1,6 +1,12 @@
 import { FieldError } from "../../../utils/FieldError.js";
 import { toDecimal } from "../../../utils/money.js";
-import { currencyMarked, currencyNamed, isCurrencyMark, isWrittenWhole } from "./currencies.js";
+import {
+  currencyMarked,
+  currencyNamed,
+  hasThreeDecimals,
+  isCurrencyMark,
+  isWrittenWhole,
+} from "./currencies.js";
 import { quoted } from "./refusals.js";
 
 const LONGEST_AMOUNT = 40;
@@ -36,7 +42,9 @@ export function splitAmount(text) {
   const around = `${before} ${after}`;
   const bare = digits.replace(/['’\s]/g, "");
   const amount = { digits: bare, mark: provenMark(bare), size: null, sign: 0, side: 0 };
-  if (/[-−–—]|\(.*\)/.test(around)) amount.sign = -1;
+  // Some banks negate a negative amount by writing a second minus.
+  if (before === "--") amount.sign = 1;
+  else if (/[-−–—]|\(.*\)/.test(around)) amount.sign = -1;
   else if (around.includes("+")) amount.sign = 1;
   for (const word of around.match(/[^-−–—+()'*\s\u200e\u200f]+/g) ?? []) {
     const side = after.includes(word) || word.length > 1 ? SIDE_BY_WORD.get(word.toUpperCase()) : 0;
@@ -57,7 +65,7 @@ function provenMark(digits) {
 }
 
 /** The decimal mark that most of the amounts prove, or null. */
-function provenDecimalMark(amounts) {
+export function provenDecimalMark(amounts) {
   let lead = 0;
   for (const amount of amounts) {
     if (amount?.mark) lead += amount.mark === "." ? 1 : -1;
@@ -71,6 +79,7 @@ export function decimalMarkOf(amounts, { currency, answers }, nearby = []) {
   const proven = provenDecimalMark(amounts) ?? provenDecimalMark(nearby);
   const open = !proven && amounts.find((amount) => amount?.mark === null);
   if (!open) return proven ?? ".";
+  if (hasThreeDecimals(currency)) return open.digits.includes(",") ? "," : ".";
   if (open.digits.includes(",")) return ".";
   const someAreWhole = amounts.some((amount) => amount && /^[1-9]\d*$/.test(amount.digits));
   if (someAreWhole || !open.digits.endsWith("0") || isWrittenWhole(currency)) return ",";
@@ -101,12 +110,13 @@ export function valueOfAmount(amount, decimalMark) {
 
 /**
  * An amount from a format that has no thousands marks, so that "8.850" is 8.85. Null if none.
- * "1,200" is 1200 all the same in a currency without decimals.
+ * "1,200" is 1200 all the same in a currency without decimals, or if `markOfFile` gives a point.
  */
-export function readUngroupedAmount(text, currency) {
+export function readUngroupedAmount(text, currency, markOfFile) {
   const amount = splitAmount(text);
-  const hasCommaDecimals = amount?.digits.includes(",") && !(currency && isWrittenWhole(currency));
-  return amount && valueOfAmount(amount, hasCommaDecimals ? "," : ".");
+  if (amount?.mark !== null) return amount && valueOfAmount(amount);
+  const hasCommaDecimals = amount.digits.includes(",") && !(currency && isWrittenWhole(currency));
+  return valueOfAmount(amount, markOfFile?.() || (hasCommaDecimals ? "," : "."));
 }
 
 /** A lone amount as a phone writes it ("12,50 €", "$1,200"): `{ amount, currency }`, or null. */

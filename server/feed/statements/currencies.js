@@ -75,3 +75,8 @@ export function currencyInHeading(heading) {
 export function isWrittenWhole(currency) {
   return smallestUnitOf(currency) > 1 || /HUF|COP|IDR/.test(currency);
 }
+
+/** True for the dinars and rials in which "12.345" is twelve and a bit. */
+export function hasThreeDecimals(currency) {
+  return /BHD|JOD|KWD|LYD|OMR|TND/.test(currency);
+}

@@ -1,4 +1,5 @@
-import { readUngroupedAmount } from "./amounts.js";
+import { lazily } from "../../../utils/remember.js";
+import { provenDecimalMark, readUngroupedAmount, splitAmount } from "./amounts.js";
 import { currencyNamed } from "./currencies.js";
 import { dayInOrder, splitDate } from "./dateSpellings.js";
 import { nodesNamed, readMarkup, textOf } from "./markup.js";
@@ -42,12 +43,16 @@ function stampOf(fields) {
   return purchaseStamp(made, posted, LONGEST_POSTING_DAYS);
 }
 
-function readRow(node, currency) {
+function readRow(node, currency, markOfFile) {
   const fields = fieldsOf(node);
   const { line } = node;
   if (isBalanceText(fields.NAME || fields.MEMO)) return [];
+  const corrects = fields.CORRECTFITID;
+  if (corrects && /^DELETE$/i.test(fields.CORRECTACTION)) {
+    return { line, corrects, reason: "It withdraws an earlier transaction.", isVoid: true };
+  }
   const stamp = stampOf(fields);
-  const amount = readUngroupedAmount(fields.TRNAMT ?? "", currency);
+  const amount = readUngroupedAmount(fields.TRNAMT ?? "", currency, markOfFile);
   if (!stamp) return { line, reason: faultIn("date", fields.DTPOSTED) };
   if (amount === null) return { line, reason: faultIn("amount", fields.TRNAMT) };
   const { NAME: name = "", MEMO: memo = "" } = fields;
@@ -59,7 +64,8 @@ function readRow(node, currency) {
   return {
     line,
     ...stamp,
-    externalId: fields.FITID,
+    externalId: corrects || fields.FITID,
+    corrects,
     amount: Math.sign(amount) * Math.round(Math.abs(amount) * rate),
     descriptor: memoIsName ? memo : name,
     memo: memoIsName ? "" : memo,
@@ -68,6 +74,12 @@ function readRow(node, currency) {
     bankType: fields.TRNTYPE?.toUpperCase(),
     currency: currency ?? ("CURRENCY" in fields ? currencyNamed(fields.CURSYM ?? "") : null),
   };
+}
+
+// A correction has taken the id of the row that it replaces or withdraws.
+function withCorrections(rows) {
+  const corrected = new Set(rows.map((row) => row.corrects).filter(Boolean));
+  return rows.filter((row) => row.corrects || !corrected.has(row.externalId));
 }
 
 function turned(row) {
@@ -100,7 +112,13 @@ function readAccount(node) {
   const balanceDate = readStamp(ledger.DTASOF)?.date;
   const currency = currencyNamed(fields.CURDEF ?? "");
   const isCard = node.name === "CCSTMTRS";
-  const rows = nodesNamed(node, ROWS).flatMap((row) => readRow(row, currency));
+  const markOfFile = lazily(
+    () =>
+      provenDecimalMark(nodesNamed(node, ["TRNAMT", "BALAMT"]).map(textOf).map(splitAmount)) ?? "",
+  );
+  const rows = withCorrections(
+    nodesNamed(node, ROWS).flatMap((row) => readRow(row, currency, markOfFile)),
+  );
   return {
     number: fields.ACCTID,
     type: isCard ? "credit" : ACCOUNT_TYPES.get(fields.ACCTTYPE),
@@ -108,7 +126,7 @@ function readAccount(node) {
     currency,
     from: readStamp(fields.DTSTART)?.date,
     through: readStamp(fields.DTEND)?.date,
-    closingBalance: balanceDate && readUngroupedAmount(ledger.BALAMT ?? "", currency),
+    closingBalance: balanceDate && readUngroupedAmount(ledger.BALAMT ?? "", currency, markOfFile),
     balanceDate,
     entries: withOutflowsNegative(rows, isCard),
   };
