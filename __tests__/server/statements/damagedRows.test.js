@@ -34,7 +34,9 @@ describe("an unquoted comma before an empty last cell", () => {
       "2026-03-15,Rent,-1,200.00,",
       "2026-03-16,Tram,-2.80,",
     ];
-    await expect(readSample([...headings, ...rows])).rejects.toThrow(`${line} has more cells`);
+    await expect(readSample([...headings, ...rows])).rejects.toThrow(
+      `${line} seems to have its amount`,
+    );
   });
 });
 
@@ -62,4 +64,19 @@ describe("a file that breaks off in an amount", () => {
 test("a CAMT entry without a direction says so", async () => {
   const file = camtFile([{ date: "2026-03-14", text: "Tram", amount: -280 }]).replace("DBIT", "");
   await expect(readSample(file)).rejects.toThrow("whether it went in or out");
+});
+
+test("a side that is all unreadable is not taken for an empty one", async () => {
+  const file = ["Date,Name,Debit,Credit", "2026-03-14,Baker,####,0", "2026-03-15,Acme,,90.00"];
+  expect(await faultOf(file)).toMatchObject({ line: 2 });
+});
+
+test("a fee does not stand in for an unreadable amount", async () => {
+  const rows = ["2026-03-14,Baker,-4.50,0", "2026-03-15,Cash,####,2.00"];
+  expect(await faultOf(["Date,Name,Amount,Fee", ...rows])).toMatchObject({ line: 3 });
+});
+
+test("a typed amount whose thousands spill into the memo is refused", async () => {
+  const rows = ["2026-03-14,Baker,-4.50,Bread", "2026-03-15,Rent,-1,200.00"];
+  await expect(readSample(["Date,Name,Amount,Memo", ...rows])).rejects.toThrow("Line 3 seems");
 });

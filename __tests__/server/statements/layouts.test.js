@@ -86,3 +86,7 @@ test.each([
     "2026-03-14 -450 Baker",
   ]);
 });
+
+test("amounts headed as cents are not a hundred times too large", async () => {
+  expect(await amountsIn("date,name,amount_cents\n2026-03-14,Baker,-450")).toEqual([-450]);
+});

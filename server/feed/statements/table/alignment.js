@@ -6,6 +6,10 @@ import { isUnreadable } from "./moneyColumns.js";
 
 const NEEDS_QUOTES = "An amount with a comma needs quotes around it.";
 
+function unclearAmount({ line }) {
+  return unreadable(`Line ${line} seems to have its amount in two cells. ${NEEDS_QUOTES}`);
+}
+
 /** How many cells most of the rows have, empty ones included. The fewer, where that is open. */
 export function usualLength(rows) {
   const groups = [...groupBy(rows, ({ cells }) => cells.length)];
@@ -23,6 +27,11 @@ export function guardDecimalCommas(amount, columns, currency) {
 /** The row with a text that was cut in two put together. An amount that was is refused. */
 export function realigned(row, { width, usualWidth, texts }, moneyColumns) {
   const { cells } = row;
+  const spillsIntoText = ({ index }) =>
+    /^\d{3}\.\d\d$/.test(cells[index + 1]) &&
+    /^\D{0,4}\d{1,3}$/.test(cells[index]) &&
+    texts.some((text) => text.index === index + 1);
+  if (moneyColumns.some(spillsIntoText)) throw unclearAmount(row);
   const headed = width || usualWidth;
   if (cells.length <= headed) return row;
   const extra = Math.max(
@@ -40,9 +49,6 @@ export function realigned(row, { width, usualWidth, texts }, moneyColumns) {
   const isCut = ({ index }) =>
     /^\D{0,4}(?:\d+|\d{1,3}(?:\.\d{3})+)$/.test(cells[index]) &&
     /^\d{1,3}(?:\.\d+)?\D{0,4}$/.test(cells[index + 1]);
-  if (!moneyColumns.some(isCut)) return row;
-  throw unreadable(
-    `Line ${row.line} has more cells than the table has columns, so its amount is unclear. ` +
-      NEEDS_QUOTES,
-  );
+  if (moneyColumns.some(isCut)) throw unclearAmount(row);
+  return row;
 }

@@ -194,3 +194,5 @@ export const AS_BILLED = whole(BILLED);
 
 /** The heading of an amount from which a fee beside it has been left out. */
 export const AFTER_FEES = /after fees?/i;
+
+export const IN_CENTS = /(?<![a-z])(?:cents|pence)(?![a-z])/i;

@@ -56,8 +56,8 @@ function readAccount(rows, layout, options) {
     if (row.isBalance) return null;
     if (row.isVoid) return { line, reason: "The bank did not carry it out.", isVoid: true };
     if (Number.isNaN(amount)) return { line, reason: NO_DIRECTION };
-    if (!amount) {
-      // A zero on one side says nothing of a cell that cannot be read on the other.
+    if (!amount || cellOf(row, layout.fee)) {
+      // A zero or a fee beside it must not stand in for a cell that cannot be read.
       const unread = moneyColumns.map((column) => cellOf(row, column)).find(isUnreadable);
       if (unread || amount === null) return { line, reason: faultIn("amount", unread) };
     }

@@ -4,17 +4,23 @@ import { oncePerKey } from "../../../../utils/remember.js";
 import { decimalMarkOf, sizeOfAmount, splitAmount, valueOfAmount } from "../amounts.js";
 import { currencyMarked, currencyNamed } from "../currencies.js";
 import { followBalances } from "./balances.js";
-import { AFTER_FEES } from "./headings.js";
+import { AFTER_FEES, IN_CENTS } from "./headings.js";
 import { cellOf } from "./rows.js";
 import { directionOf, directionOfType } from "./vocabulary.js";
 
 const MONEY_COLUMNS = ["amount", "debit", "credit", "balance", "fee"];
 
+function fromCents(amount) {
+  return amount?.mark === "" ? { ...amount, size: Number(amount.digits) } : amount;
+}
+
 function readColumns(rows, layout, options) {
   const names = MONEY_COLUMNS.filter((name) => layout[name]);
-  const split = names.map((name) =>
-    rows.map(({ cells }) => splitAmount(cells[layout[name].index] ?? "")),
-  );
+  const split = names.map((name) => {
+    const { index, heading } = layout[name];
+    const written = rows.map(({ cells }) => splitAmount(cells[index] ?? ""));
+    return IN_CENTS.test(heading) ? written.map(fromCents) : written;
+  });
   const all = [].concat(...split);
   return Object.fromEntries(
     names.map((name, at) => {
@@ -88,8 +94,17 @@ function signsFromBalances(rows, amounts, balances) {
   return amounts.map((amount, at) => (amount && fits(amount, at) ? steps[at] : amount && NaN));
 }
 
-function lessFees(amounts, fees) {
-  return amounts.map((value, at) => (fees[at] ? value - Math.abs(fees[at]) : value));
+// The amounts with and without their fees, the likelier first. Balances can decide between them.
+function feeReadings({ amounts, isUnsigned }, fees, column, isCard) {
+  if (!fees) return [amounts];
+  const lessFees = amounts.map((value, at) => (fees[at] ? value - Math.abs(fees[at]) : value));
+  if (AFTER_FEES.test(column?.heading)) {
+    return [amounts.map((value, at) => (value < 0 ? lessFees[at] : value)), lessFees];
+  }
+  // A row that is only a fee shows that the amounts leave the fees out.
+  const standApart = fees.some((fee, at) => fee && (amounts[at] ?? 0) === 0);
+  const comeOnTop = standApart && !isCard && !isUnsigned && column?.role !== "netAmount";
+  return comeOnTop ? [lessFees, amounts] : [amounts, lessFees];
 }
 
 /**
@@ -103,16 +118,8 @@ export function readMoney(rows, layout, options) {
     ? fromOneColumn(columns.amount, directions, layout.isSigned)
     : { amounts: fromTwoColumns(columns), isProven: !layout.sidesAreGuessed };
   const isCard = options.accountType === "credit";
-  const fees = columns.fee?.values;
-  // A row that is only a fee shows that the amounts leave the fees out.
-  const feesStandApart =
-    !isCard && !read.isUnsigned && fees?.some((fee, at) => fee && (read.amounts[at] ?? 0) === 0);
-  if (fees && AFTER_FEES.test(layout.amount?.heading)) {
-    const withFee = (value, at) => (value < 0 ? value - Math.abs(fees[at]) : value);
-    read.amounts = read.amounts.map(withFee);
-  } else if (feesStandApart && layout.amount?.role !== "netAmount") {
-    read.amounts = lessFees(read.amounts, fees);
-  }
+  const readings = feeReadings(read, columns.fee?.values, layout.amount, isCard);
+  [read.amounts] = readings;
   const written = (columns.amount ?? columns.debit).written;
   const currencyOf = oncePerKey((unit) => currencyMarked(unit, options.currency));
   const currencies = written.map((amount, at) =>
@@ -141,8 +148,6 @@ export function readMoney(rows, layout, options) {
       .filter((_, at) => movesBalance(rows[at]));
     return { amounts, ...followBalances(steps) };
   };
-  const readings = [read.amounts];
-  if (fees) readings.push(lessFees(read.amounts, fees));
   if (!isCard && (read.isUnsigned || read.amounts.includes(NaN))) {
     const stepped = signsFromBalances(rows, read.amounts, balances);
     const keepsOwn = (value, at) =>

@@ -53,6 +53,9 @@ function byHeadings(columns, currency) {
   const balance = all("balance").find(({ values }) => values.length > 0);
   const isSigned = amount?.values.length === amount?.cells.length && amount?.share(isNegative) > 0;
   if (debit && credit && !isSigned) return { debit, credit, balance, fee };
+  // A side whose cells cannot be read is still a side, so that its rows are named.
+  const [out, into] = ["debit", "credit"].map((role) => columns.find((each) => each.role === role));
+  if (!amount && out && into && (debit || credit)) return { debit: out, credit: into, balance };
   if (amounts.length === 2 && !isSigned && takeTurns(...amounts)) {
     return twoSides(...amounts.sort((a, b) => a.index - b.index), balance);
   }
