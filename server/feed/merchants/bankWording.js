@@ -16,6 +16,7 @@ const LABELLED_NAME = new RegExp(
     /\bCO NAME: ?(.{2,40}?)(?= {2}| (?:ORIG|CO ENTRY)|$)/,
     /\b(?:your purchase at|ihr einkauf bei|votre achat chez) (.{2,70})/,
     /\b(?:card transaction of .{4,20} issued by|receipt ref.{1,40} from) (.{2,70})/,
+    /^\d{4} \d\d[A-Z]{3}\d\d(?: CD?| D)? ?, (.{2,70})/,
     /^Buchungstext: ?(.{2,70})/,
     /^\[[A-Z]{2}\](.{2,70})/,
     /\b(?:auftraggeber|empfänger|empfaenger): ?(.{2,70}?)(?= Buchungstext|$)/,

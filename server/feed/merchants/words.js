@@ -2,7 +2,9 @@ import { rememberRecent } from "../../../utils/remember.js";
 import { spellingKey } from "./spelling.js";
 
 // A word, or a mark that parts a bank's fields. Between digits, a slash or comma is not a mark.
-const PIECES = /#?(?:[^\s*,;:|\\/()[\]<>"#_]|(?<=\d)[/:,](?=\d))+|\s\s+|[*,;:|\\/([\t\n]/g;
+// A letter before "#" belongs to the number, as in "C#1234" for a card.
+const PIECES =
+  /(?:#|(?<!\S)[A-Z]#(?=\d))?(?:[^\s*,;:|\\/()[\]<>"#_]|(?<=\d)[/:,](?=\d))+|\s\s+|[*,;:|\\/([\t\n]/g;
 const ONLY_LETTERS = /^[a-z]+$/i;
 const FIELD_MARK = /^(?:[\s*,;:|\\/([]|[-–—.]+$)/;
 const WEB_ADDRESS =
