@@ -1,7 +1,7 @@
 import { CATEGORY } from "../../constants/categories.js";
 import { budgetFor, planChange, realityCheck } from "../../utils/budget/index.js";
 import { dayIn, daysOf, lengthOfMonth } from "../../utils/calendar.js";
-import { monthExtent } from "../../utils/insights/history.js";
+import { coveredDays, merchantRanking, monthExtent } from "../../utils/insights/index.js";
 import {
   billOfferFor,
   billQuestion,
@@ -101,6 +101,13 @@ describe("the pace", () => {
     const account = bankAccount([["2026-03-28", -20_00, "Corner Shop"]]);
     expect(paceFor(bookOf(plan(), account), "2026-04-20").state).toBe("unknown");
     expect(paceFor(bookOf(plan(), april(20_00)), "2026-04-10").state).toBe("onPace");
+  });
+
+  test("a statement over a week old can show a lead, but not that all is well", () => {
+    const to5th = (amount) => bookOf(plan(), bankAccount([["2026-04-05", -amount, "Market"]]));
+    expect(paceFor(to5th(300_00), "2026-04-12").state).toBe("onPace");
+    expect(paceFor(to5th(300_00), "2026-04-13").state).toBe("unknown");
+    expect(paceFor(to5th(2000_00), "2026-04-13").state).toBe("over");
   });
 });
 
@@ -207,6 +214,28 @@ describe("typed purchases beside a statement that stops early", () => {
     const { daysAhead, total } = forecastFor(book, "2026-04-20");
     expect(daysAhead).toBe(25);
     expect(total / 100).toBeCloseTo(1509, 0);
+  });
+
+  test("one does not make the insights read the days since the statement as thrift", () => {
+    const book = bookOf(plan(), statementTo("2026-04-05"), coffee("2026-04-12"));
+    const { against, lines } = merchantRanking(book, "2026-04", "2026-04-20");
+    expect(against.throughDay).toBe(5);
+    expect(lines[0]).toMatchObject({ name: "Market", spent: 250_00, change: 0 });
+    expect(coveredDays(book, "2026-04", "2026-04-20")).toHaveLength(5);
+    expect(coveredDays(book, "2026-04", "2026-05-03")).toHaveLength(5);
+    expect(monthExtent(book, "2026-05", "2026-05-03").state).toBe("gap");
+  });
+
+  test("one in a month that no statement reaches is held against nothing", () => {
+    const book = bookOf(
+      plan(),
+      statementTo("2026-03-31"),
+      ["2026-03-02", "2026-04-12"].map(coffee),
+    );
+    expect(merchantRanking(book, "2026-04", "2026-04-20")).toMatchObject({
+      total: 5_00,
+      against: null,
+    });
   });
 
   test("a member who goes on by typing is not forecast the same days twice", () => {

@@ -15,4 +15,4 @@ export { windowBefore } from "./income.js";
 export { budgetOfMonth, keepingMonth, monthsToKeep } from "./pastMonths.js";
 export { DEFAULT_SAVINGS_PERCENT, firstPlanMonth, planFor } from "./plan.js";
 export { realityCheck } from "./realityCheck.js";
-export { awaitsStatement, isRecordedWhole, knownDays } from "./recorded.js";
+export { awaitsStatement, isRecordedWhole, knownDays, recordedCoverage } from "./recorded.js";

@@ -6,8 +6,8 @@ import { coverageIn, coverageOf, coveredDaysIn, coversMonth } from "./coverage.j
 /** Of the days that no statement reaches, the share that a member who goes on by hand types on. */
 const LEAST_TYPED_SHARE = 0.25;
 
-// A few typed purchases do not stand in for a statement that is not imported yet.
-function coverageFor(book, month, today) {
+/** A few typed purchases do not stand in for a statement that is not imported yet. */
+export function recordedCoverage(book, month, today) {
   const all = coverageOf(book, today);
   const imported = coverageOf(book, today, "importedSpending");
   const hasBegun = imported.some(([{ from }]) => monthOf(from) <= month);
@@ -22,18 +22,18 @@ function coverageFor(book, month, today) {
 /** The days of today's month that history speaks for, through today. */
 export function knownDays(book, today) {
   const month = monthOf(today);
-  return coveredDaysIn(coverageFor(book, month, today), month).filter((day) => day <= today);
+  return coveredDaysIn(recordedCoverage(book, month, today), month).filter((day) => day <= today);
 }
 
 /** Whether only a few typed purchases make a month look whole. */
 export function awaitsStatement(book, month, today) {
   return (
     coversMonth(coverageOf(book, today), month) &&
-    !coversMonth(coverageFor(book, month, today), month)
+    !coversMonth(recordedCoverage(book, month, today), month)
   );
 }
 
 export function isRecordedWhole(book, month, today) {
   const stopsPartway = coverageIn(coverageOf(book, today, "allSpending"), month).extent === "part";
-  return !stopsPartway && coversMonth(coverageFor(book, month, today), month);
+  return !stopsPartway && coversMonth(recordedCoverage(book, month, today), month);
 }

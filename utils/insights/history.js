@@ -6,6 +6,7 @@ import {
   coverageOf,
   coveredDaysIn,
   EDGE_DAYS,
+  recordedCoverage,
 } from "../budget/index.js";
 import { dayOfMonth, lastDayOf, monthOf, monthsEndingWith, shiftMonth } from "../calendar.js";
 import { monthTotals } from "../ledger/monthTotals.js";
@@ -37,31 +38,45 @@ function coverageFor(book, month, today, accountId) {
   return [[{ from, through: goesOn(1) ? lastDayOf(month) : rows[0].date }]];
 }
 
+// Days that only wait for their statement are unknown, and must not pass for days without spending.
+function recordedFor(book, month, today, accountId = null) {
+  const coverage = coverageFor(book, month, today, accountId);
+  const isOfAllSources = coverage === coverages(book, today)(null);
+  return isOfAllSources ? recordedCoverage(book, month, today) : coverage;
+}
+
+function spanOfRows(rows) {
+  return { from: rows.at(-1)?.date ?? null, through: rows[0]?.date ?? null };
+}
+
+function runningExtent(book, month, today, accountId) {
+  const covered = coverageIn(recordedFor(book, month, today, accountId), month);
+  const { from, through } = covered.from ? covered : spanOfRows(rowsIn(book, month, accountId));
+  if (!from) return { state: "gap", from, through };
+  return { state: "running", from, through: through < today ? through : today };
+}
+
 /**
  * `{ state, from, through }`. The state is "whole", "part", "running" for this month, or "gap" where
  * nothing is known.
  */
 export function monthExtent(book, month, today, accountId = null) {
+  if (month === monthOf(today)) return runningExtent(book, month, today, accountId);
   const { extent, from, through } = coverageIn(coverageFor(book, month, today, accountId), month);
   if (extent === "none") return { state: "gap", from, through };
-  if (month === monthOf(today)) {
-    return { state: "running", from, through: through < today ? through : today };
-  }
   // A few typed purchases do not stand in for the rest of a statement that stops partway.
   const full = extent === "whole" && !accountId && coverageIn(fullCoverage(book, today), month);
   if (full.extent === "part") return { state: "part", from: full.from, through: full.through };
   if (full && awaitsStatement(book, month, today)) {
-    const rows = rowsIn(book, month);
-    if (rows.length === 0) return { state: "gap", from: null, through: null };
-    return { state: "part", from: rows.at(-1).date, through: rows[0].date };
+    const typed = spanOfRows(rowsIn(book, month));
+    return { state: typed.from ? "part" : "gap", ...typed };
   }
   return { state: extent === "whole" ? "whole" : "part", from, through };
 }
 
 /** The days up to today that history covers in a month. */
 export function coveredDays(book, month, today) {
-  const coverage = coverageFor(book, month, today, null);
-  return coveredDaysIn(coverage, month).filter((day) => day <= today);
+  return coveredDaysIn(recordedFor(book, month, today), month).filter((day) => day <= today);
 }
 
 /** Every month from the first with a transaction through `last`, oldest first. */
