@@ -1,6 +1,8 @@
 import { expect, expectAccessible } from "../../test/browser/fixtures.js";
 import { button } from "../../test/browser/locators.js";
 import { EARLIER_MONTHS, receivePay, test } from "../../test/browser/spring.js";
+import { importRows } from "../../test/browser/transactions.js";
+import { ofxFile } from "../../test/statementFiles.js";
 
 test("a new member is told what the usual month and the review need", async ({
   page,
@@ -14,6 +16,34 @@ test("a new member is told what the usual month and the review need", async ({
     await open(`/budget/review/${month}`);
     await expect(page.getByText("Nothing to review for this month").last()).toBeVisible();
   }
+});
+
+test("the review names a card whose statement stops partway, and adds up to the cent", async ({
+  page,
+  open,
+  onDay,
+  server,
+  member: { email },
+}) => {
+  await onDay("2026-04-01");
+  const member = await server.signIn(email);
+  await importRows(member, [
+    ["2026-03-01", "Acme Payroll", "4000.00"],
+    ["2026-03-31", "Oakwood Lettings", "-3600.00"],
+  ]);
+  const card = await member.call("POST", "/linked-accounts", { name: "Visa", type: "credit" });
+  const file = ofxFile([{ date: "2026-03-10", text: "Elm Diner", amount: -1250 }]);
+  await member.call("POST", `/linked-accounts/${card.id}/statements`, Buffer.from(file));
+  await open("/");
+  await expect(page.getByText("March has closed")).toBeVisible();
+  await expect(page.getByText(/was left, against a savings target/)).toBeHidden();
+  await button(page, "Review March").click();
+  await expect(page.getByText("$387.50", { exact: true })).toBeVisible();
+  await expect(page.getByText("$412.50 short of target")).toBeVisible();
+  await expect(page.getByText(/^Visa has data only through 10 Mar\./)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, "Import a statement").click();
+  await expect(page).toHaveURL(`/accounts/${card.id}`);
 });
 
 test.describe("after three months of spending 3,600", () => {
@@ -66,14 +96,14 @@ test.describe("after three months of spending 3,600", () => {
     await open("/");
     await expect(page.getByText("$400 was left, against a savings target of $800.")).toBeVisible();
     await button(page, "Review March").click();
-    await expect(page.getByText("$400 short of target").first()).toBeVisible();
+    await expect(page.getByText("$400.00 short of target").first()).toBeVisible();
     await expect(button(page, /Moved to savings.*\$150/)).toBeVisible();
     await expect(button(page, /(Housing|Groceries|Dining).*over/)).toHaveCount(3);
     await expectAccessible(page);
 
     await button(page, "Use 12%").click();
     await expect(page.getByText("You are saving 12% in April")).toBeVisible();
-    await expect(page.getByText("Your target was $800: 20% of $4,000.")).toBeVisible();
+    await expect(page.getByText("Your target was $800.00: 20% of $4,000.00.")).toBeVisible();
     await button(page, "Back").click();
     await expect(page.getByText("March has closed")).toBeHidden();
     await open("/budget");

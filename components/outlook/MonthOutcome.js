@@ -1,8 +1,8 @@
+import { router } from "expo-router";
 import { openTransactions } from "../../hooks/links";
 import { useMoney } from "../../hooks/store";
 import { shortDate } from "../../utils/dateLabels.js";
 import { findCategory } from "../../utils/ledger/categories.js";
-import { WHOLE } from "../../utils/money.js";
 import { monthVerdict } from "../../utils/outlook/index.js";
 import {
   Badge,
@@ -26,7 +26,24 @@ function partialText({ covered, month }) {
     covered.extent === "part"
       ? `Your history covers only ${span}`
       : "Days are missing from your history";
-  return `${known}, so some spending is not in these figures. Import the month’s statement to complete it.`;
+  return `${known}, so some spending is not in these figures.`;
+}
+
+function MissingDays({ review }) {
+  const { month, isWhole, behind } = review;
+  if (isWhole && !behind) return null;
+  const message = isWhole
+    ? `${behind.account.name} has data only through ${shortDate(behind.through, month)}. Anything spent on it after that will change these figures.`
+    : partialText(review);
+  const openAccount = () => router.push(behind ? `/accounts/${behind.account.id}` : "/accounts");
+  return (
+    <Notice
+      tone="warn"
+      icon="clock"
+      message={message}
+      actions={[{ title: "Import a statement", variant: "secondary", onPress: openAccount }]}
+    />
+  );
 }
 
 function LeftOver({ review }) {
@@ -40,15 +57,15 @@ function LeftOver({ review }) {
           <Text variant="label" tone="muted">
             Left after spending
           </Text>
-          <Text variant="metric">{money(leftOver, WHOLE)}</Text>
+          <Text variant="metric">{money(leftOver)}</Text>
         </Column>
         <Badge title={text} tone={tone} />
       </Inline>
       {budget && isWhole && <ProgressBar value={leftOver / budget.savingsTarget} tone={tone} />}
       {budget && (
         <Text variant="small" tone="muted">
-          Your target was {money(budget.savingsTarget, WHOLE)}: {budget.savingsPercent}% of{" "}
-          {money(budget.incomeBasis, WHOLE)}.
+          Your target was {money(budget.savingsTarget)}: {budget.savingsPercent}% of{" "}
+          {money(budget.incomeBasis)}.
         </Text>
       )}
     </Card>
@@ -62,24 +79,24 @@ export function MonthOutcome({ review }) {
   return (
     <>
       <LeftOver review={review} />
-      <Notice message={!isWhole && partialText(review)} />
+      <MissingDays review={review} />
       <Tiles>
         <Tile
           label="Income"
-          value={money(income, WHOLE)}
+          value={money(income)}
           detail={usesBasis && "Assumed, as none was recorded"}
           onPress={() => openTransactions({ month, type: "income" })}
         />
         <Tile
           label="Spent"
-          value={money(spent, WHOLE)}
-          detail={budget && `of ${money(budget.spendable, WHOLE)} spendable`}
+          value={money(spent)}
+          detail={budget && `of ${money(budget.spendable)} spendable`}
           onPress={() => openTransactions({ month, type: "expense" })}
         />
         <Tile
           label="Moved to savings"
-          value={money(moved, WHOLE)}
-          detail={unmoved >= 100 && `${money(unmoved, WHOLE)} more could have been moved`}
+          value={money(moved)}
+          detail={unmoved >= 100 && `${money(unmoved)} more could have been moved`}
           onPress={() => openTransactions({ month, type: "saving" })}
         />
       </Tiles>
@@ -105,8 +122,8 @@ export function BiggestDifferences({ review: { month, differences }, book }) {
             key={categoryId}
             start={<CategoryIcon category={category} />}
             title={category.name}
-            subtitle={`${money(spent, WHOLE)} of ${money(allocated, WHOLE)}`}
-            value={`${money(Math.abs(over), WHOLE)} ${over > 0 ? "over" : "under"}`}
+            subtitle={`${money(spent)} of ${money(allocated)}`}
+            value={`${money(Math.abs(over))} ${over > 0 ? "over" : "under"}`}
             valueTone={over > 0 ? "bad" : "good"}
             onPress={() => openTransactions({ month, categoryId })}
           />

@@ -16,7 +16,9 @@ function ClosedMonthNotice({ month }) {
     <Notice
       icon="calendar"
       title={`${monthName(month)} has closed`}
-      message={review.isWhole && `${outcome}, against a savings target of ${target}.`}
+      message={
+        review.isWhole && !review.behind && `${outcome}, against a savings target of ${target}.`
+      }
       actions={[
         {
           title: `Review ${monthName(month)}`,

@@ -50,7 +50,7 @@ export function OtherMonths({ months, shown, reviewFor, onChoose }) {
             key={review.month}
             title={monthName(review.month)}
             subtitle={review.isEmpty ? "No transactions" : monthVerdict(review, money).text}
-            value={review.isEmpty ? undefined : money(review.leftOver, { whole: true })}
+            value={review.isEmpty ? undefined : money(review.leftOver)}
             valueTone="text"
             onPress={() => onChoose(review.month)}
           />

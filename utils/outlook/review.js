@@ -1,16 +1,18 @@
 import { LIMITS } from "../../constants/limits.js";
 import { shiftedPayments, shiftedSpending } from "../bills/index.js";
 import {
+  accountBehind,
   awaitsStatement,
   budgetFor,
   budgetOfMonth,
   coverageIn,
   coverageOf,
+  EDGE_DAYS,
   firstPlanMonth,
   planFor,
   windowBefore,
 } from "../budget/index.js";
-import { lastDayOf, monthOf, shiftMonth } from "../calendar.js";
+import { lastDayOf, monthOf, shiftDay, shiftMonth } from "../calendar.js";
 import { ascending, sumOf } from "../collections.js";
 import { findCategory } from "../ledger/categories.js";
 import { monthTotals, savedInMonth } from "../ledger/monthTotals.js";
@@ -99,7 +101,8 @@ function suggestionAfter(book, { budget }, today) {
 
 /**
  * How a closed month went. `budget` is null before the member's first plan. `leftOver` is income
- * less spending and `moved` what went to savings. Only last month has a `suggestion`.
+ * less spending and `moved` what went to savings. Only last month has a `suggestion`. `behind` is an
+ * account whose data stops short of the month's end, as `{ account, through }`.
  */
 export function reviewOf(book, month, today) {
   const outcome = outcomeOf(book, month, today);
@@ -108,6 +111,7 @@ export function reviewOf(book, month, today) {
   return {
     ...outcome,
     isEmpty: !monthsOf(book, "transactions").includes(month),
+    behind: accountBehind(book, today, shiftDay(lastDayOf(month), -EDGE_DAYS)),
     moved: savedInMonth(book, month),
     differences: budget && isWhole ? biggestDifferences(book, outcome) : [],
     suggestion: budget && isWhole && isLatest ? suggestionAfter(book, outcome, today) : null,

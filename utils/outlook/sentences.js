@@ -61,7 +61,7 @@ export function monthVerdict({ budget, isWhole, leftOver }, money) {
   if (!budget) return { text: "Before your first budget", tone: "muted" };
   const gap = leftOver - budget.savingsTarget;
   if (Math.abs(gap) < 100) return { text: "On target", tone: "good" };
-  const size = money(Math.abs(gap), WHOLE);
+  const size = money(Math.abs(gap));
   return gap > 0
     ? { text: `${size} above target`, tone: "good" }
     : { text: `${size} short of target`, tone: "bad" };
