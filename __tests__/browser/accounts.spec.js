@@ -1,5 +1,6 @@
 import { expect, expectAccessible, test, TODAY } from "../../test/browser/fixtures.js";
 import { exactButton } from "../../test/browser/locators.js";
+import { importRows } from "../../test/browser/transactions.js";
 import { csvFile } from "../../test/statementFiles.js";
 
 test.use({ permissions: ["clipboard-read", "clipboard-write"] });
@@ -73,6 +74,34 @@ test("removal keeps the history, and deleting that is a second choice", async ({
   await expect.poll(() => member.list("transactions")).toEqual([]);
   await open("/accounts");
   await expect(page.getByText("No accounts linked")).toBeVisible();
+});
+
+test("an account shows the last month that its statements reach", async ({
+  page,
+  member,
+  open,
+}) => {
+  await importRows(member, [
+    ["2026-05-14", "Elm Diner", "-12.50"],
+    ["2026-05-25", "Acme Payroll", "2450.00"],
+  ]);
+  await open("/accounts");
+  await page.getByRole("button", { name: /^Everyday/ }).click();
+  await expect(page.getByText("$2,450.00", { exact: true })).toBeVisible();
+  await expect(page.getByText("May 2026", { exact: true })).toHaveCount(2);
+});
+
+test("the sample bank is not offered beside a member's own statements", async ({
+  page,
+  member,
+  open,
+}) => {
+  await open("/accounts");
+  await expect(exactButton(page, "Try the sample bank")).toBeVisible();
+  await importRows(member, [[TODAY, "Elm Diner", "-12.50"]]);
+  await page.clock.fastForward(60_000);
+  await expect(page.getByRole("button", { name: /^Everyday/ })).toBeVisible();
+  await expect(exactButton(page, "Try the sample bank")).toBeHidden();
 });
 
 test("the sample bank is labelled, and goes without a trace", async ({ page, member, open }) => {

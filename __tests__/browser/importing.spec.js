@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test } from "../../test/browser/fixtures.js";
+import { expect, expectAccessible, signInOn, test } from "../../test/browser/fixtures.js";
 import { button } from "../../test/browser/locators.js";
 import { csvFile, ofxFile } from "../../test/statementFiles.js";
 
@@ -154,6 +154,24 @@ test("a card's file offers to correct the new account's type", async ({ page, me
   await button(page, "Import 1 transaction").click();
   await expect(page.getByText("Credit card is updated")).toBeVisible();
   expect(await member.list("linked-accounts")).toMatchObject([{ type: "credit" }]);
+});
+
+test("onboarding expects a card after a checking account, and says where a file goes", async ({
+  page,
+}) => {
+  await signInOn(page, "two-files@example.test");
+  await page.getByRole("textbox", { name: "Monthly income" }).fill("4000");
+  await button(page, "Continue").click();
+  await expect(page.getByText("Step 2 of 3")).toBeVisible();
+  await button(page, "Continue").click();
+  await chooseFile(page, "Choose a file", csvFile(MARCH));
+  await expect(page.getByText("Into a new checking account")).toBeVisible();
+  await button(page, "Import 2 transactions").click();
+  await button(page, "Done").click();
+
+  await chooseFile(page, "Choose a file", csvFile([{ ...MARCH[0], text: "ELM DINER" }]));
+  await button(page, /^Money out/).click();
+  await expect(page.getByText("Into a new credit card account")).toBeVisible();
 });
 
 test("a file chosen without a connection goes through on a retry", async ({

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useStatementImport } from "../../hooks/accounts";
 import { openTransactions } from "../../hooks/links";
 import { useMomentLabel, useMoney, useToday } from "../../hooks/store";
-import { shortDate } from "../../utils/dateLabels.js";
+import { monthTitle, shortDate } from "../../utils/dateLabels.js";
 import { dataThrough } from "../../utils/ledger/accountStanding.js";
 import { Button, Card, leaveScreen, Notice, RoundButton, Row, RowGroup, Screen, Text } from "../ui";
 import { accountCaption, StatusBadge } from "./AccountList";
@@ -94,7 +94,7 @@ export function AccountDetail({ account, flow, imports }) {
         />
       )}
       <Balance account={account} />
-      <FlowTiles {...flow} period="this month" />
+      <FlowTiles {...flow} period={monthTitle(flow.month)} />
       <Standing account={account} openFeed={openFeed} />
       {account.sample ? (
         <SampleBank onRemoved={() => leaveScreen("/accounts")} />

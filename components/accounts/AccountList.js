@@ -9,9 +9,11 @@ import { SampleBank } from "./SampleBank";
 
 const linkAccount = () => router.push("/accounts/new");
 
-/** "Checking ending 1234" */
-export function accountCaption({ type, mask }) {
-  return `${ACCOUNT_KINDS[type].label} ${mask ? `ending ${mask}` : "account"}`;
+/** "Checking ending 1234", or null where it would only repeat the name. */
+export function accountCaption({ name, type, mask }) {
+  const { label } = ACCOUNT_KINDS[type];
+  if (mask) return `${label} ending ${mask}`;
+  return name === label ? null : `${label} account`;
 }
 
 export function StatusBadge({ account }) {
@@ -24,6 +26,7 @@ function AccountRow({ account }) {
   const money = useMoney();
   const today = useToday();
   const through = dataThrough(account, today);
+  const caption = accountCaption(account);
   const idle = account.lastFeedAt ? "Card taps only" : "No data yet";
   const reach = through
     ? `Through ${through === today ? "today" : shortDate(through, today)}`
@@ -38,9 +41,11 @@ function AccountRow({ account }) {
         <Text variant="strong">{account.name}</Text>
         {account.balance !== null && <Text variant="amount">{money(account.balance)}</Text>}
       </Inline>
-      <Text variant="small" tone="muted">
-        {accountCaption(account)}
-      </Text>
+      {caption && (
+        <Text variant="small" tone="muted">
+          {caption}
+        </Text>
+      )}
       <Inline spread wrap gap="xs">
         <Text variant="small" tone="muted">
           {reach}

@@ -10,10 +10,13 @@ import { SampleBank } from "./SampleBank";
 /** For onboarding: imports a statement or links the sample bank without leaving the screen. */
 export function FirstAccountChoices() {
   const today = useToday();
-  const [type, setType] = useState("checking");
-  const job = useStatementImport();
+  const [chosenType, setType] = useState(null);
+  const job = useStatementImport(() => setType(null));
   const { linked } = useAccountList();
   const imported = linked.filter(({ sample, covered }) => !sample && covered.length > 0);
+  // The file after a checking account's is most often a card's, whose refunds are not income.
+  const hasChecking = imported.some((account) => account.type === "checking");
+  const type = chosenType ?? (hasChecking ? "credit" : "checking");
 
   return (
     <>
@@ -47,7 +50,7 @@ export function FirstAccountChoices() {
           onPress={() => job.start({ wanted: { type } })}
         />
       </Card>
-      {(imported.length === 0 || linked.some(({ sample }) => sample)) && <SampleBank />}
+      <SampleBank />
       <ImportSheet job={job} />
     </>
   );

@@ -16,9 +16,14 @@ export function useSampleBank() {
     );
   }, [http]);
 
+  const accounts = recordsOf(useBook(), "linked-accounts");
+  // Invented rows would count in the budget of a member who has brought their own.
+  const hasOwnHistory = accounts.some(
+    ({ sample, status, covered }) => !sample && status !== "removed" && covered.length > 0,
+  );
   return {
-    offered,
-    linked: recordsOf(useBook(), "linked-accounts").some((account) => account.sample),
+    offered: offered && !hasOwnHistory,
+    linked: accounts.some((account) => account.sample),
     busy,
     error,
     link: () => send("post", "/sample-bank"),

@@ -15,6 +15,10 @@ const DOUBTS = [
   { question: "columns", title: "Point out the columns", formats: ["csv", "xlsx"] },
 ];
 
+function destinationOf({ account, wanted }) {
+  return wanted ? `a new ${ACCOUNT_KINDS[account.type].label.toLowerCase()} account` : account.name;
+}
+
 function BalanceCheck({ summary: { balancesChecked, balanceGapLine } }) {
   if (balancesChecked)
     return <Notice tone="good" message="The rows add up to the bank's own balances." />;
@@ -79,6 +83,7 @@ export function ImportPreview({ job }) {
         <Text tone="muted">
           {[spanLabel(summary, today), ...known].filter(Boolean).join(" · ")}
         </Text>
+        <Text tone="muted">Into {destinationOf(job)}</Text>
       </Column>
       <FlowTiles
         moneyIn={toHundredths(summary.moneyIn)}
