@@ -46,7 +46,9 @@ test("a rule fixes past and future rows, spares chosen ones, and can be deleted"
 
   await chipsOf(page, "Amazon").first().click();
   await tap(page, "Health");
-  await expect(page.getByText("Apply to all from this merchant?")).toBeVisible();
+  await expect(
+    page.getByText("Amazon saved as Health. Apply to all from this merchant?"),
+  ).toBeVisible();
   await tap(page, "Apply");
   await expect.poll(() => member.list("merchant-rules")).toHaveLength(1);
   await account.send(purchase(0));

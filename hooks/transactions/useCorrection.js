@@ -39,7 +39,8 @@ export function useCorrection() {
   async function correct(row, choice) {
     if (breaksPair(book, row, choice) && !(await confirm(UNPAIR))) return;
     if (!editsFor(book, row, choice).every((fields) => change(row, fields))) return;
-    const saved = `Saved as ${choice === TRANSFER ? "a transfer" : findCategory(book, choice).name}.`;
+    // The message outlasts a move to another merchant's screen, so it names its own.
+    const saved = `${row.merchant} saved as ${choice === TRANSFER ? "a transfer" : findCategory(book, choice).name}.`;
     if (!canBecomeRule(book, row, choice)) return toast(saved);
     toast(`${saved} Apply to all from this merchant?`, {
       title: "Apply",
