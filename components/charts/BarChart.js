@@ -8,6 +8,7 @@ import { verticalScale, withTones } from "./scale";
 
 const VALUE_BAND = 18;
 const WIDEST_BAR = 34;
+const LOWEST_BAR = 2;
 const GAP = "no data";
 const ONE_SERIES = [{ name: "" }];
 
@@ -137,7 +138,7 @@ function Bar({ bar, series, x, y, slot, faded }) {
       {valuesOf(bar).map((value, index) => {
         if (value === null) return null;
         const color = colors[bar.tone ?? series[index].tone];
-        const length = Math.max(Math.abs(y(value) - y(0)), 2);
+        const length = Math.max(Math.abs(y(value) - y(0)), LOWEST_BAR);
         return (
           <Rect
             key={series[index].name}
@@ -148,7 +149,7 @@ function Bar({ bar, series, x, y, slot, faded }) {
             rx={Math.min(5, thickness / 3)}
             fill={color}
             fillOpacity={bar.partial ? 0.22 : 1}
-            stroke={bar.partial ? color : "none"}
+            stroke={bar.partial && length > LOWEST_BAR ? color : "none"}
             strokeDasharray="3 3"
             opacity={faded ? 0.45 : 1}
           />

@@ -2,7 +2,7 @@ import { MOOD_NAMES } from "../../constants/checkIns.js";
 import { useReadiness } from "../../hooks/habits";
 import { useMoney } from "../../hooks/store";
 import { capitalised } from "../../utils/wording.js";
-import { Badge, Card, Column, Inline, Text } from "../ui";
+import { Badge, Card, Column, Inline, roomNow, Text } from "../ui";
 import { ReadinessDial } from "./ReadinessDial";
 
 const BAND_TONES = { low: "bad", steady: "warn", ready: "good" };
@@ -26,7 +26,7 @@ function Score({ score, band, night, checkIn, overPace }) {
     night && `${Math.floor(night.minutesAsleep / 60)} h ${night.minutesAsleep % 60} min`;
   const mood = checkIn && `${MOOD_NAMES[checkIn.mood - 1]}${checkIn.sample ? " (sample)" : ""}`;
   return (
-    <Inline yields gap="lg">
+    <Inline yields gap={roomNow().isNarrow ? "sm" : "lg"}>
       <ReadinessDial score={score} band={band} tone={BAND_TONES[band]} />
       <Column gap="xs" grow>
         <Inline spread wrap gap="none">

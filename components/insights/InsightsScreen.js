@@ -14,6 +14,7 @@ export function InsightsScreen() {
       <Panes
         side={
           <AfterFirstPaint>
+            <LookCloser {...insights} />
             <HabitCards {...insights} />
           </AfterFirstPaint>
         }
@@ -38,7 +39,6 @@ export function InsightsScreen() {
               actions={[{ title: "Go to accounts", onPress: () => router.push("/accounts") }]}
             />
           )}
-          <LookCloser {...insights} />
         </AfterFirstPaint>
       </Panes>
     </Screen>

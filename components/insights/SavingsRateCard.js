@@ -67,13 +67,14 @@ function Figure({ name, month, amount, strong, isStacked, onPress }) {
 function MonthLine({ line, format, ...look }) {
   const { month, income, spent } = line;
   const { strong, isStacked } = look;
+  const isShortened = !isStacked && roomNow().isNarrow;
   const title = (
     <Text
       variant={strong || isStacked ? "label" : "small"}
       tone={strong || isStacked ? "text" : "muted"}
       style={!isStacked && styles.month}
     >
-      {shortMonthName(month)} {month.slice(0, 4)}
+      {shortMonthName(month)} {isShortened ? `’${month.slice(2, 4)}` : month.slice(0, 4)}
     </Text>
   );
   const figures = (

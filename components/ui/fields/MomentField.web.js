@@ -15,7 +15,7 @@ export function MomentField({ mode, value, onChange, min, max, disabled, ...fiel
     border: `1px solid ${field.error ? colors.bad : colors.outline}`,
     borderRadius: RADIUS.control,
     background: colors.card,
-    color: colors.text,
+    color: value ? colors.text : colors.muted,
     colorScheme: useScheme(),
   };
   return (
