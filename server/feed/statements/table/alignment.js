@@ -28,9 +28,9 @@ export function guardDecimalCommas(amount, columns, currency) {
 export function realigned(row, { width, usualWidth, texts }, moneyColumns) {
   const { cells } = row;
   const spillsIntoText = ({ index }) =>
+    texts.some((text) => text.index === index + 1) &&
     /^\d{3}\.\d\d$/.test(cells[index + 1]) &&
-    /^\D{0,4}\d{1,3}$/.test(cells[index]) &&
-    texts.some((text) => text.index === index + 1);
+    /^\D{0,4}\d{1,3}$/.test(cells[index]);
   if (moneyColumns.some(spillsIntoText)) throw unclearAmount(row);
   const headed = width || usualWidth;
   if (cells.length <= headed) return row;

@@ -69,12 +69,14 @@ export function datedRows(body, titleTexts, layout, options) {
       const words = wordsOf(cellOf(row, column));
       return /^(?:true|yes)$/.test(words) ? wordsOf(column.heading) : words;
     });
-    if (!/\d/.test(dateText)) states.push(wordsOf(dateText));
+    const hasWordsForDate = !/\d/.test(dateText);
+    if (hasWordsForDate) states.push(wordsOf(dateText));
     const pending = row.pending || states.some((state) => PENDING.test(state));
     // Not in any cell: "Balance" is also where some wallets say that money came from.
     const labels = [layout.texts.find((column) => cellOf(row, column)), layout.type];
     const isBalance = stamp
-      ? isBalanceText(dateText) || labels.some((column) => isBalanceText(cellOf(row, column)))
+      ? (hasWordsForDate && isBalanceText(dateText)) ||
+        labels.some((column) => isBalanceText(cellOf(row, column)))
       : cells.some(isBalanceText) ||
         (followsLabels && !splitDate(dateText) && !cells.some(hasWords));
     // A summary may have its labels on one line and their figures on the next.

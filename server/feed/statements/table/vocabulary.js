@@ -69,7 +69,7 @@ export const NOT_CARRIED_OUT = whole(
 );
 
 const MAY_BE_BALANCE =
-  /bal|forward|s ?a ?l ?d ?o|solde|kontostand|limit|total|likutis|atlikums|apyvarta|apgroz|turnover|ive$/i;
+  /bal|forward|s ?a ?l ?d ?o|solde|kontostand|limit|total|likutis|atlikums|apyvarta|apgroz|turnover|k[aä]ive/i;
 const BALANCE_LINE = within(
   "^(?:opening|closing|beginning|ending|starting|previous|final|statement|ledger|available|current|daily|end of day) (?:ledger )?bal(?:ance)?(?: as (?:of|at).*|[ \\d]*)$",
   "^balance(?: (?:brought|carried) forward| b f| c f| forward)?[ \\d]*$|^(?:brought|carried) forward$",
