@@ -54,6 +54,11 @@ describe("a file that breaks off in an amount", () => {
     expect(await faultOf(file(""))).toBeNull();
   });
 
+  test("is not a short last row whose amount is whole", async () => {
+    const rows = ["2026-03-14,Baker,-4.50,95.50", "2026-03-15,Tram,-2.80"];
+    expect(await faultOf(["Date,Name,Amount,Balance", ...rows])).toBeNull();
+  });
+
   test("is named in QIF, where a whole last record needs no closing mark", async () => {
     const file = (amount) => `!Type:Bank\nD2026-03-14\nT-4.50\n^\nD2026-03-15\nT${amount}`;
     expect(await faultOf(file("-12"))).toEqual({ line: 5, reason });

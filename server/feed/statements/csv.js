@@ -76,10 +76,12 @@ function recordsOf(text, delimiter) {
 }
 
 // A download that broke off ends without a line break, before cells that the rows above fill.
+// A row typed in by hand may too, but then on a whole amount.
 function endsShort(text, rows) {
+  if (/(?:\n|[.,]\d\d)$/.test(text.slice(-3))) return false;
   const above = rows.slice(-1 - COMPARED_ROWS, -1);
   const fillsMore = ({ cells }) => cells.findLastIndex(Boolean) >= rows.at(-1).cells.length;
-  return !text.endsWith("\n") && above.length > 1 && above.every(fillsMore);
+  return above.length > 1 && above.every(fillsMore);
 }
 
 export function readCsv(written, options) {
