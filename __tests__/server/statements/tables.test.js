@@ -176,6 +176,10 @@ describe("amounts", () => {
     expect(await amountsOf(["-12.345", "-4.500"], { currency: "KWD" })).toEqual([-1235, -450]);
   });
 
+  test("a spreadsheet's scientific form is read", async () => {
+    expect(await amountsOf(["-4.5E+00", "2.45e+03", "-5.0E-01"])).toEqual([-450, 245000, -50]);
+  });
+
   test("two minus signs are money in", async () => {
     expect(await amountsOf(["-4.50", "--90.00"])).toEqual([-450, 9000]);
   });

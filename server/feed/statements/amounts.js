@@ -12,6 +12,8 @@ import { quoted } from "./refusals.js";
 const LONGEST_AMOUNT = 40;
 const SIGNS = { "-": -1, "+": 1, "": 0 };
 const PLAIN = /^([-+]?)((\d+)(?:([.,])(\d\d?))?)$/;
+// Larger powers are card and reference numbers that a spreadsheet has shortened.
+const SCIENTIFIC = /^-?\d(?:\.\d+)?e(?:-\d\d?|\+0?[0-5])$/i;
 const DECORATED = /^(\D*?)([.,]?\d(?:[\d.,'’\s]*\d)?)(?:[.,][-–—]{0,2})?(\D*)$/;
 const WELL_GROUPED = [
   /^\d*(?:[.,]\d+)?$/,
@@ -36,6 +38,7 @@ export function splitAmount(text) {
     return { digits: plain[2], mark: plain[4] ?? "", size, sign: SIGNS[plain[1]], side: 0 };
   }
 
+  if (SCIENTIFIC.test(text)) return splitAmount(Number(text).toFixed(5));
   const [, before, digits, after] =
     DECORATED.exec(text.normalize("NFKC").replace(/(\p{L})\./gu, "$1 ")) ?? [];
   if (!digits || !WELL_GROUPED.some((grouping) => grouping.test(digits))) return null;
