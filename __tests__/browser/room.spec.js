@@ -22,6 +22,25 @@ test("text follows the browser's font size, and a row makes room for it", async 
   expect(await merchant.evaluate((name) => name.scrollWidth - name.clientWidth)).toBe(0);
 });
 
+test.describe("on a phone's page zoomed to 200%", () => {
+  test.use({ viewport: { width: 195, height: 422 } });
+
+  test("an amount stays on one line, and the month's arrows on the page", async ({
+    page,
+    member,
+    open,
+  }) => {
+    await addEntry(member, "Blue Heron Bakery", -12, { date: "2026-02-10" });
+    await open("/budget/income");
+    const basis = page.getByText("$4,000.00", { exact: true }).first();
+    await expect(basis).toBeVisible();
+    expect((await basis.boundingBox()).height).toBeLessThan(40);
+    await open("/budget/review/2026-02");
+    const next = await page.getByRole("button", { name: "Next month" }).boundingBox();
+    expect(next.x + next.width).toBeLessThanOrEqual(175);
+  });
+});
+
 test.describe("on a tablet", () => {
   test.use({ viewport: { width: 820, height: 1180 } });
 

@@ -23,7 +23,11 @@ export function NewAccountForm() {
   return (
     <>
       <AccountTypeField {...form.field("type")} />
-      <TextField label="Name" placeholder={nameFor(form.values.type)} {...form.field("name")} />
+      <TextField
+        label="Name"
+        placeholder={job.account?.name ?? nameFor(form.values.type)}
+        {...form.field("name")}
+      />
       <Notice tone="bad" message={form.error} />
       <RowGroup
         title="Bring in its transactions"

@@ -8,6 +8,7 @@ import { verticalScale, withTones } from "./scale";
 const READOUT_BAND = 26;
 const SIDE = 5;
 const AXIS_LABELS = 5;
+const ROOM_FOR_ALL_LABELS = 200;
 
 function pathThrough(values, x, y) {
   const step = (value, index) =>
@@ -15,9 +16,10 @@ function pathThrough(values, x, y) {
   return values.map((value, index) => (Number.isFinite(value) ? step(value, index) : "")).join("");
 }
 
-function spreadIndexes(count) {
-  const at = (_, place) => Math.round((place * (count - 1)) / (AXIS_LABELS - 1));
-  return [...new Set(Array.from({ length: AXIS_LABELS }, at))];
+function spreadIndexes(count, width) {
+  const length = width < ROOM_FOR_ALL_LABELS ? 3 : AXIS_LABELS;
+  const at = (_, place) => Math.round((place * (count - 1)) / (length - 1));
+  return [...new Set(Array.from({ length }, at))];
 }
 
 /**
@@ -71,7 +73,7 @@ export function LineChart({ series, labels, reference, format, summary, height =
         <ChartLabel strong x={x(shown)} y={12} width={width}>
           {[labels[shown], ...figures].join("  ·  ")}
         </ChartLabel>
-        {spreadIndexes(labels.length).map((index) => (
+        {spreadIndexes(labels.length, width).map((index) => (
           <ChartLabel key={index} x={x(index)} y={height - 4} width={width}>
             {labels[index]}
           </ChartLabel>

@@ -1,8 +1,9 @@
 import { shiftMonth } from "../../utils/calendar.js";
-import { monthTitle } from "../../utils/dateLabels.js";
+import { monthTitle, shortMonthName } from "../../utils/dateLabels.js";
 import { RoundButton } from "./Button";
 import { Inline } from "./layout";
 import { Text } from "./Text";
+import { roomNow } from "./useRoom";
 
 /** Steps through months, from the optional `first` to the optional `last`. */
 export function MonthStepper({ month, first, last, onChange }) {
@@ -16,7 +17,7 @@ export function MonthStepper({ month, first, last, onChange }) {
         onPress={() => onChange(shiftMonth(month, -1))}
       />
       <Text variant="strong" align="center" aria-live="polite" style={{ flex: 1 }}>
-        {monthTitle(month)}
+        {roomNow().isZoomed ? `${shortMonthName(month)} ${month.slice(0, 4)}` : monthTitle(month)}
       </Text>
       <RoundButton
         icon="next"

@@ -2,10 +2,12 @@ import { StyleSheet } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { TABULAR, TYPE } from "../../src/design";
 import { Words } from "./elements";
-import { scaledType } from "./useRoom";
+import { roomNow, scaledType } from "./useRoom";
 
 const HEADING_LEVELS = { title: 1, heading: 2 };
 const LARGEST_SCALE = { hero: 1.2, metric: 1.4, figure: 1.6, title: 1.5, tab: 1.2 };
+/** On a zoomed page these would break in the middle of an amount or a word. */
+const WHEN_ZOOMED = { metric: "figure", title: "figure" };
 
 /**
  * `variant` is a key of TYPE. `tone` is "text", "muted", "good", "warn", "bad" or "onAccent".
@@ -14,13 +16,14 @@ const LARGEST_SCALE = { hero: 1.2, metric: 1.4, figure: 1.6, title: 1.5, tab: 1.
 export function Text({ variant = "body", tone = "text", align, lines, tabular, style, ...props }) {
   const tones = useTones();
   const level = HEADING_LEVELS[variant];
+  const face = variant in WHEN_ZOOMED && roomNow().isZoomed ? WHEN_ZOOMED[variant] : variant;
   return (
     <Words
       role={level && "heading"}
       aria-level={level}
       numberOfLines={lines}
       maxFontSizeMultiplier={LARGEST_SCALE[variant] ?? 2}
-      style={[faces[variant], tones[tone], alignments[align], tabular && faces.tabular, style]}
+      style={[faces[face], tones[tone], alignments[align], tabular && faces.tabular, style]}
       {...props}
     />
   );

@@ -8,8 +8,9 @@ const ZOOMED_PAGE = 280;
 
 function roomIn({ width, fontScale }) {
   const isNarrow = width < NARROW_PHONE;
-  const hasLargeText = fontScale * BROWSER_TEXT_SCALE >= LARGE_TEXT || width < ZOOMED_PAGE;
-  return { width, isNarrow, hasLargeText, isCramped: isNarrow || hasLargeText };
+  const isZoomed = width < ZOOMED_PAGE;
+  const hasLargeText = fontScale * BROWSER_TEXT_SCALE >= LARGE_TEXT || isZoomed;
+  return { width, isNarrow, isZoomed, hasLargeText, isCramped: isNarrow || hasLargeText };
 }
 
 /** The two ways in which a line runs out of room. `isCramped` is either. */
