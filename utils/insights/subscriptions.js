@@ -1,3 +1,4 @@
+import { CASH_MACHINE } from "../../constants/merchants.js";
 import { detectRepeats, HOUSEHOLD_CATEGORIES, standingsWith } from "../bills/index.js";
 import { sumOf } from "../collections.js";
 import { roundHalfAway } from "../money.js";
@@ -15,12 +16,14 @@ export function priceRiseOf({ payments }) {
   return to > from ? { from, to, date: payments[at].date } : null;
 }
 
-/** The running repeats, less those that the member said are not bills. */
+/** The running repeats, less cash withdrawals and those that the member said are not bills. */
 export function runningRepeats(book, today) {
   const dismissed = new Set(
     standingsWith("dismissed", book, today).flatMap(({ payments }) => payments),
   );
-  return detectRepeats(book, today).filter(({ payments }) => !dismissed.has(payments.at(-1)));
+  return detectRepeats(book, today).filter(
+    ({ merchant, payments }) => merchant !== CASH_MACHINE && !dismissed.has(payments.at(-1)),
+  );
 }
 
 function groupOf(lines) {

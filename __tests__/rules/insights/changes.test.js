@@ -166,6 +166,14 @@ test("subscriptions have a monthly and a yearly cost, apart from household bills
   ]);
 });
 
+test("the same cash taken out every month is no subscription", () => {
+  const listed = (merchant) => {
+    const rows = streaming.map((row) => ({ ...row, merchant }));
+    return repeatingCosts(steadyBook(rows), TODAY).subscriptions.lines.length;
+  };
+  expect([listed("Film Club"), listed("ATM")]).toEqual([1, 0]);
+});
+
 describe("when you spend", () => {
   const days = Array.from({ length: 70 }, (_, age) => shiftDay(TODAY, -age));
   const timesOf = (rows) => spendingTimes(bookOf(bankAccount(rows)), TODAY);

@@ -1,0 +1,2 @@
+/** The one merchant that all cash machines are named as. */
+export const CASH_MACHINE = "ATM";
