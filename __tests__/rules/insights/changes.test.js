@@ -168,7 +168,7 @@ test("subscriptions have a monthly and a yearly cost, apart from household bills
 
 test("the same cash taken out every month is no subscription", () => {
   const listed = (merchant) => {
-    const rows = streaming.map((row) => ({ ...row, merchant }));
+    const rows = MONTHS.map((month) => buy(dayIn(month, 7), 100_00, merchant, "Other"));
     return repeatingCosts(steadyBook(rows), TODAY).subscriptions.lines.length;
   };
   expect([listed("Film Club"), listed("ATM")]).toEqual([1, 0]);
