@@ -72,7 +72,7 @@ describe.each(Object.entries(WRITERS))("%s", (format, write) => {
       }));
       expect([statement.format, rows]).toEqual([format, ledger.map((row) => ({ ...row }))]);
     });
-    await fc.assert(readsBack, { seed: SEED, numRuns: RUNS / 3 });
+    await fc.assert(readsBack, { seed: SEED, numRuns: Math.ceil(RUNS / 3) });
   }, 120_000);
 
   test("a damaged file gives sound rows or a named fault", async () => {
