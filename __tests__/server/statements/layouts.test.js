@@ -90,3 +90,21 @@ test.each([
 test("amounts headed as cents are not a hundred times too large", async () => {
   expect(await amountsIn("date,name,amount_cents\n2026-03-14,Baker,-450")).toEqual([-450]);
 });
+
+describe("a table without signs, in titled parts", () => {
+  const part = (title, row) => [title, "Date,Description,Amount", row];
+  const parts = [
+    ...part("Deposits and other credits", "2026-03-14,Mobile cheque,80.00"),
+    "Total deposits,,80.00",
+    ...part("ATM & debit card withdrawals", "2026-03-15,Baker,4.50"),
+  ];
+
+  test("takes each row's direction from its title", async () => {
+    expect(await amountsIn(parts)).toEqual([8000, -450]);
+  });
+
+  test("names a row under a title that gives none", async () => {
+    const { firstFault } = await readSample([...parts, ...part("Other", "2026-03-16,Tram,2.00")]);
+    expect(firstFault.line).toBe(10);
+  });
+});

@@ -1,5 +1,6 @@
 import { CATEGORY } from "../../../constants/categories.js";
 import { LIMITS } from "../../../constants/limits.js";
+import { CASH_MACHINE } from "../../../constants/merchants.js";
 import { rememberRecent } from "../../../utils/remember.js";
 import { categoryOfCode, categoryOfLabel } from "./fileCategories.js";
 import { hintOf, mentionsFee } from "./hints.js";
@@ -77,7 +78,8 @@ export function describeMerchant(row) {
   const extra = memo ? readText(tidy(memo)) : NOTHING;
   const worded = main.hint ?? extra.hint;
   // Every cash machine is one merchant, whichever street it stands in.
-  if (worded === "cash") return { merchant: "ATM", categoryId: CATEGORY.Other, hint: worded };
+  if (worded === "cash")
+    return { merchant: CASH_MACHINE, categoryId: CATEGORY.Other, hint: worded };
   // Some banks put "POS PURCHASE" in the payee's field and the merchant in the memo.
   const isInMemo = !main.name || (main.isBankWording && !main.hint && !extra.isBankWording);
   const isShop = (main.category ?? extra.category ?? "Other") !== "Other";

@@ -93,9 +93,12 @@ function readAccount(rows, layout, options) {
 
 function readSections(sections, options) {
   const [{ headings, number, currency, texts }] = sections;
+  const isPartedBySide = [1, -1].every((wanted) => sections.some(({ side }) => side === wanted));
   const body = [].concat(
-    ...sections.map(({ body, pending }) =>
-      pending ? body.map((row) => ({ ...row, pending })) : body,
+    ...sections.map(({ body, pending, side }) =>
+      pending || isPartedBySide
+        ? body.map((row) => ({ ...row, pending, side: isPartedBySide ? side : 0 }))
+        : body,
     ),
   );
   if (body.length === 0) return [{ number, currency, entries: [] }];

@@ -53,9 +53,9 @@ function directionsOf(rows, { amount, direction, type }, { written }) {
   if (written.some((each) => each?.sign)) return null;
   const headed = { debit: -1, credit: 1 }[amount.role];
   if (headed) return rows.map(() => headed);
-  if (!type) return null;
-  const sides = read(type, directionOfType);
-  return sides.filter(Boolean).length >= rows.length * 0.6 ? sides : null;
+  const sides = type && read(type, directionOfType);
+  if (sides?.filter(Boolean).length >= rows.length * 0.6) return sides;
+  return rows.some(({ side }) => side) ? rows.map(({ side }) => side) : null;
 }
 
 function fromOneColumn({ written, values, mark }, directions, isSigned) {

@@ -87,7 +87,16 @@ export function datedRows(body, titleTexts, layout, options) {
     } else if (stamp || (pending && hasMoney)) {
       const time = stamp?.time ?? timeOf(cellOf(row, layout.time));
       const isVoid = states.some((state) => NOT_CARRIED_OUT.test(state));
-      rows.push({ line, cells, date: stamp?.date, time, pending, isVoid, isBalance });
+      rows.push({
+        line,
+        cells,
+        date: stamp?.date,
+        time,
+        pending,
+        side: row.side,
+        isVoid,
+        isBalance,
+      });
     } else if (isBalance || (hasMoney && cells.some((cell) => TOTAL_LINE.test(plainWords(cell))))) {
       continue;
     } else if (

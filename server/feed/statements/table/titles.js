@@ -2,7 +2,7 @@
 import { currencyNamed } from "../currencies.js";
 import { isDate } from "../dateSpellings.js";
 import { roleOfHeading } from "./headings.js";
-import { ACCOUNT_LINE, PENDING, TOTAL_LINE, plainWords } from "./vocabulary.js";
+import { ACCOUNT_LINE, PENDING, TOTAL_LINE, directionOfTitle, plainWords } from "./vocabulary.js";
 
 const IBAN = /\b[A-Z]{2}\d\d(?: ?[A-Z\d]{4}){2,7}(?: ?\d{1,3})?\b/;
 const NUMBER = /[*xX•]{2,}[ -]?\d{4,}|\d[\d -]{4,30}\d(?![.,/]\d)/g;
@@ -23,10 +23,12 @@ function currencyIn(cells) {
 
 export function readTitles(titles) {
   const lines = titles.slice(-MOST_TITLES).map(({ cells }) => cells.filter(Boolean));
+  const last = lines.at(-1)?.join(" ") ?? "";
   return {
     number: lines.map(accountNumberIn).find(Boolean),
     currency: lines.map(currencyIn).find(Boolean),
-    pending: lines.length > 0 && PENDING.test(plainWords(lines.at(-1).join(" "))),
+    pending: PENDING.test(plainWords(last)),
+    side: TOTAL_LINE.test(plainWords(last)) ? 0 : directionOfTitle(last),
     texts: lines.flat(),
   };
 }

@@ -54,6 +54,15 @@ export function directionOfType(text) {
   return /\b(?:withdrawal|purchase|debit|fee|charge|check|atm|pos)\b/.test(words) ? -1 : 0;
 }
 
+/** The same from a title over part of a table, such as "Withdrawals and other debits". */
+export function directionOfTitle(text) {
+  const words = plainWords(text);
+  const isIn = /\b(?:deposits|credits|additions|(?:money|paid) in)\b/.test(words);
+  return (
+    isIn - /\b(?:withdrawals|debits|purchases|charges|fees|checks|(?:money|paid) out)\b/.test(words)
+  );
+}
+
 /** A request for money is from the one who receives it. */
 export const REQUEST_TYPE = /^(?:charge|(?:payment |money )?request)$/i;
 
