@@ -78,3 +78,19 @@ test("Escape asks before it leaves a half-typed entry", async ({ page, open }) =
   await button(page, "Keep editing").click();
   await expect(field(page, "Amount")).toHaveValue("5");
 });
+
+test("a refused form puts the focus on its mistake, and a first goal leaves it on the screen", async ({
+  page,
+  open,
+}) => {
+  await open("/goals");
+  await tabTo(page, button(page, "New goal"));
+  await press(page, "Enter");
+  await expect(field(page, "Name")).toBeFocused();
+  await press(page, "B", "Enter");
+  await expect(page.getByText("Enter an amount.")).toBeVisible();
+  await expect(field(page, "Target amount")).toBeFocused();
+  await press(page, "Enter", "9", "Enter");
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(page.locator("[role=main] :focus")).toContainText("$0.00of $9.00");
+});

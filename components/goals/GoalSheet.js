@@ -22,6 +22,7 @@ export function GoalSheet({ goal, onClose }) {
       onClose={onClose}
     >
       <TextField
+        autoFocus={!goal}
         label="Name"
         placeholder="A week by the sea"
         onSubmit={form.submit}

@@ -72,6 +72,7 @@ export function HabitSheet({ habit, onClose }) {
       footer={<Button title="Save habit" onPress={form.submit} />}
     >
       <TextField
+        autoFocus={!habit}
         label="Name"
         placeholder="Cook at home"
         onSubmit={form.submit}

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { Platform } from "react-native";
 import { themedStyles, useColors } from "../../../context/theme";
 import { useProfile } from "../../../hooks/store";
 import { FONT, SIZE, SPACE, TABULAR, TYPE } from "../../../src/design";
@@ -9,6 +10,9 @@ import { Text } from "../Text";
 import { scaledType } from "../useRoom";
 import { Field, useFieldStyles } from "./Field";
 
+// Enter may be refused, and a browser would then leave the focus nowhere.
+const KEEPS_FOCUS = Platform.select({ web: { blurOnSubmit: false } });
+
 /** `onChange` gets the text. `start` and `end` sit inside the box; other props go to the input. */
 export function TextField({
   label,
@@ -18,6 +22,7 @@ export function TextField({
   onChange,
   onBlur,
   onSubmit,
+  inputRef,
   start,
   end,
   large,
@@ -43,10 +48,12 @@ export function TextField({
       >
         {start}
         <InputField
+          ref={inputRef}
           aria-label={label}
           placeholderTextColor={colors.muted}
           onChangeText={onChange}
           onSubmitEditing={onSubmit && (() => onSubmit())}
+          {...(onSubmit && KEEPS_FOCUS)}
           onFocus={() => setFocused(true)}
           onBlur={blur}
           style={[field.input, large && styles.large, input.multiline && styles.tall, style]}

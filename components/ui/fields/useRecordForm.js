@@ -21,9 +21,10 @@ const DISCARD = {
  *     <Notice tone="bad" message={form.error} />
  *     <Button title="Save" busy={form.busy} onPress={form.submit} />
  *
- * `save` may be async. A FieldError that it throws shows beside its field, and any other error in
- * `form.error`. Leaving the screen with unsaved input asks first, unless `guarded` is false. A FormSheet
- * does the same, through `form.leave(close)`. `release()` lets go without a question.
+ * `save` may be async. A FieldError that it throws shows beside its field, which takes the focus,
+ * and any other error in `form.error`. Leaving the screen with unsaved input asks first, unless
+ * `guarded` is false. A FormSheet does the same, through `form.leave(close)`.
+ * `release()` lets go without a question.
  */
 export function useRecordForm(defaultValues, save, { guarded = true } = {}) {
   const { control, formState, ...form } = useForm({ defaultValues });
@@ -33,6 +34,7 @@ export function useRecordForm(defaultValues, save, { guarded = true } = {}) {
   const confirm = useConfirm();
   const navigation = useNavigation();
   const isReleased = useRef(false);
+  const inputs = useRef({});
 
   async function leave(go) {
     if (!guarded || !isDirty || isReleased.current || (await confirm(DISCARD))) go();
@@ -61,6 +63,7 @@ export function useRecordForm(defaultValues, save, { guarded = true } = {}) {
       form.setError(get(entered, error.field) === undefined ? "root" : error.field, {
         message: error.message,
       });
+      inputs.current[error.field]?.focus();
     }
   }
 
@@ -77,6 +80,7 @@ export function useRecordForm(defaultValues, save, { guarded = true } = {}) {
       value: get(values, name),
       error: get(errors, name)?.message,
       onChange: (value) => set(name, value),
+      inputRef: (input) => void (inputs.current[name] = input),
     }),
   };
 }
