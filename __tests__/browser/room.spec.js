@@ -1,4 +1,5 @@
 import { expect, test } from "../../test/browser/fixtures.js";
+import { button, tap } from "../../test/browser/locators.js";
 import { addEntry } from "../../test/browser/transactions.js";
 
 const boxOf = (page, text) => page.getByText(text, { exact: true }).boundingBox();
@@ -20,6 +21,54 @@ test("text follows the browser's font size, and a row makes room for it", async 
     .last();
   await expect(merchant).toHaveCSS("font-size", "30px");
   expect(await merchant.evaluate((name) => name.scrollWidth - name.clientWidth)).toBe(0);
+
+  await open("/impulse");
+  expect((await boxOf(page, "Bought it anyway")).height).toBeLessThan(60);
+});
+
+test("a message sits just above the tabs, a screen's buttons or the bottom edge", async ({
+  page,
+  open,
+}) => {
+  const message = page.getByText("You let it pass.").locator("..");
+  const expectJustAbove = (top) =>
+    expect(async () => {
+      const { y, height } = await message.boundingBox();
+      expect(top - y - height).toBeGreaterThan(0);
+      expect(top - y - height).toBeLessThanOrEqual(24);
+    }).toPass({ timeout: 4000 });
+  // A message soon goes, so each screen gets its own.
+  async function letAnUrgePass() {
+    await tap(page, "Feeling the pull?");
+    await tap(page, "It passed");
+  }
+  await open("/");
+  await letAnUrgePass();
+  await expectJustAbove((await page.getByRole("tablist").boundingBox()).y);
+  await letAnUrgePass();
+  await tap(page, "Budget");
+  await expectJustAbove(page.viewportSize().height);
+  await tap(page, "Back");
+  await letAnUrgePass();
+  await tap(page, "Feeling the pull?");
+  await expectJustAbove((await button(page, "Move to goal").boundingBox()).y);
+});
+
+test.describe("on a small phone", () => {
+  test.use({ viewport: { width: 320, height: 640 }, now: "2026-09-30T12:00:00Z" });
+
+  test("Today's longest date keeps to one line", async ({ page, open }) => {
+    await open("/");
+    expect((await page.getByText(/^Wednesday 30/).boundingBox()).height).toBeLessThan(30);
+  });
+
+  test("the reason that sleep cannot connect is in view", async ({ page, open }) => {
+    await open("/profile");
+    const toggle = page.getByRole("switch", { name: /Connect sleep/ });
+    await toggle.evaluate((row) => row.scrollIntoView({ block: "end" }));
+    await toggle.click();
+    await expect(page.getByText("This device has no health store.")).toBeInViewport({ ratio: 1 });
+  });
 });
 
 test.describe("on a phone's page zoomed to 200%", () => {

@@ -1,12 +1,24 @@
 import { useImpulse } from "../../hooks/habits";
 import { useMoney } from "../../hooks/store";
-import { AmountField, Button, ChoiceField, Inline, Notice, Screen, TextField } from "../ui";
+import {
+  AmountField,
+  Button,
+  ChoiceField,
+  Column,
+  Inline,
+  Notice,
+  roomNow,
+  Screen,
+  TextField,
+} from "../ui";
 import { shownName } from "./labels";
 import { MoodField } from "./MoodField";
 
 export function ImpulseScreen() {
   const { form, goals, goal, finish } = useImpulse();
   const money = useMoney();
+  const isStacked = roomNow().hasLargeText;
+  const Pair = isStacked ? Column : Inline;
   return (
     <Screen
       modal
@@ -16,20 +28,20 @@ export function ImpulseScreen() {
       footer={
         <>
           <Button haptic title="Move to goal" onPress={() => finish("redirected")} />
-          <Inline align="stretch">
+          <Pair gap="sm" align="stretch">
             <Button
-              grow
+              grow={!isStacked}
               variant="secondary"
               title="Bought it anyway"
               onPress={() => finish("purchased")}
             />
             <Button
-              grow
+              grow={!isStacked}
               variant="secondary"
               title="It passed"
               onPress={() => finish("dismissed")}
             />
-          </Inline>
+          </Pair>
         </>
       }
     >

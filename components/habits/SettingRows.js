@@ -8,6 +8,8 @@ export function SleepRows() {
   const { isConnected, isDenied, problem, connect, disconnect } = useSleepConnection();
   return (
     <>
+      {/* Above, because the row is often the last thing in view. */}
+      <Notice tone="warn" message={problem} />
       <RowGroup title="Health">
         <ToggleRow
           icon="moon"
@@ -20,7 +22,6 @@ export function SleepRows() {
           <Row icon="lock" title="Allow access on this phone" onPress={connect} />
         )}
       </RowGroup>
-      <Notice tone="warn" message={problem} />
     </>
   );
 }

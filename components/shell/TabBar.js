@@ -1,7 +1,7 @@
 import { themedStyles } from "../../context/theme";
 import { CAPPED, INNER_RING, RADIUS, SIZE, SPACE } from "../../src/design";
 import { SyncBanner } from "../sync";
-import { Box, Icon, Text, Touchable } from "../ui";
+import { Box, Icon, Text, ToastFloor, Touchable } from "../ui";
 
 export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
@@ -13,30 +13,32 @@ export function TabBar({ state, descriptors, navigation, insets }) {
 
   return (
     <Box role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <SyncBanner />
-      <Box role="tablist" style={styles.tabs}>
-        {state.routes.map((route, index) => {
-          const { title, icon } = descriptors[route.key].options;
-          const isActive = index === state.index;
-          const tone = isActive ? "text" : "muted";
-          return (
-            <Touchable
-              key={route.key}
-              haptic
-              role="tab"
-              aria-selected={isActive}
-              onPress={() => open(route)}
-              style={styles.tab}
-            >
-              <Box style={[styles.marker, isActive && styles.activeMarker]} />
-              <Icon name={icon} tone={tone} size={22} />
-              <Text variant="tab" tone={tone} lines={1}>
-                {title}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </Box>
+      <ToastFloor>
+        <SyncBanner />
+        <Box role="tablist" style={styles.tabs}>
+          {state.routes.map((route, index) => {
+            const { title, icon } = descriptors[route.key].options;
+            const isActive = index === state.index;
+            const tone = isActive ? "text" : "muted";
+            return (
+              <Touchable
+                key={route.key}
+                haptic
+                role="tab"
+                aria-selected={isActive}
+                onPress={() => open(route)}
+                style={styles.tab}
+              >
+                <Box style={[styles.marker, isActive && styles.activeMarker]} />
+                <Icon name={icon} tone={tone} size={22} />
+                <Text variant="tab" tone={tone} lines={1}>
+                  {title}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </Box>
+      </ToastFloor>
     </Box>
   );
 }

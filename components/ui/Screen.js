@@ -10,6 +10,7 @@ import { AfterFirstPaint } from "./AfterFirstPaint";
 import { RoundButton } from "./Button";
 import { Column, Inline, SCROLLER_TAB_INDEX } from "./layout";
 import { OverlayOutlet } from "./overlays/Overlays";
+import { ToastFloor } from "./overlays/ToastFloor";
 import { Text } from "./Text";
 
 /** Goes back, or to `parent` when the screen was opened by a link and has nothing behind it. */
@@ -104,9 +105,9 @@ export function Screen({
           </Box>
         )}
         {footer ? (
-          <Box style={[styles.footer, cap]}>
+          <ToastFloor style={[styles.footer, cap]}>
             <AfterFirstPaint>{footer}</AfterFirstPaint>
-          </Box>
+          </ToastFloor>
         ) : null}
       </KeyboardAvoidingView>
       {isCard && <OverlayOutlet withToasts />}

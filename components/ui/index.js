@@ -21,6 +21,7 @@ export { FormSheet } from "./overlays/FormSheet";
 export { useConfirm, useToast } from "./overlays/Overlays";
 export { PickerSheet } from "./overlays/PickerSheet";
 export { Sheet } from "./overlays/Sheet";
+export { ToastFloor } from "./overlays/ToastFloor";
 export { Panes } from "./Panes";
 export { ProgressBar, ShareRow } from "./ProgressBar";
 export { Row, RowGroup, ToggleRow } from "./Rows";

@@ -18,10 +18,16 @@ export function useToast() {
   return useContext(ActionsContext).toast;
 }
 
+/** `raiseToasts(height)` lifts them off the bottom edge, and returns its own undoing. */
+export function useRaiseToasts() {
+  return useContext(ActionsContext).raiseToasts;
+}
+
 export function OverlayProvider({ children }) {
   const [question, setQuestion] = useState(null);
   const [toast, setToast] = useState(null);
   const [outlets, setOutlets] = useState([]);
+  const [floor, setFloor] = useState(0);
   const asked = useRef(0);
 
   const actions = useMemo(
@@ -32,6 +38,10 @@ export function OverlayProvider({ children }) {
         ).finally(() => setQuestion(null)),
       toast: (message, action) => setToast({ message, action }),
       hideToast: () => setToast(null),
+      raiseToasts(height) {
+        setFloor(height);
+        return () => setFloor(0);
+      },
       addOutlet(id) {
         setOutlets((ids) => [...ids, id]);
         return () => setOutlets((ids) => ids.filter((other) => other !== id));
@@ -42,7 +52,7 @@ export function OverlayProvider({ children }) {
 
   return (
     <ActionsContext value={actions}>
-      <ShownContext value={{ question, toast, topOutlet: outlets.at(-1) }}>
+      <ShownContext value={{ question, toast, floor, topOutlet: outlets.at(-1) }}>
         {children}
         <OverlayOutlet withToasts />
       </ShownContext>
@@ -54,11 +64,11 @@ export function OverlayProvider({ children }) {
 export function OverlayOutlet({ withToasts }) {
   const id = useId();
   const { addOutlet, hideToast } = useContext(ActionsContext);
-  const { question, toast, topOutlet } = useContext(ShownContext);
+  const { question, toast, floor, topOutlet } = useContext(ShownContext);
   useEffect(() => addOutlet(id), [addOutlet, id]);
   return (
     <>
-      {withToasts && <Toast toast={toast} onHide={hideToast} />}
+      {withToasts && <Toast toast={toast} floor={floor} onHide={hideToast} />}
       {question && topOutlet === id && <ConfirmDialog key={question.number} {...question} />}
     </>
   );

@@ -11,10 +11,9 @@ import { Touchable } from "../Touchable";
 const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 10_000;
 
-export function Toast({ toast, onHide }) {
+export function Toast({ toast, floor, onHide }) {
   const styles = useStyles();
-  // Clear of the tab bar and of the sync banner on top of it.
-  const bottom = useSafeAreaInsets().bottom + SIZE.tabBar + SIZE.target + SPACE.xs;
+  const bottom = useSafeAreaInsets().bottom + floor + SPACE.md;
 
   useEffect(() => {
     if (!toast) return undefined;
