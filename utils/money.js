@@ -57,6 +57,11 @@ export const smallestUnitOf = oncePerKey((currency) =>
 
 export const WHOLE = { whole: true };
 
+/** The change between two amounts as `WHOLE` shows them, so that the three figures add up. */
+export function shownChange(from, to) {
+  return (roundHalfAway(to / 100) - roundHalfAway(from / 100)) * 100;
+}
+
 /** `whole` rounds to whole units; `signed` puts a plus before money coming in. */
 export function showMoney(hundredths, currency, { whole = false, signed = false } = {}) {
   const shown = whole ? roundHalfAway(hundredths / 100) : toDecimal(hundredths);

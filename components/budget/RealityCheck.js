@@ -2,7 +2,7 @@ import { memo, useState } from "react";
 import { useMoney } from "../../hooks/store";
 import { realityCheck } from "../../utils/budget/index.js";
 import { monthName } from "../../utils/dateLabels.js";
-import { roundHalfAway } from "../../utils/money.js";
+import { shownChange } from "../../utils/money.js";
 import { countOf, listOf } from "../../utils/wording.js";
 import { Button, Card, Column, Footnote, Icon, Inline, Section, Text } from "../ui";
 
@@ -62,11 +62,6 @@ function Saved({ saved, money }) {
   return (
     <Finding icon="savings" title={title} detail={`Income less spending in ${when}. ${movement}`} />
   );
-}
-
-// Between the figures as they are rounded, so that the line adds up.
-function shownChange(from, to) {
-  return (roundHalfAway(to / 100) - roundHalfAway(from / 100)) * 100;
 }
 
 function Cuts({ check: { usualSpending, shortfall, cuts, saved }, percent, money }) {

@@ -1,13 +1,10 @@
 import { useMoney } from "../../hooks/store";
-import { roundHalfAway, WHOLE } from "../../utils/money.js";
+import { shownChange, WHOLE } from "../../utils/money.js";
 import { Badge, Column, Inline, Text } from "../ui";
-
-const asShown = (amount) => roundHalfAway(amount / 100) * 100;
 
 export function ForecastHeadline({ forecast: { total, spendable }, variant = "metric" }) {
   const money = useMoney();
-  // Of the rounded figures, so that the three add up as they are shown.
-  const gap = asShown(total) - asShown(spendable);
+  const gap = shownChange(spendable, total);
   const size = money(Math.abs(gap), WHOLE);
   return (
     <Inline spread wrap align="flex-end">
