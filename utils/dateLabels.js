@@ -16,9 +16,9 @@ export function shortMonthName(month) {
   return monthName(month).slice(0, 3);
 }
 
-/** "March 2026" */
-export function monthTitle(month) {
-  return `${monthName(month)} ${month.slice(0, 4)}`;
+/** "March 2026", or with `short` "Mar 2026". */
+export function monthTitle(month, { short } = {}) {
+  return `${(short ? shortMonthName : monthName)(month)} ${month.slice(0, 4)}`;
 }
 
 /** "28th" */
@@ -34,9 +34,10 @@ export function shortDate(day, today = "") {
   return `${dayOfMonth(day)} ${shortMonthName(day)}${today.startsWith(year) ? "" : ` ${year}`}`;
 }
 
-/** "Tuesday 4 March" */
-export function longDate(day) {
-  return `${WEEKDAY_NAMES[weekdayOf(day)]} ${dayOfMonth(day)} ${monthName(day)}`;
+/** "Tuesday 4 March", or with `short` "Tuesday 4 Mar". */
+export function longDate(day, { short } = {}) {
+  const month = (short ? shortMonthName : monthName)(day);
+  return `${WEEKDAY_NAMES[weekdayOf(day)]} ${dayOfMonth(day)} ${month}`;
 }
 
 /** "Today", "Yesterday", "Tuesday" within the last week, and the short date otherwise. */

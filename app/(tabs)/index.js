@@ -11,19 +11,13 @@ import {
   Screen,
 } from "../../components/ui";
 import { useToday } from "../../hooks/store";
-import { weekdayOf } from "../../utils/calendar.js";
-import { longDate, shortDate, WEEKDAY_NAMES } from "../../utils/dateLabels.js";
-
-function dateThatFits(today) {
-  if (!roomNow().isNarrow) return longDate(today);
-  return `${WEEKDAY_NAMES[weekdayOf(today)]} ${shortDate(today, today)}`;
-}
+import { longDate } from "../../utils/dateLabels.js";
 
 export default function TodayRoute() {
   return (
     <Screen
       title="Today"
-      subtitle={dateThatFits(useToday())}
+      subtitle={longDate(useToday(), { short: roomNow().isNarrow })}
       action={
         <Inline>
           <Button small variant="secondary" title="Budget" onPress={() => router.push("/budget")} />

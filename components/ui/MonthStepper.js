@@ -1,5 +1,5 @@
 import { shiftMonth } from "../../utils/calendar.js";
-import { monthTitle, shortMonthName } from "../../utils/dateLabels.js";
+import { monthTitle } from "../../utils/dateLabels.js";
 import { RoundButton } from "./Button";
 import { Inline } from "./layout";
 import { Text } from "./Text";
@@ -17,7 +17,7 @@ export function MonthStepper({ month, first, last, onChange }) {
         onPress={() => onChange(shiftMonth(month, -1))}
       />
       <Text variant="strong" align="center" aria-live="polite" style={{ flex: 1 }}>
-        {roomNow().isZoomed ? `${shortMonthName(month)} ${month.slice(0, 4)}` : monthTitle(month)}
+        {monthTitle(month, { short: roomNow().isZoomed })}
       </Text>
       <RoundButton
         icon="next"
