@@ -26,11 +26,15 @@ function rowsIn(book, month, accountId) {
   return accountId ? rows.filter((row) => row.accountId === accountId) : rows;
 }
 
+function reachesMonth(coverage, month) {
+  const reaches = ({ from, through }) => monthOf(from) <= month && month <= monthOf(through);
+  return coverage.some((spans) => spans.some(reaches));
+}
+
 // Where no source speaks for a month that has rows, such as entries typed years ago, the rows do.
 function coverageFor(book, month, today, accountId) {
   const known = coverages(book, today)(accountId);
-  const reaches = ({ from, through }) => monthOf(from) <= month && month <= monthOf(through);
-  if (known.some((spans) => spans.some(reaches))) return known;
+  if (reachesMonth(known, month)) return known;
   const rows = rowsIn(book, month, accountId);
   if (rows.length === 0) return [];
   const goesOn = (step) => rowsIn(book, shiftMonth(month, step), accountId).length > 0;
@@ -40,9 +44,9 @@ function coverageFor(book, month, today, accountId) {
 
 // Days that only wait for their statement are unknown, and must not pass for days without spending.
 function recordedFor(book, month, today, accountId = null) {
-  const coverage = coverageFor(book, month, today, accountId);
-  const isOfAllSources = coverage === coverages(book, today)(null);
-  return isOfAllSources ? recordedCoverage(book, month, today) : coverage;
+  return !accountId && reachesMonth(coverages(book, today)(null), month)
+    ? recordedCoverage(book, month, today)
+    : coverageFor(book, month, today, accountId);
 }
 
 function spanOfRows(rows) {
